@@ -1,0 +1,48 @@
+import type { Role } from '@academy/contract/people';
+import { among } from '../db/queries';
+import type { Context } from '../platform/context';
+
+export interface GuardianLink {
+  userId: string;
+  childId: string;
+  squadId: string;
+}
+
+/** The guardians who may be told about these children, or about the children in these squads. */
+export function guardianLinks(
+  ctx: Context,
+  of: { childIds: string[] } | { squadIds: string[] },
+): Promise<GuardianLink[]> {
+  return ctx.db
+    .selectFrom('children')
+    .innerJoin('guardianships', 'guardianships.childId', 'children.id')
+    .innerJoin('users', 'users.id', 'guardianships.userId')
+    .select(['userId', 'childId', 'squadId'])
+    .where('childIds' in of ? among('children.id', of.childIds) : among('squadId', of.squadIds))
+    .where('archivedAt', 'is', null)
+    .where('users.status', '<>', 'suspended')
+    .execute();
+}
+
+export async function guardianIdsOf(ctx: Context, childId: string): Promise<string[]> {
+  return (await guardianLinks(ctx, { childIds: [childId] })).map((link) => link.userId);
+}
+
+export async function coachIdsOf(ctx: Context, squadIds: string[]): Promise<string[]> {
+  const rows = await ctx.db
+    .selectFrom('squadCoaches')
+    .innerJoin('users', 'users.id', 'squadCoaches.userId')
+    .select('userId')
+    .distinct()
+    .where(among('squadId', squadIds))
+    .where('role', '<>', 'parent')
+    .where('status', '<>', 'suspended')
+    .execute();
+  return rows.map((row) => row.userId);
+}
+
+/** Every active member, or those with one role. */
+export async function activeUserIds(ctx: Context, role?: Role): Promise<string[]> {
+  const active = ctx.db.selectFrom('users').select('id').where('status', '=', 'active');
+  return (await (role ? active.where('role', '=', role) : active).execute()).map((row) => row.id);
+}

@@ -1,0 +1,23 @@
+import type { Migration } from 'kysely';
+import * as bookings from './bookings';
+import * as feed from './feed';
+import * as feedback from './feedback';
+import * as messages from './messages';
+import * as outbox from './outbox';
+import * as people from './people';
+import * as reminders from './reminders';
+import * as schedule from './schedule';
+import * as signIns from './signIns';
+
+/** A released migration never changes: add a later one. */
+export const migrations: Record<string, Migration> = {
+  '001-people': people,
+  '002-sign-ins': signIns,
+  '003-outbox': outbox,
+  '004-schedule': schedule,
+  '005-bookings': bookings,
+  '006-feed': feed,
+  '007-feedback': feedback,
+  '008-messages': messages,
+  '009-reminders': reminders,
+};

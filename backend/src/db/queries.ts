@@ -1,0 +1,65 @@
+import type { Paged } from '@academy/contract/http';
+import { sql, type Expression, type Insertable, type Kysely, type SqlBool } from 'kysely';
+import { invalid } from '../platform/refusals';
+import type { Tables } from './tables';
+
+/** `column in (…)`, which PostgreSQL would reject for an empty list. */
+export function among(column: string, values: readonly (string | number)[]): Expression<SqlBool> {
+  return values.length === 0 ? sql`1 = 0` : sql`${sql.ref(column)} in (${sql.join(values)})`;
+}
+
+const ROWS_PER_STATEMENT = 500;
+
+/** Inserts any number of rows, none included, within both databases' limits on parameters. */
+export async function insertAll<Name extends keyof Tables>(
+  db: Kysely<Tables>,
+  table: Name,
+  rows: Insertable<Tables[Name]>[],
+): Promise<void> {
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    await db
+      .insertInto(table)
+      .values(rows.slice(start, start + ROWS_PER_STATEMENT))
+      .execute();
+  }
+}
+
+type SortKey = (string | number)[];
+
+/** Makes a page from a query that asked for `limit + 1` rows. `sortKey` gives the columns it was ordered by. */
+export function toPage<Row>(rows: Row[], limit: number, sortKey: (row: Row) => SortKey): Paged<Row> {
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: last ? Buffer.from(sortKey(last).join('\n')).toString('base64url') : null,
+  };
+}
+
+/** The rows that follow a cursor from `toPage`. Each column is named with its type, in sort order. */
+export function pastCursor(
+  cursor: string | undefined,
+  direction: 'asc' | 'desc',
+  columns: Record<string, 'text' | 'integer'>,
+): Expression<SqlBool> {
+  if (!cursor) return sql`1 = 1`;
+  const types = Object.values(columns);
+  const parts = Buffer.from(cursor, 'base64url').toString().split('\n');
+  const fits = (part: string, index: number): boolean =>
+    types[index] === 'integer' ? /^\d{1,9}$/.test(part) : !part.includes('\0');
+  if (parts.length !== types.length || !parts.every(fits)) {
+    throw invalid('cursor', 'Cursor must come from an earlier page of this list.');
+  }
+  const names = sql.join(Object.keys(columns).map((column) => sql.ref(column)));
+  const values = sql.join(parts.map((part, index) => (types[index] === 'integer' ? Number(part) : part)));
+  return direction === 'asc' ? sql`(${names}) > (${values})` : sql`(${names}) < (${values})`;
+}
+
+export function groupBy<Row, Key>(rows: Iterable<Row>, keyOf: (row: Row) => Key): Map<Key, Row[]> {
+  const groups = new Map<Key, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(keyOf(row));
+    if (group) group.push(row);
+    else groups.set(keyOf(row), [row]);
+  }
+  return groups;
+}

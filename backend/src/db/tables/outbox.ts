@@ -1,0 +1,35 @@
+import type { Instant } from '@academy/contract/fields';
+import type { Topic } from '@academy/contract/pushes';
+import type { Generated } from 'kysely';
+import type { Bit } from '../columns';
+
+export interface OutboxTables {
+  pushes: {
+    id: Generated<number>;
+    userId: string;
+    topic: Topic;
+    alert: Bit;
+    title: string;
+    body: string;
+    path: string | null;
+    subjectId: string | null;
+    /** The child it names, if any. */
+    childId: string | null;
+    createdAt: Instant;
+    /** When a worker may next claim it. Null once delivered. */
+    dueAt: Instant | null;
+  };
+  /** A row goes when its email has been sent. */
+  emails: {
+    id: Generated<number>;
+    userId: string;
+    needsProof: Bit;
+    /** The encrypted letter. */
+    sealed: string;
+    dueAt: Instant;
+    expiresAt: Instant;
+    attempts: Generated<number>;
+  };
+  /** The reply to each recent write, for a client that sends it again. */
+  answeredWrites: { userId: string; key: string; sealed: string; createdAt: Instant };
+}

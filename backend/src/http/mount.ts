@@ -1,0 +1,62 @@
+import { RETRY_KEY_HEADER } from '@academy/contract/http';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { admit } from '../access/standing';
+import { viewerOfToken, type Viewer } from '../access/viewer';
+import { write, type Context } from '../platform/context';
+import { unauthenticated } from '../platform/refusals';
+import { answerOnce } from './answerOnce';
+import type { Route } from './route';
+import { assertPlain, parse } from './validate';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    viewer: Viewer | null;
+  }
+}
+
+async function identify(ctx: Context, { admits }: Route, request: FastifyRequest): Promise<Viewer | null> {
+  if (admits === 'anyone') return null;
+  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw unauthenticated();
+  const viewer = await viewerOfToken(ctx, token);
+  admit(viewer, admits);
+  return viewer;
+}
+
+export function mountRoutes(app: FastifyInstance, ctx: Context, routes: Route[]): void {
+  app.decorateRequest('viewer', null);
+  for (const route of routes) {
+    app.route({
+      method: route.method,
+      url: `/api${route.path}`,
+      // Before the body is read, so a stranger's upload costs nothing.
+      async onRequest(request, reply) {
+        reply.header('cache-control', 'no-store');
+        request.viewer = await identify(ctx, route, request);
+      },
+      async handler(request, reply) {
+        assertPlain(request.params);
+        const call = {
+          request,
+          reply,
+          params: request.params as Record<string, string>,
+          body: route.body && parse(route.body, request.body),
+          query: route.query && parse(route.query, { ...(request.query as object) }),
+        };
+        const result =
+          route.method === 'GET' || route.ownTransaction
+            ? await route.handle({ ...call, ctx, viewer: request.viewer })
+            : await write(ctx, async (tx) => {
+                // Access may have changed while the body arrived or the write waited its turn.
+                const viewer = await identify(tx, route, request);
+                const handle = (): Promise<unknown> => route.handle({ ...call, ctx: tx, viewer });
+                const retryKey = request.headers[RETRY_KEY_HEADER];
+                if (!viewer || !retryKey) return handle();
+                return answerOnce(tx, viewer.id, [retryKey, request.method, request.url, call.body], handle);
+              });
+        if (reply.statusCode === 200) reply.code(route.status ?? (result === undefined ? 204 : 200));
+        return reply.send(result);
+      },
+    });
+  }
+}

@@ -1,0 +1,82 @@
+import type { Me } from '@academy/contract/people';
+import type { PreferencesChange } from '@academy/contract/preferences';
+import { followedSquadIds, ownChildIds } from '../access/standing';
+import type { Viewer } from '../access/viewer';
+import { describeZone } from '../club/profile';
+import { bit, type Bit } from '../db/columns';
+import { among } from '../db/queries';
+import { queuePush } from '../outbox/pushes';
+import type { Context } from '../platform/context';
+
+export async function readMe(ctx: Context, viewer: Viewer): Promise<Me> {
+  const { db } = ctx;
+  const user = await db.selectFrom('users').selectAll().where('id', '=', viewer.id).executeTakeFirstOrThrow();
+  const club = await db.selectFrom('club').select(['name', 'timeZone', 'rulesVersion']).executeTakeFirstOrThrow();
+  const devices = await db.selectFrom('signIns').select('pushToken').where('userId', '=', viewer.id).execute();
+  // Until two-step is set up, the first factor alone shows nothing of the club.
+  const admitted = !viewer.mustEnrolTwoStep;
+  const children = await db
+    .selectFrom('children')
+    .select(['id', 'firstName', 'lastInitial', 'birthYear', 'squadId'])
+    .where(among('id', admitted ? ownChildIds(viewer) : []))
+    .orderBy('firstName')
+    .orderBy('id')
+    .execute();
+  const squads = await db
+    .selectFrom('squads')
+    .select(['id', 'name', 'ageGroup'])
+    .$if(viewer.role !== 'admin' || !admitted, (all) =>
+      all.where(among('id', admitted ? followedSquadIds(viewer) : [])),
+    )
+    .execute();
+
+  return {
+    id: user.id,
+    email: user.email,
+    displayName: user.displayName,
+    role: user.role,
+    status: user.status,
+    pushTokens: devices.flatMap((device) => device.pushToken ?? []),
+    reminderLeadMin: user.reminderLeadMin,
+    remindersEnabled: user.remindersEnabled === 1,
+    reminderEmails: user.reminderEmails === 1,
+    notifyPrefs: {
+      feed: user.notifyFeed === 1,
+      events: user.notifyEvents === 1,
+      feedback: user.notifyFeedback === 1,
+      messages: user.notifyMessages === 1,
+    },
+    children,
+    squads: squads.sort((a, b) => naturalOrder(a.name, b.name)),
+    coachedSquadIds: viewer.coachedSquadIds,
+    club: { name: club.name, zone: describeZone(club.timeZone, ctx.now()) },
+    mustEnrolTwoStep: viewer.mustEnrolTwoStep,
+    mustAcceptRules: user.acceptedRulesVersion < club.rulesVersion,
+  };
+}
+
+/** Puts U8 before U10. */
+export const naturalOrder = new Intl.Collator('en', { numeric: true }).compare;
+
+function bitIfGiven(value: boolean | undefined): Bit | undefined {
+  return value === undefined ? undefined : bit(value);
+}
+
+export async function changePreferences(tx: Context, viewer: Viewer, change: PreferencesChange): Promise<Me> {
+  const columns = {
+    displayName: change.displayName,
+    reminderLeadMin: change.reminderLeadMin,
+    remindersEnabled: bitIfGiven(change.remindersEnabled),
+    reminderEmails: bitIfGiven(change.reminderEmails),
+    notifyFeed: bitIfGiven(change.notifyPrefs?.feed),
+    notifyEvents: bitIfGiven(change.notifyPrefs?.events),
+    notifyFeedback: bitIfGiven(change.notifyPrefs?.feedback),
+    notifyMessages: bitIfGiven(change.notifyPrefs?.messages),
+  };
+  if (Object.values(columns).some((value) => value !== undefined)) {
+    await tx.db.updateTable('users').set(columns).where('id', '=', viewer.id).execute();
+    // The user's other devices hold reminders made under the old settings.
+    await queuePush(tx, [viewer.id], { topic: 'people' });
+  }
+  return readMe(tx, viewer);
+}

@@ -1,0 +1,5 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+  return pino({ level }, destination);
+}

@@ -1,0 +1,3 @@
+import type { SocketEvent } from '../live/socketEvent';
+
+export const chatEvents: SocketEvent[] = [];

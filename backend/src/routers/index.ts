@@ -1,0 +1,54 @@
+import type { Route } from '../http/route';
+import { auditRoutes } from './audit';
+import { authRoutes } from './auth';
+import { bookingRoutes } from './bookings';
+import { childRoutes } from './children';
+import { clubRoutes } from './club';
+import { conversationRoutes } from './conversations';
+import { eventRoutes } from './events';
+import { feedbackRoutes } from './feedback';
+import { healthRoutes } from './health';
+import { imageRoutes } from './images';
+import { meRoutes } from './me';
+import { phraseRoutes } from './phrases';
+import { playerRoutes } from './players';
+import { postRoutes } from './posts';
+import { privacyRoutes } from './privacy';
+import { pushRoutes } from './pushes';
+import { reminderRoutes } from './reminders';
+import { reportRoutes } from './reports';
+import { rosterRoutes } from './roster';
+import { rsvpRoutes } from './rsvps';
+import { securityRoutes } from './security';
+import { sessionRoutes } from './sessions';
+import { setupRoutes } from './setup';
+import { squadRoutes } from './squads';
+import { userRoutes } from './users';
+
+export const routes: Route[] = [
+  ...auditRoutes,
+  ...authRoutes,
+  ...bookingRoutes,
+  ...childRoutes,
+  ...clubRoutes,
+  ...conversationRoutes,
+  ...eventRoutes,
+  ...feedbackRoutes,
+  ...healthRoutes,
+  ...imageRoutes,
+  ...meRoutes,
+  ...phraseRoutes,
+  ...playerRoutes,
+  ...postRoutes,
+  ...privacyRoutes,
+  ...pushRoutes,
+  ...reminderRoutes,
+  ...reportRoutes,
+  ...rosterRoutes,
+  ...rsvpRoutes,
+  ...securityRoutes,
+  ...sessionRoutes,
+  ...setupRoutes,
+  ...squadRoutes,
+  ...userRoutes,
+];

@@ -1,0 +1,14 @@
+import { preferencesChange } from '@academy/contract/preferences';
+import { route } from '../http/route';
+import { changePreferences, readMe } from '../people/me';
+
+export const meRoutes = [
+  route('GET /users/me', { summary: 'Read your own account', admits: 'enrolling' }, ({ ctx, viewer }) =>
+    readMe(ctx, viewer),
+  ),
+  route(
+    'PATCH /users/me',
+    { summary: 'Change your name, reminders and alerts', admits: 'members', body: preferencesChange },
+    ({ ctx, viewer, body }) => changePreferences(ctx, viewer, body),
+  ),
+];

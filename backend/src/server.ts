@@ -1,0 +1,71 @@
+import type { AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+import { Server } from 'socket.io';
+import { authJobs } from './auth/jobs';
+import { feedJobs } from './feed/jobs';
+import { buildHttpApp } from './http/app';
+import { attachSockets } from './live/attach';
+import { liveOver, serveSockets } from './live/sockets';
+import { moderationJobs } from './moderation/jobs';
+import { openClub, type ClubParts } from './open';
+import { emailDeliveryJob } from './outbox/emailDelivery';
+import { mailerFor, type Mailer } from './outbox/mailer';
+import { pushDeliveryJob, socketPushAdapter, type PushAdapter } from './outbox/pushDelivery';
+import { tidyOutboxJob } from './outbox/tidy';
+import type { Config } from './platform/config';
+import type { Context } from './platform/context';
+import { createJobRunner, type JobRunner } from './platform/jobRunner';
+import { reminderJobs } from './reminders/jobs';
+import { routes } from './routers';
+import { chatEvents } from './routers/chat';
+
+export interface ServerParts extends Omit<ClubParts, 'live' | 'wake'> {
+  mailer?: Mailer;
+  pushAdapter?: PushAdapter;
+}
+
+export interface ClubServer {
+  ctx: Context;
+  app: FastifyInstance;
+  jobs: JobRunner;
+  /** Answers with the address. Jobs start apart from it. */
+  listen(): Promise<string>;
+  close(): Promise<void>;
+}
+
+export async function createClubServer(config: Config, parts: ServerParts = {}): Promise<ClubServer> {
+  const io = new Server();
+  const { ctx, pool } = await openClub(config, { ...parts, live: liveOver(io), wake: (name) => jobs.wake(name) });
+  const mailer = parts.mailer ?? mailerFor(config);
+  // Deliveries come last, so that one pass sends what the others queue.
+  const jobs: JobRunner = createJobRunner(ctx, [
+    ...authJobs,
+    ...feedJobs,
+    ...moderationJobs,
+    ...reminderJobs,
+    tidyOutboxJob,
+    pushDeliveryJob(parts.pushAdapter ?? socketPushAdapter),
+    emailDeliveryJob(mailer),
+  ]);
+  const app = await buildHttpApp(ctx, routes);
+  const closeSockets = await attachSockets(io, app.server, ctx, pool);
+  serveSockets(io, ctx, chatEvents);
+
+  return {
+    ctx,
+    app,
+    jobs,
+    async listen() {
+      const address = await app.listen({ port: config.port, host: config.host });
+      config.port = (app.server.address() as AddressInfo).port;
+      return address;
+    },
+    async close() {
+      await closeSockets();
+      await app.close();
+      await jobs.stop();
+      mailer.close();
+      await ctx.db.destroy();
+    },
+  };
+}

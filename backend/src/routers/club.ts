@@ -1,3 +1,17 @@
-import type { Route } from '../http/route';
+import { clubChange } from '@academy/contract/directory';
+import { changeClub, timeZoneNames } from '../club/details';
+import { readClub } from '../club/profile';
+import { route } from '../http/route';
 
-export const clubRoutes: Route[] = [];
+export const clubRoutes = [
+  route('GET /club', { summary: 'Read the club’s name and time zone', admits: 'members' }, ({ ctx }) => readClub(ctx)),
+  route('GET /club/time-zones', { summary: 'List the time zones a club can choose', admits: 'admins' }, async () => ({
+    items: timeZoneNames(),
+    nextCursor: null,
+  })),
+  route(
+    'PATCH /club',
+    { summary: 'Change the club’s name or time zone', admits: 'admins', body: clubChange },
+    ({ ctx, viewer, body }) => changeClub(ctx, viewer.id, body),
+  ),
+];

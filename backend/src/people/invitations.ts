@@ -1,0 +1,41 @@
+import type { Invitation } from '@academy/contract/directory';
+import type { Role, User } from '@academy/contract/people';
+import { recordAct } from '../audit/record';
+import { readClub } from '../club/profile';
+import { queueEmail } from '../outbox/emails';
+import { siteUrl } from '../platform/config';
+import { newId, stamp, type Context } from '../platform/context';
+import { Refusal } from '../platform/refusals';
+import { announceChange } from './announce';
+
+// Not taken from the address, which coaches and co-guardians must not learn.
+const UNNAMED: Record<Role, string> = { parent: 'New parent', coach: 'New coach', admin: 'New admin' };
+
+export async function inviteUser(tx: Context, actorId: string | null, invitation: Invitation): Promise<User> {
+  const email = invitation.email.trim().toLowerCase();
+  if (await tx.db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst()) {
+    const message = 'Email already belongs to someone in the club.';
+    throw new Refusal(409, 'already_invited', message, { email: message });
+  }
+  const { role } = invitation;
+  const displayName = invitation.displayName || UNNAMED[role];
+  const user: User = { id: newId(), email, displayName, role, status: 'invited' };
+  await tx.db
+    .insertInto('users')
+    .values({ ...user, createdAt: stamp(tx), invitedAt: stamp(tx) })
+    .execute();
+
+  const club = await readClub(tx);
+  await queueEmail(tx, user.id, {
+    toUnprovenAddress: true,
+    subject: `You are invited to ${club.name}`,
+    text: [
+      `${club.name} has invited you to its club app.`,
+      `Sign in with this email address at ${siteUrl(tx.config)} and we will send you a code.`,
+      'If you were not expecting this, you can ignore it.',
+    ].join('\n\n'),
+  });
+  await recordAct(tx, { action: 'user.invited', actorId, target: { type: 'user', id: user.id }, detail: { role } });
+  await announceChange(tx);
+  return user;
+}

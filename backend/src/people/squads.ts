@@ -1,0 +1,114 @@
+import type { NewSquad, Squad, SquadChange, SquadQuery } from '@academy/contract/directory';
+import type { Paged } from '@academy/contract/http';
+import { checkChangesSquad, seesSquad } from '../access/people';
+import { guardianLinks } from '../access/recipients';
+import type { Viewer } from '../access/viewer';
+import { recordAct } from '../audit/record';
+import { among, groupBy, insertAll } from '../db/queries';
+import { newId, type Context } from '../platform/context';
+import { conflict, found, invalid } from '../platform/refusals';
+import { announceChange } from './announce';
+import { linkChanges, recordLinks, type LinkChanges } from './links';
+import { matchesSearch, pageByName } from './listing';
+
+async function visibleSquads(ctx: Context, viewer: Viewer): Promise<Squad[]> {
+  const squads = await ctx.db.selectFrom('squads').select(['id', 'name', 'ageGroup']).execute();
+  const links = await ctx.db
+    .selectFrom('squadCoaches')
+    .innerJoin('users', 'users.id', 'squadCoaches.userId')
+    .select(['squadId', 'id', 'displayName'])
+    .orderBy('id')
+    .execute();
+  const counts = await ctx.db
+    .selectFrom('children')
+    .select(({ fn }) => ['squadId', fn.countAll().as('players')])
+    .where('archivedAt', 'is', null)
+    .groupBy('squadId')
+    .execute();
+  const linksOf = groupBy(links, (link) => link.squadId);
+  const playersIn = new Map(counts.map((row) => [row.squadId, Number(row.players)]));
+  return squads
+    .filter((squad) => seesSquad(viewer, squad.id))
+    .map((squad) => {
+      const coaches = (linksOf.get(squad.id) ?? []).map(({ id, displayName }) => ({ id, displayName }));
+      return { ...squad, coachIds: coaches.map(({ id }) => id), coaches, playerCount: playersIn.get(squad.id) ?? 0 };
+    });
+}
+
+export async function listSquads(ctx: Context, viewer: Viewer, query: SquadQuery): Promise<Paged<Squad>> {
+  const matching = (await visibleSquads(ctx, viewer)).filter((squad) =>
+    matchesSearch(query.search, [squad.name, squad.ageGroup, ...squad.coaches.map((coach) => coach.displayName)]),
+  );
+  return pageByName(matching, query, (squad) => squad.name);
+}
+
+export async function readSquad(ctx: Context, viewer: Viewer, id: string): Promise<Squad> {
+  const squad = (await visibleSquads(ctx, viewer)).find((candidate) => candidate.id === id);
+  return found(squad, 'squad');
+}
+
+async function checkDetails(tx: Context, id: string, { name, coachIds }: NewSquad): Promise<void> {
+  const others = await tx.db.selectFrom('squads').select('name').where('id', '<>', id).execute();
+  if (others.some((other) => other.name.toLowerCase() === name.toLowerCase())) {
+    throw invalid('name', 'Squad name is already used by another squad.');
+  }
+  const staff = await tx.db
+    .selectFrom('users')
+    .select('id')
+    .where(among('id', coachIds))
+    .where('role', '<>', 'parent')
+    .execute();
+  if (staff.length < coachIds.length) throw invalid('coachIds', 'Coaches must have the coach or admin role.');
+}
+
+async function relink(tx: Context, actorId: string, squadId: string, changes: LinkChanges): Promise<void> {
+  await tx.db
+    .deleteFrom('squadCoaches')
+    .where('squadId', '=', squadId)
+    .where(among('userId', changes.removed))
+    .execute();
+  await insertAll(
+    tx.db,
+    'squadCoaches',
+    changes.added.map((userId) => ({ squadId, userId })),
+  );
+  await recordLinks(tx, 'coach', { actorId, target: { type: 'squad', id: squadId } }, changes);
+}
+
+export async function addSquad(tx: Context, viewer: Viewer, squad: NewSquad): Promise<Squad> {
+  const id = newId();
+  await checkDetails(tx, id, squad);
+  await insertAll(tx.db, 'squads', [{ id, name: squad.name, ageGroup: squad.ageGroup }]);
+  await recordAct(tx, { action: 'squad.added', actorId: viewer.id, target: { type: 'squad', id } });
+  await relink(tx, viewer.id, id, linkChanges([], squad.coachIds));
+  await announceChange(tx, squad.coachIds);
+  return readSquad(tx, viewer, id);
+}
+
+export async function changeSquad(tx: Context, viewer: Viewer, id: string, change: SquadChange): Promise<Squad> {
+  checkChangesSquad(viewer, id);
+  const before = await readSquad(tx, viewer, id);
+  const { name, ageGroup, coachIds } = { ...before, ...change };
+  await checkDetails(tx, id, { name, ageGroup, coachIds });
+  const edited = name !== before.name || ageGroup !== before.ageGroup;
+  const links = linkChanges(before.coachIds, coachIds);
+  if (!edited && links.added.length + links.removed.length === 0) return before;
+
+  await tx.db.updateTable('squads').set({ name, ageGroup }).where('id', '=', id).execute();
+  if (edited) await recordAct(tx, { action: 'squad.edited', actorId: viewer.id, target: { type: 'squad', id } });
+  await relink(tx, viewer.id, id, links);
+  const families = await guardianLinks(tx, { squadIds: [id] });
+  await announceChange(tx, [...before.coachIds, ...links.added, ...families.map((link) => link.userId)]);
+  return readSquad(tx, viewer, id);
+}
+
+export async function deleteSquad(tx: Context, viewer: Viewer, id: string): Promise<void> {
+  checkChangesSquad(viewer, id);
+  const { coachIds } = await readSquad(tx, viewer, id);
+  if (await tx.db.selectFrom('children').select('id').where('squadId', '=', id).executeTakeFirst()) {
+    throw conflict('squad_in_use', 'This squad still has children. Move them to another squad first.');
+  }
+  await tx.db.deleteFrom('squads').where('id', '=', id).execute();
+  await recordAct(tx, { action: 'squad.deleted', actorId: viewer.id, target: { type: 'squad', id } });
+  await announceChange(tx, coachIds);
+}

@@ -1,0 +1,113 @@
+import { object, string, type InferType } from 'yup';
+import { emailAddress, oneOf, optionalText, recordId, recordIds, requiredText, wholeNumber } from './fields';
+import { pageQuery } from './http';
+import { childName, ROLES, type ChildProfile, type SquadLabel, type User } from './people';
+import { displayName } from './preferences';
+
+export const MAX_GUARDIANS = 6;
+const MAX_COACHES = 20;
+
+const role = oneOf('Role', ROLES);
+const search = optionalText('Search', 254);
+
+export const invitation = object({ email: emailAddress(), role, displayName: optionalText('Name', 80) });
+export type Invitation = InferType<typeof invitation>;
+
+export const accountChange = object({
+  displayName: displayName.optional().min(1, '${path} is required.'),
+  role: role.optional(),
+  status: oneOf('Status', ['active', 'suspended'] as const).optional(),
+});
+export type AccountChange = InferType<typeof accountChange>;
+
+export const accountQuery = pageQuery.shape({ search, role: oneOf('Role', [...ROLES, 'staff'] as const).optional() });
+export type AccountQuery = InferType<typeof accountQuery>;
+
+const childFields = {
+  firstName: requiredText('First name', 40),
+  lastInitial: string()
+    .label('Last initial')
+    .trim()
+    .transform((value: unknown) => (typeof value === 'string' ? value.normalize().replace(/\.$/, '') : value))
+    .uppercase()
+    .matches(/^\p{L}$/u, {
+      message: '${path} must be one letter. The club does not keep surnames.',
+      excludeEmptyString: true,
+    })
+    .required(),
+  birthYear: wholeNumber('Birth year', 1990, 2100),
+  squadId: recordId('Squad'),
+  guardianIds: recordIds('Guardians', MAX_GUARDIANS),
+};
+
+export const newChild = object({ ...childFields, guardianIds: childFields.guardianIds.default([]) });
+export type NewChild = InferType<typeof newChild>;
+
+export const childChange = object({
+  firstName: childFields.firstName.optional().min(1, '${path} is required.'),
+  lastInitial: childFields.lastInitial.optional().min(1, '${path} is required.'),
+  birthYear: childFields.birthYear.optional(),
+  squadId: childFields.squadId.optional().min(1, '${path} is required.'),
+  guardianIds: childFields.guardianIds.optional(),
+});
+export type ChildChange = InferType<typeof childChange>;
+
+export const childQuery = pageQuery.shape({ search, squadId: recordId('Squad').optional() });
+export type ChildQuery = InferType<typeof childQuery>;
+
+const squadFields = {
+  name: requiredText('Squad name', 60),
+  ageGroup: requiredText('Age group', 20),
+  coachIds: recordIds('Coaches', MAX_COACHES),
+};
+
+export const newSquad = object({ ...squadFields, coachIds: squadFields.coachIds.default([]) });
+export type NewSquad = InferType<typeof newSquad>;
+
+export const squadChange = object({
+  name: squadFields.name.optional().min(1, '${path} is required.'),
+  ageGroup: squadFields.ageGroup.optional().min(1, '${path} is required.'),
+  coachIds: squadFields.coachIds.optional(),
+});
+export type SquadChange = InferType<typeof squadChange>;
+
+export const squadQuery = pageQuery.shape({ search });
+export type SquadQuery = InferType<typeof squadQuery>;
+
+export const clubDetails = object({ name: requiredText('Club name', 80), timeZone: requiredText('Time zone', 64) });
+export type ClubDetails = InferType<typeof clubDetails>;
+
+export const clubChange = object({
+  name: optionalText('Club name', 80).min(1, '${path} is required.'),
+  timeZone: optionalText('Time zone', 64),
+});
+export type ClubChange = InferType<typeof clubChange>;
+
+export interface NamedAdult {
+  id: string;
+  displayName: string;
+}
+
+/** A user as admins see them. */
+export interface Account extends User {
+  children: ChildProfile[];
+  coachedSquadIds: string[];
+}
+
+export interface Child extends ChildProfile {
+  guardianIds: string[];
+  guardians: NamedAdult[];
+  /** A guardian's name, for staff only, when another child in the squad would show alike. */
+  toldApartBy: string | null;
+}
+
+export interface Squad extends SquadLabel {
+  coachIds: string[];
+  coaches: NamedAdult[];
+  playerCount: number;
+}
+
+/** "Sam T.", or "Sam T. (Jo Tan)" where that alone would not say which. */
+export function distinctChildName(child: Pick<Child, 'firstName' | 'lastInitial' | 'toldApartBy'>): string {
+  return child.toldApartBy ? `${childName(child)} (${child.toldApartBy})` : childName(child);
+}

@@ -1,0 +1,52 @@
+import type { FeedbackVisibility } from '@academy/contract/feedback';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { among } from '../db/queries';
+import { ownChildIds } from './standing';
+import type { Viewer } from './viewer';
+
+interface Placed {
+  squadId: string;
+  archivedAt: string | null;
+}
+
+interface Authored extends Placed {
+  coachId: string | null;
+  visibility: FeedbackVisibility;
+}
+
+/** Admins oversee feedback, so they write none, even for a squad they are listed on. */
+function writableSquadIds(viewer: Viewer): string[] {
+  return viewer.role === 'coach' ? viewer.coachedSquadIds : [];
+}
+
+function inSquads(squadIds: string[]): Expression<SqlBool> {
+  return sql`(${among('children.squadId', squadIds)} and children."archivedAt" is null)`;
+}
+
+/** A condition on `children`: those whose shared feedback the viewer reads. */
+export function readablePlayers(viewer: Viewer): Expression<SqlBool> {
+  if (viewer.role === 'admin') return sql`1 = 1`;
+  return sql`(${among('children.id', ownChildIds(viewer))} or ${inSquads(viewer.coachedSquadIds)})`;
+}
+
+/** A condition on `feedback` joined to `children`. A draft is its author's alone, and only while they coach the child. */
+export function readableFeedback(viewer: Viewer): Expression<SqlBool> {
+  const ownNote = sql`feedback."coachId" = ${viewer.id} and ${inSquads(writableSquadIds(viewer))}`;
+  return sql`(${readablePlayers(viewer)} and (feedback.visibility = 'shared' or (${ownNote})))`;
+}
+
+export function writesFeedbackFor(viewer: Viewer, child: Placed): boolean {
+  return !child.archivedAt && writableSquadIds(viewer).includes(child.squadId);
+}
+
+export function editsFeedback(viewer: Viewer, note: Authored): boolean {
+  return note.coachId === viewer.id && writesFeedbackFor(viewer, note);
+}
+
+export function deletesFeedback(viewer: Viewer, note: Authored): boolean {
+  return note.visibility === 'shared' ? viewer.role === 'admin' : editsFeedback(viewer, note);
+}
+
+export function readsEarlierVersions(viewer: Viewer): boolean {
+  return viewer.role === 'admin';
+}

@@ -1,0 +1,40 @@
+import type { Feedback } from '@academy/contract/feedback';
+import { childName } from '@academy/contract/people';
+import { activeUserIds, coachIdsOf, guardianIdsOf } from '../access/recipients';
+import { queuePush } from '../outbox/pushes';
+import type { Context } from '../platform/context';
+
+async function readerIdsOf(tx: Context, childId: string): Promise<string[]> {
+  const child = await tx.db
+    .selectFrom('children')
+    .select('squadId')
+    .where('id', '=', childId)
+    .executeTakeFirstOrThrow();
+  return [
+    ...(await guardianIdsOf(tx, childId)),
+    ...(await coachIdsOf(tx, [child.squadId])),
+    ...(await activeUserIds(tx, 'admin')),
+  ];
+}
+
+/** Silently brings every reader's copy of a child's shared feedback up to date. */
+export async function resyncReaders(tx: Context, childId: string, alreadyTold: string[] = []): Promise<void> {
+  const readerIds = (await readerIdsOf(tx, childId)).filter((id) => !alreadyTold.includes(id));
+  await queuePush(tx, readerIds, { topic: 'feedback' });
+}
+
+/** The alert shows on a lock screen, so it holds nothing that the coach wrote, not even the title. */
+export async function announceShared(tx: Context, note: Feedback): Promise<void> {
+  const familyIds = (await guardianIdsOf(tx, note.childId)).filter((id) => id !== note.coachId);
+  await queuePush(tx, familyIds, {
+    topic: 'feedback',
+    subjectId: note.id,
+    childId: note.childId,
+    alert: {
+      title: `New feedback for ${childName(note.child)}`,
+      body: 'Open the app to read it together.',
+      path: `/feedback/${note.id}`,
+    },
+  });
+  await resyncReaders(tx, note.childId, familyIds);
+}

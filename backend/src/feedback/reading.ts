@@ -1,0 +1,76 @@
+import type { Feedback, FeedbackQuery, FeedbackVersion } from '@academy/contract/feedback';
+import type { Paged, PageQuery } from '@academy/contract/http';
+import { deletesFeedback, editsFeedback, readableFeedback, readsEarlierVersions } from '../access/feedback';
+import type { Viewer } from '../access/viewer';
+import { pastCursor, toPage } from '../db/queries';
+import type { Context } from '../platform/context';
+import { forbidden, found } from '../platform/refusals';
+import { toContent } from './content';
+
+/** Every read of a note comes through here, so none can skip the access rule. */
+async function findNotes(ctx: Context, viewer: Viewer, filter: FeedbackQuery & { id?: string }): Promise<Feedback[]> {
+  let query = ctx.db
+    .selectFrom('feedback')
+    .innerJoin('children', 'children.id', 'feedback.childId')
+    .leftJoin('users', 'users.id', 'feedback.coachId')
+    .leftJoin('events', 'events.id', 'feedback.eventId')
+    .selectAll('feedback')
+    .select(['firstName', 'lastInitial', 'squadId', 'archivedAt', 'displayName'])
+    .select(['events.title as eventTitle', 'events.startAt as eventStartAt'])
+    .where(readableFeedback(viewer))
+    .where(pastCursor(filter.cursor, 'desc', { 'feedback.datedAt': 'text', 'feedback.id': 'text' }))
+    .orderBy('feedback.datedAt', 'desc')
+    .orderBy('feedback.id', 'desc')
+    .limit(filter.limit);
+  if (filter.id !== undefined) query = query.where('feedback.id', '=', filter.id);
+  if (filter.childId) query = query.where('feedback.childId', '=', filter.childId);
+  if (filter.type) query = query.where('feedback.type', '=', filter.type);
+
+  return (await query.execute()).map((row) => ({
+    id: row.id,
+    childId: row.childId,
+    child: { firstName: row.firstName, lastInitial: row.lastInitial },
+    coachId: row.coachId,
+    coachName: row.displayName,
+    ...toContent(row),
+    event: row.eventTitle && row.eventStartAt ? { title: row.eventTitle, startAt: row.eventStartAt } : null,
+    stage: row.stage,
+    visibility: row.visibility,
+    sharedAt: row.visibility === 'shared' ? row.datedAt : null,
+    editedAt: row.editedAt,
+    datedAt: row.datedAt,
+    canEdit: editsFeedback(viewer, row),
+    canDelete: deletesFeedback(viewer, row),
+  }));
+}
+
+export async function listFeedback(ctx: Context, viewer: Viewer, query: FeedbackQuery): Promise<Paged<Feedback>> {
+  const notes = await findNotes(ctx, viewer, { ...query, limit: query.limit + 1 });
+  return toPage(notes, query.limit, (note) => [note.datedAt, note.id]);
+}
+
+export async function readFeedback(ctx: Context, viewer: Viewer, id: string): Promise<Feedback> {
+  const [note] = await findNotes(ctx, viewer, { id, limit: 1 });
+  return found(note, 'feedback');
+}
+
+export async function listVersions(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  { cursor, limit }: PageQuery,
+): Promise<Paged<FeedbackVersion>> {
+  const note = await readFeedback(ctx, viewer, id);
+  if (!readsEarlierVersions(viewer)) throw forbidden('Only a club admin can read earlier versions.');
+  const rows = await ctx.db
+    .selectFrom('feedbackVersions')
+    .selectAll()
+    .where('feedbackId', '=', note.id)
+    .where(pastCursor(cursor, 'desc', { replacedAt: 'text', id: 'text' }))
+    .orderBy('replacedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  const versions = rows.map((row) => ({ id: row.id, replacedAt: row.replacedAt, ...toContent(row) }));
+  return toPage(versions, limit, (version) => [version.replacedAt, version.id]);
+}

@@ -1,0 +1,109 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Feedback, FeedbackChange, NewFeedback } from '@academy/contract/feedback';
+import { visibleEvent } from '../access/events';
+import type { Viewer } from '../access/viewer';
+import { recordAct } from '../audit/record';
+import { withdrawPushes } from '../outbox/pushes';
+import { newId, stamp, type Context } from '../platform/context';
+import { conflict, forbidden, invalid } from '../platform/refusals';
+import { announceShared, resyncReaders } from './announce';
+import { toColumns } from './content';
+import { readPlayer } from './players';
+import { readFeedback } from './reading';
+
+/** The family reads the event's title on the note, so it has to be one of their own squad's. */
+async function checkLinkedEvent(tx: Context, viewer: Viewer, eventId: string, childId: string): Promise<void> {
+  await visibleEvent(tx, viewer, eventId);
+  const forChild = await tx.db
+    .selectFrom('eventSquads')
+    .innerJoin('children', 'children.squadId', 'eventSquads.squadId')
+    .select('eventId')
+    .where('eventId', '=', eventId)
+    .where('children.id', '=', childId)
+    .executeTakeFirst();
+  if (!forChild) throw invalid('eventId', 'Linked event must be one of this player’s squad’s events.');
+}
+
+function audit(tx: Context, viewer: Viewer, verb: 'shared' | 'edited' | 'deleted', note: Feedback): Promise<void> {
+  return recordAct(tx, {
+    action: `feedback.${verb}`,
+    actorId: viewer.id,
+    target: { type: 'feedback', id: note.id },
+    detail: { childId: note.childId },
+  });
+}
+
+/** Ends a write to a note that the family had not seen before it. */
+async function finishUnseen(tx: Context, viewer: Viewer, id: string): Promise<Feedback> {
+  const note = await readFeedback(tx, viewer, id);
+  if (note.visibility === 'shared') {
+    await announceShared(tx, note);
+    await audit(tx, viewer, 'shared', note);
+  }
+  return note;
+}
+
+export async function createFeedback(tx: Context, viewer: Viewer, input: NewFeedback): Promise<Feedback> {
+  const player = await readPlayer(tx, viewer, input.childId);
+  if (!player.canWrite) throw forbidden('Only a coach of this player’s squad can write their feedback.');
+  const eventId = input.eventId || null;
+  if (eventId) await checkLinkedEvent(tx, viewer, eventId, player.id);
+  const id = newId();
+  await tx.db
+    .insertInto('feedback')
+    .values({
+      id,
+      childId: player.id,
+      coachId: viewer.id,
+      stage: player.stage,
+      visibility: input.visibility,
+      datedAt: stamp(tx),
+      ...toColumns({ ...input, eventId }),
+    })
+    .execute();
+  return finishUnseen(tx, viewer, id);
+}
+
+export async function changeFeedback(
+  tx: Context,
+  viewer: Viewer,
+  id: string,
+  change: FeedbackChange,
+): Promise<Feedback> {
+  const note = await readFeedback(tx, viewer, id);
+  if (!note.canEdit) throw forbidden('Only the coach who wrote this feedback can change it.');
+  const eventId = change.eventId === undefined ? note.eventId : change.eventId || null;
+  if (eventId && eventId !== note.eventId) await checkLinkedEvent(tx, viewer, eventId, note.childId);
+  const content = toColumns({ ...note, ...change, eventId });
+  const update = tx.db.updateTable('feedback').where('id', '=', id).set(content);
+
+  if (note.visibility === 'draft') {
+    await update.set({ visibility: change.visibility ?? 'draft', datedAt: stamp(tx) }).execute();
+    return finishUnseen(tx, viewer, id);
+  }
+  if (change.visibility === 'draft') {
+    throw conflict('already_shared', 'This feedback has been shared, so it cannot go back to being a draft.');
+  }
+  const earlier = toColumns(note);
+  if (isDeepStrictEqual(content, earlier)) return note;
+
+  const now = stamp(tx);
+  await tx.db
+    .insertInto('feedbackVersions')
+    .values({ id: newId(), feedbackId: id, replacedAt: now, ...earlier })
+    .execute();
+  await update.set({ editedAt: now }).execute();
+  await resyncReaders(tx, note.childId);
+  await audit(tx, viewer, 'edited', note);
+  return readFeedback(tx, viewer, id);
+}
+
+export async function deleteFeedback(tx: Context, viewer: Viewer, id: string): Promise<void> {
+  const note = await readFeedback(tx, viewer, id);
+  if (!note.canDelete) throw forbidden('Only a club admin can delete shared feedback.');
+  await tx.db.deleteFrom('feedback').where('id', '=', id).execute();
+  if (note.visibility === 'draft') return;
+  await withdrawPushes(tx, id);
+  await resyncReaders(tx, note.childId);
+  await audit(tx, viewer, 'deleted', note);
+}

@@ -1,0 +1,52 @@
+import { timeOrderProblem, type ClubEvent, type EventChange, type NewEvent } from '@academy/contract/events';
+import { assertSchedulesFor, visibleEvent, type StoredEvent } from '../access/events';
+import type { Viewer } from '../access/viewer';
+import { recordAct } from '../audit/record';
+import { among, insertAll } from '../db/queries';
+import { newId, stamp, type Context } from '../platform/context';
+import { conflict, invalid } from '../platform/refusals';
+import { readEvent } from './agenda';
+import { tellOfEvent } from './notices';
+
+async function store(tx: Context, viewer: Viewer, event: StoredEvent): Promise<void> {
+  const { squadIds, ...columns } = event;
+  assertSchedulesFor(viewer, squadIds);
+  const problem = timeOrderProblem(event);
+  if (problem) throw invalid(problem.field, problem.message);
+  const squads = await tx.db.selectFrom('squads').select('id').where(among('id', squadIds)).execute();
+  if (squads.length < squadIds.length) throw invalid('squadIds', 'Squads: one of them no longer exists.');
+
+  const row = { ...columns, updatedAt: stamp(tx) };
+  await tx.db
+    .insertInto('events')
+    .values(row)
+    .onConflict((existing) => existing.column('id').doUpdateSet(row))
+    .execute();
+  await tx.db.deleteFrom('eventSquads').where('eventId', '=', event.id).execute();
+  const links = squadIds.map((squadId) => ({ eventId: event.id, squadId }));
+  await insertAll(tx.db, 'eventSquads', links);
+}
+
+export async function addEvent(tx: Context, viewer: Viewer, details: NewEvent): Promise<ClubEvent> {
+  const event: StoredEvent = { ...details, id: newId(), status: 'scheduled', createdBy: viewer.id, revision: 1 };
+  await store(tx, viewer, event);
+  await tellOfEvent(tx, null, event);
+  return readEvent(tx, viewer, event.id);
+}
+
+export async function changeEvent(tx: Context, viewer: Viewer, id: string, change: EventChange): Promise<ClubEvent> {
+  const before = await visibleEvent(tx, viewer, id);
+  assertSchedulesFor(viewer, before.squadIds);
+  if (before.status === 'cancelled') {
+    if (change.status === 'cancelled') return readEvent(tx, viewer, id);
+    throw conflict('event_cancelled', 'This event is cancelled and cannot be changed. Add a new one instead.');
+  }
+  const given = Object.fromEntries(Object.entries(change).filter(([, value]) => value !== undefined));
+  const after: StoredEvent = { ...before, ...given, revision: before.revision + 1 };
+  await store(tx, viewer, after);
+  if (after.status === 'cancelled') {
+    await recordAct(tx, { action: 'event.cancelled', actorId: viewer.id, target: { type: 'event', id } });
+  }
+  await tellOfEvent(tx, before, after);
+  return readEvent(tx, viewer, id);
+}

@@ -11,7 +11,7 @@ import { deriveKeys } from './platform/keys';
 import { createLogger } from './platform/logger';
 
 /** Parts that only code can replace: no setting reaches them. */
-export interface ClubParts extends Partial<Pick<Context, 'now' | 'newCode' | 'live' | 'wake'>> {
+export interface ClubParts extends Partial<Pick<Context, 'now' | 'newCode' | 'standingCode' | 'live' | 'wake'>> {
   logTo?: DestinationStream;
 }
 
@@ -28,6 +28,7 @@ export async function openClub(config: Config, parts: ClubParts = {}): Promise<{
     keys: deriveKeys(loadClubKey(config.dataDir)),
     now: parts.now ?? Date.now,
     newCode: parts.newCode ?? (() => String(randomInt(1_000_000)).padStart(6, '0')),
+    standingCode: parts.standingCode,
     live: parts.live ?? { emit: () => undefined, closeSignIns: () => undefined },
     wake: parts.wake ?? (() => undefined),
     afterCommit: (action) => action(),

@@ -1,19 +1,74 @@
-import { object, type InferType } from 'yup';
+import { object, string, type InferType } from 'yup';
 import { emailAddress, optionalText, requiredText } from './fields';
 import type { Me } from './people';
+import { displayName } from './preferences';
+
+export const CODE_LIFE_MIN = 10;
+export const MIN_PASSWORD_LENGTH = 15;
+export const MAX_PASSWORD_LENGTH = 128;
+
+const emailedCode = string()
+  .label('Code')
+  .transform((value: unknown) => (typeof value === 'string' ? value.replace(/[\s-]/g, '') : value))
+  .matches(/^\d{6}$/, 'Code must be the six digits from the email.');
 
 export const codeRequest = object({ email: emailAddress() });
 
-export const codeAnswer = object({ email: emailAddress(), code: requiredText('Code', 20) });
+export const codeAnswer = object({ email: emailAddress(), code: emailedCode.required() });
 export type CodeAnswer = InferType<typeof codeAnswer>;
+
+// A password is never trimmed, and its length is counted in characters and not in UTF-16 units.
+const password = string()
+  .label('Password')
+  .required()
+  .test(
+    'longest',
+    `Password must be at most ${MAX_PASSWORD_LENGTH} characters.`,
+    (value) => !value || [...value].length <= MAX_PASSWORD_LENGTH,
+  );
+
+export const passwordAnswer = object({ email: emailAddress(), password });
+export type PasswordAnswer = InferType<typeof passwordAnswer>;
+
+export const passwordChange = object({
+  password: password.test(
+    'shortest',
+    `Password must be at least ${MIN_PASSWORD_LENGTH} characters.`,
+    (value) => !value || [...value].length >= MIN_PASSWORD_LENGTH,
+  ),
+  code: emailedCode,
+});
+export type PasswordChange = InferType<typeof passwordChange>;
+
+export interface PasswordStatus {
+  isSet: boolean;
+  /** False only just after signing in with a code. */
+  needsCode: boolean;
+}
 
 export const refreshRequest = object({ refreshToken: optionalText('Refresh token', 200) });
 
-/** The web app sends this header to get its refresh token as a cookie and not in the body. */
+/** The web app sends this header, as `keep` or `session`, to get its refresh token as a cookie and not in the body. */
 export const COOKIE_MODE_HEADER = 'x-refresh-cookie';
 
 export interface SignedIn {
   accessToken: string;
   refreshToken?: string;
   user: Me;
+}
+
+export const setupLink = object({ token: requiredText('Setup link', 200) });
+
+export const clubSetup = object({
+  clubName: requiredText('Club name', 80),
+  timeZone: requiredText('Time zone', 64),
+  displayName,
+  email: emailAddress(),
+});
+export type ClubSetup = InferType<typeof clubSetup>;
+
+export const setupRequest = clubSetup.concat(setupLink);
+
+export interface SetupChoices {
+  timeZones: string[];
 }

@@ -54,10 +54,6 @@ export interface Me extends User {
   squads: SquadLabel[];
   coachedSquadIds: string[];
   club: ClubProfile;
-  /** What has to be done before the server answers anything but the user's own account. */
-  mustEnrolTwoStep: boolean;
-  /** Whether first-run has to show the club's rules. */
-  mustAcceptRules: boolean;
 }
 
 /** The only form in which a child is ever named: "Maya O." */

@@ -1,13 +1,10 @@
-import { forbidden, Refusal } from '../platform/refusals';
+import { forbidden } from '../platform/refusals';
 import type { Viewer } from './viewer';
 
-/** Who may call a route or send a socket event. `enrolling` also admits someone who has yet to set up two-step. */
-export type Admits = 'enrolling' | 'members' | 'staff' | 'admins';
+/** Who may call a route or send a socket event. */
+export type Admits = 'members' | 'staff' | 'admins';
 
 export function admit(viewer: Viewer, admits: Admits): void {
-  if (viewer.mustEnrolTwoStep && admits !== 'enrolling') {
-    throw new Refusal(403, 'two_step_required', 'Set up two-step sign-in to continue.');
-  }
   if (admits === 'staff' && viewer.role === 'parent') throw forbidden('Only coaches and admins can do that.');
   if (admits === 'admins' && viewer.role !== 'admin') throw forbidden('Only a club admin can do that.');
 }

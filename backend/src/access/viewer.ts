@@ -1,7 +1,6 @@
 import { hash } from 'node:crypto';
 import type { Role } from '@academy/contract/people';
 import { sql } from 'kysely';
-import type { Bit } from '../db/columns';
 import { stamp, type Context } from '../platform/context';
 import { unauthenticated } from '../platform/refusals';
 
@@ -10,7 +9,6 @@ export interface Viewer {
   id: string;
   signInId: string;
   role: Role;
-  mustEnrolTwoStep: boolean;
   /** Their own children, whatever their role. Archived children are left out. */
   children: { id: string; squadId: string }[];
   coachedSquadIds: string[];
@@ -20,8 +18,6 @@ interface ViewerRow {
   id: string;
   signInId: string;
   role: Role;
-  twoStepEnrolledAt: string | null;
-  coachesNeedTwoStep: Bit;
   childId: string | null;
   squadId: string | null;
   coachedSquadId: string | null;
@@ -34,11 +30,10 @@ export function tokenHash(token: string): string {
 
 async function readViewer(ctx: Context, signInId: ReturnType<typeof sql>): Promise<Viewer> {
   const { rows } = await sql<ViewerRow>`
-    select u.id, s.id as "signInId", u.role, u."twoStepEnrolledAt", club."coachesNeedTwoStep",
+    select u.id, s.id as "signInId", u.role,
       c.id as "childId", c."squadId", k."squadId" as "coachedSquadId"
     from "signIns" s
     join users u on u.id = s."userId" and u.status = 'active'
-    join club on club.id = 1
     left join guardianships g on g."userId" = u.id
     left join children c on c.id = g."childId" and c."archivedAt" is null
     left join "squadCoaches" k on k."userId" = u.id and u.role <> 'parent'
@@ -47,13 +42,10 @@ async function readViewer(ctx: Context, signInId: ReturnType<typeof sql>): Promi
   if (!user) throw unauthenticated();
 
   const children = new Map(rows.flatMap(({ childId, squadId }) => (childId && squadId ? [[childId, squadId]] : [])));
-  const needsTwoStep =
-    user.role === 'admin' ? ctx.config.publicUrl !== null : user.role === 'coach' && user.coachesNeedTwoStep === 1;
   return {
     id: user.id,
     signInId: user.signInId,
     role: user.role,
-    mustEnrolTwoStep: needsTwoStep && !user.twoStepEnrolledAt,
     children: [...children].map(([id, squadId]) => ({ id, squadId })),
     coachedSquadIds: [...new Set(rows.flatMap((row) => row.coachedSquadId ?? []))],
   };

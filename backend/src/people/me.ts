@@ -11,23 +11,19 @@ import type { Context } from '../platform/context';
 export async function readMe(ctx: Context, viewer: Viewer): Promise<Me> {
   const { db } = ctx;
   const user = await db.selectFrom('users').selectAll().where('id', '=', viewer.id).executeTakeFirstOrThrow();
-  const club = await db.selectFrom('club').select(['name', 'timeZone', 'rulesVersion']).executeTakeFirstOrThrow();
+  const club = await db.selectFrom('club').select(['name', 'timeZone']).executeTakeFirstOrThrow();
   const devices = await db.selectFrom('signIns').select('pushToken').where('userId', '=', viewer.id).execute();
-  // Until two-step is set up, the first factor alone shows nothing of the club.
-  const admitted = !viewer.mustEnrolTwoStep;
   const children = await db
     .selectFrom('children')
     .select(['id', 'firstName', 'lastInitial', 'birthYear', 'squadId'])
-    .where(among('id', admitted ? ownChildIds(viewer) : []))
+    .where(among('id', ownChildIds(viewer)))
     .orderBy('firstName')
     .orderBy('id')
     .execute();
   const squads = await db
     .selectFrom('squads')
     .select(['id', 'name', 'ageGroup'])
-    .$if(viewer.role !== 'admin' || !admitted, (all) =>
-      all.where(among('id', admitted ? followedSquadIds(viewer) : [])),
-    )
+    .$if(viewer.role !== 'admin', (all) => all.where(among('id', followedSquadIds(viewer))))
     .execute();
 
   return {
@@ -50,8 +46,6 @@ export async function readMe(ctx: Context, viewer: Viewer): Promise<Me> {
     squads: squads.sort((a, b) => naturalOrder(a.name, b.name)),
     coachedSquadIds: viewer.coachedSquadIds,
     club: { name: club.name, zone: describeZone(club.timeZone, ctx.now()) },
-    mustEnrolTwoStep: viewer.mustEnrolTwoStep,
-    mustAcceptRules: user.acceptedRulesVersion < club.rulesVersion,
   };
 }
 

@@ -22,6 +22,8 @@ export interface Context {
   now(): number;
   /** Makes a sign-in code. */
   newCode(): string;
+  /** A code that works without being asked for. Only the demo has one, and no setting reaches it. */
+  standingCode?: string;
   /** Runs once the open transaction has committed, or at once outside one. */
   afterCommit(action: () => void): void;
   /** Asks for a job to run now and not at its next turn. */

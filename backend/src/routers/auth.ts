@@ -1,18 +1,58 @@
-import { COOKIE_MODE_HEADER, refreshRequest, type SignedIn } from '@academy/contract/auth';
-import { viewerOfSignIn } from '../access/viewer';
-import { refreshSignIn } from '../auth/signIns';
+import { CODE_LIFE_MIN, codeAnswer, codeRequest, passwordAnswer, refreshRequest } from '@academy/contract/auth';
+import type { FastifyRequest } from 'fastify';
+import { enterWithCode, enterWithPassword, requestCode, type Entrant } from '../auth/entry';
+import { dropRefreshCookie, handOver, isFromBrowser, refreshCookie } from '../auth/handOver';
+import { refreshSignIn, signOut } from '../auth/signIns';
+import { readClub } from '../club/profile';
 import { route } from '../http/route';
-import { readMe } from '../people/me';
+
+const countingFailures = { admits: 'anyone', ownTransaction: true } as const;
+
+function entrant(request: FastifyRequest, email: string): Entrant {
+  return { email, network: request.ip, inBrowser: isFromBrowser(request) };
+}
 
 export const authRoutes = [
+  route('GET /auth/club', { summary: 'Read the name on the sign-in screen', admits: 'anyone' }, async ({ ctx }) => ({
+    name: (await readClub(ctx)).name,
+  })),
+  route(
+    'POST /auth/request-code',
+    { summary: 'Ask for a sign-in code by email', ...countingFailures, body: codeRequest },
+    async ({ ctx, body, request }) => {
+      await requestCode(ctx, entrant(request, body.email));
+      return { expiresInMin: CODE_LIFE_MIN };
+    },
+  ),
+  route(
+    'POST /auth/verify-code',
+    { summary: 'Sign in with an emailed code', ...countingFailures, body: codeAnswer },
+    async ({ ctx, body, request, reply }) =>
+      handOver(ctx, reply, await enterWithCode(ctx, entrant(request, body.email), body.code)),
+  ),
+  route(
+    'POST /auth/login',
+    { summary: 'Sign in with a password', ...countingFailures, body: passwordAnswer },
+    async ({ ctx, body, request, reply }) =>
+      handOver(ctx, reply, await enterWithPassword(ctx, entrant(request, body.email), body.password)),
+  ),
   route(
     'POST /auth/refresh',
-    { summary: 'Trade a refresh token for new tokens', admits: 'anyone', body: refreshRequest },
-    async ({ ctx, body, request }): Promise<SignedIn> => {
-      const inBrowser = COOKIE_MODE_HEADER in request.headers;
-      const tokens = await refreshSignIn(ctx, (inBrowser ? request.cookies.refresh : body.refreshToken) ?? '');
-      const user = await readMe(ctx, await viewerOfSignIn(ctx, tokens.signInId));
-      return { accessToken: tokens.accessToken, refreshToken: inBrowser ? undefined : tokens.refreshToken, user };
+    { summary: 'Trade a refresh token for new tokens', ...countingFailures, body: refreshRequest },
+    async ({ ctx, body, request, reply }) => {
+      const token = isFromBrowser(request) ? refreshCookie(request) : body.refreshToken;
+      return handOver(ctx, reply, await refreshSignIn(ctx, token ?? ''));
+    },
+  ),
+  route(
+    'POST /auth/logout',
+    { summary: 'End this sign-in', admits: 'anyone', body: refreshRequest },
+    async ({ ctx, body, request, reply }) => {
+      await signOut(ctx, {
+        accessToken: request.headers.authorization?.split(' ')[1],
+        refreshTokens: [body.refreshToken, refreshCookie(request)].flatMap((token) => token ?? []),
+      });
+      dropRefreshCookie(ctx, reply);
     },
   ),
 ];

@@ -3,7 +3,7 @@ import { route } from '../http/route';
 import { changePreferences, readMe } from '../people/me';
 
 export const meRoutes = [
-  route('GET /users/me', { summary: 'Read your own account', admits: 'enrolling' }, ({ ctx, viewer }) =>
+  route('GET /users/me', { summary: 'Read your own account', admits: 'members' }, ({ ctx, viewer }) =>
     readMe(ctx, viewer),
   ),
   route(

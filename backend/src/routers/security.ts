@@ -1,3 +1,14 @@
-import type { Route } from '../http/route';
+import { passwordChange } from '@academy/contract/auth';
+import { readPasswordStatus, setPassword } from '../auth/passwords';
+import { route } from '../http/route';
 
-export const securityRoutes: Route[] = [];
+export const securityRoutes = [
+  route('GET /auth/password', { summary: 'See whether you have a password', admits: 'members' }, ({ ctx, viewer }) =>
+    readPasswordStatus(ctx, viewer),
+  ),
+  route(
+    'PUT /auth/password',
+    { summary: 'Set your password', admits: 'members', body: passwordChange, ownTransaction: true },
+    ({ ctx, viewer, body, request }) => setPassword(ctx, viewer, request.ip, body),
+  ),
+];

@@ -1,3 +1,16 @@
-import type { Route } from '../http/route';
+import { setupLink, setupRequest } from '@academy/contract/auth';
+import { handOver, isFromBrowser } from '../auth/handOver';
+import { readSetupChoices, setUpClub } from '../auth/setup';
+import { route } from '../http/route';
 
-export const setupRoutes: Route[] = [];
+export const setupRoutes = [
+  route('GET /setup', { summary: 'Check a setup link', admits: 'anyone', query: setupLink }, ({ ctx, query }) =>
+    readSetupChoices(ctx, query.token),
+  ),
+  route(
+    'POST /setup',
+    { summary: 'Name the club and become its first admin', admits: 'anyone', body: setupRequest, status: 201 },
+    async ({ ctx, body, request, reply }) =>
+      handOver(ctx, reply, await setUpClub(ctx, body, { inBrowser: isFromBrowser(request) })),
+  ),
+];

@@ -73,7 +73,7 @@ export async function startClub({ config = {}, parts = {}, startAt = undefined, 
   async function addUser(role, columns = {}) {
     const id = newId();
     const now = stamp(ctx);
-    const known = { status: 'active', createdAt: now, emailProvenAt: now, acceptedRulesVersion: 1 };
+    const known = { status: 'active', createdAt: now, emailProvenAt: now };
     const row = { id, role, email: `${id}@example.org`, displayName: `Test ${role}`, ...known, ...columns };
     await ctx.db.insertInto('users').values(row).execute();
     return signIn(id);

@@ -10,10 +10,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('id', 'integer', primary)
     .addColumn('name', 'text', defaulting('Football Academy'))
     .addColumn('timeZone', 'text', defaulting('Europe/London'))
-    .addColumn('rules', 'text', defaulting(''))
-    .addColumn('rulesVersion', 'integer', defaulting(1))
     .addColumn('welfareContact', 'text', defaulting(''))
-    .addColumn('coachesNeedTwoStep', 'integer', defaulting(0))
     .execute();
   await sql`insert into club (id) values (1)`.execute(db);
 
@@ -28,8 +25,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('invitedAt', 'text')
     .addColumn('emailProvenAt', 'text')
     .addColumn('lastSignInAt', 'text')
-    .addColumn('twoStepEnrolledAt', 'text')
-    .addColumn('acceptedRulesVersion', 'integer', defaulting(0))
     .addColumn('deletionRequestedAt', 'text')
     .addColumn('reminderLeadMin', 'integer', defaulting(120))
     .addColumn('remindersEnabled', 'integer', defaulting(1))

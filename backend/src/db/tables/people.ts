@@ -11,10 +11,7 @@ export interface PeopleTables {
     id: number;
     name: string;
     timeZone: string;
-    rules: string;
-    rulesVersion: number;
     welfareContact: string;
-    coachesNeedTwoStep: Bit;
   };
   users: {
     id: string;
@@ -28,8 +25,6 @@ export interface PeopleTables {
     /** Set by a sign-in with an emailed code, and cleared when the address is corrected. */
     emailProvenAt: Instant | null;
     lastSignInAt: Instant | null;
-    twoStepEnrolledAt: Instant | null;
-    acceptedRulesVersion: Generated<number>;
     deletionRequestedAt: Instant | null;
     reminderLeadMin: Generated<number>;
     remindersEnabled: Generated<Bit>;

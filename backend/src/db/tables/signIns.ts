@@ -8,9 +8,18 @@ export interface SignInTables {
     userId: string;
     inBrowser: Bit;
     pushToken: string | null;
+    /** The hash of the part that all its refresh tokens share, by which a spent one is recognised. */
+    lineageHash: string;
     refreshHash: string;
+    /** When it began with an emailed code, which for a short while lets it set a password. */
+    codeUsedAt: Instant | null;
     createdAt: Instant;
     expiresAt: Instant;
   };
   accessTokens: { hash: string; signInId: string; expiresAt: Instant };
+  /** `networkKey` stands for the network address that asked for it. */
+  signInCodes: { id: string; userId: string; networkKey: string; hash: string; triesLeft: number; expiresAt: Instant };
+  passwords: { userId: string; hash: string };
+  /** Counts that lapse. Keys are keyed hashes, so the table holds no email or network address. */
+  throttles: { key: string; count: number; lapsesAt: Instant };
 }

@@ -1,0 +1,115 @@
+import { recordAct } from '../audit/record';
+import { stamp, write, type Context } from '../platform/context';
+import { invalid, Refusal } from '../platform/refusals';
+import { emailCode, redeemCode, wrongCode } from './codes';
+import { passwordMatches, storedPassword } from './passwords';
+import { startSignIn, type Tokens } from './signIns';
+import { forgiveAttempt, spendAttempt, tally, waitFor, type Caller } from './throttles';
+
+export interface Entrant extends Caller {
+  inBrowser: boolean;
+}
+
+type Method = 'code' | 'password';
+
+/** Commits before it refuses, so that a failure is counted and recorded. */
+async function decide<Result>(ctx: Context, work: (tx: Context) => Promise<Result | Refusal>): Promise<Result> {
+  const outcome = await write(ctx, work);
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}
+
+/** The member's id, or why they may not enter. Null hides the reason from a network that has tried too many emails. */
+async function findMember(tx: Context, caller: Caller): Promise<string | Refusal | null> {
+  const user = await tx.db
+    .selectFrom('users')
+    .select(['id', 'status'])
+    .where('email', '=', caller.email)
+    .executeTakeFirst();
+  if (user && user.status !== 'suspended') return user.id;
+  if ((await waitFor(tx, 'unknownEmail', caller)) > 0) return null;
+  await tally(tx, 'unknownEmail', caller);
+  await recordFailure(tx, user?.id ?? null, user ? 'suspended' : 'not_invited');
+  return user
+    ? new Refusal(403, 'suspended', 'This account is suspended. Contact the club.')
+    : new Refusal(403, 'not_invited', 'Ask the club for an invite.');
+}
+
+function recordFailure(tx: Context, userId: string | null, reason: string): Promise<void> {
+  const target = userId ? ({ type: 'user', id: userId } as const) : undefined;
+  return recordAct(tx, { action: 'sign_in.failed', actorId: null, target, detail: { reason } });
+}
+
+async function letIn(tx: Context, id: string, entrant: Entrant, method: Method): Promise<Tokens> {
+  await tx.db
+    .updateTable('users')
+    .set({ status: 'active', lastSignInAt: stamp(tx) })
+    .where('id', '=', id)
+    .execute();
+  await forgiveAttempt(tx, `${method}Guess`, entrant);
+  await tally(tx, 'signIn', entrant);
+  await recordAct(tx, { action: 'sign_in.started', actorId: id, target: { type: 'user', id }, detail: { method } });
+  return startSignIn(tx, id, entrant);
+}
+
+async function proveAddress(tx: Context, userId: string): Promise<void> {
+  const newlyProven = await tx.db
+    .updateTable('users')
+    .set({ emailProvenAt: stamp(tx) })
+    .where('id', '=', userId)
+    .where('emailProvenAt', 'is', null)
+    .returning('id')
+    .executeTakeFirst();
+  // Any password dates from before the address was corrected.
+  if (newlyProven) await tx.db.deleteFrom('passwords').where('userId', '=', userId).execute();
+}
+
+export function requestCode(ctx: Context, caller: Caller): Promise<void> {
+  return decide(ctx, async (tx) => {
+    const member = await findMember(tx, caller);
+    if (member instanceof Refusal) return member;
+    if (!tx.standingCode) await spendAttempt(tx, 'codeRequest', caller);
+    return member ? emailCode(tx, member, caller) : undefined;
+  });
+}
+
+export function enterWithCode(ctx: Context, entrant: Entrant, code: string): Promise<Tokens> {
+  return decide(ctx, async (tx) => {
+    const member = await findMember(tx, entrant);
+    if (member instanceof Refusal) return member;
+    await spendAttempt(tx, 'codeGuess', entrant);
+    if (!member) return wrongCode();
+    if (!(await redeemCode(tx, member, entrant, code))) {
+      await recordFailure(tx, member, 'wrong_code');
+      return wrongCode();
+    }
+    await proveAddress(tx, member);
+    await forgiveAttempt(tx, 'codeRequest', entrant);
+    const tokens = await letIn(tx, member, entrant, 'code');
+    await tx.db
+      .updateTable('signIns')
+      .set({ codeUsedAt: stamp(tx) })
+      .where('id', '=', tokens.signInId)
+      .execute();
+    return tokens;
+  });
+}
+
+export async function enterWithPassword(ctx: Context, entrant: Entrant, password: string): Promise<Tokens> {
+  // The attempt is counted before the slow check, so guesses sent together cannot pass the limit.
+  const stored = await decide(ctx, async (tx) => {
+    const member = await findMember(tx, entrant);
+    if (member instanceof Refusal) return member;
+    await spendAttempt(tx, 'passwordGuess', entrant);
+    return member ? storedPassword(tx, member) : undefined;
+  });
+  const matches = await passwordMatches(stored, password);
+  return decide(ctx, async (tx) => {
+    const member = await findMember(tx, entrant);
+    if (member instanceof Refusal) return member;
+    if (member && matches && stored === (await storedPassword(tx, member)))
+      return letIn(tx, member, entrant, 'password');
+    if (member) await recordFailure(tx, member, 'wrong_password');
+    return invalid('password', 'That password is not right. If you have forgotten it or never set one, use a code.');
+  });
+}

@@ -5,4 +5,3 @@ import { dirname, join } from 'node:path';
 const packageRoot = dirname(createRequire(import.meta.url).resolve('football-academy-family/package.json'));
 
 export const WEB_DIR = join(packageRoot, 'dist', 'web');
-export const SERVER_DIR = join(packageRoot, 'dist', 'server');

@@ -1,0 +1,3 @@
+import 'expo-router/entry';
+// A background launch draws no screen, so its task has to be defined here.
+import './src/push/backgroundSync';

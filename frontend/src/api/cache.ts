@@ -1,0 +1,37 @@
+import type { Topic } from '@academy/contract/pushes';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { onSignOut } from '@/session/store';
+import { useReachability } from './reachability';
+
+export type CacheKey = readonly [Topic, ...unknown[]];
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // Offline, a request fails at once and says so, where by default it would wait unseen.
+    queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, gcTime: Infinity },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+const listeners = new Set<(topic: Topic) => void>();
+
+/** Hears of every refresh, whether a write or a push caused it. Answers with the way to stop. */
+export function onTopicRefreshed(listener: (topic: Topic) => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+/** Refetches what is on screen for these topics. After a change of `access`, what is off screen is dropped too. */
+export async function refreshTopics(...topics: Topic[]): Promise<void> {
+  for (const topic of topics) for (const listener of listeners) listener(topic);
+  if (topics.includes('access')) {
+    queryClient.removeQueries({ type: 'inactive' });
+    return queryClient.invalidateQueries();
+  }
+  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => topics.includes(queryKey[0] as Topic) });
+}
+
+onSignOut(() => queryClient.clear());
+AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+useReachability.subscribe(({ connected }) => onlineManager.setOnline(connected));

@@ -1,0 +1,42 @@
+import { RETRY_KEY_HEADER } from '@academy/contract/http';
+import { isAxiosError, type AxiosRequestConfig } from 'axios';
+import { accessToken, renewAccessToken } from '@/session/tokens';
+import { refusalOf } from './failures';
+import { send } from './transport';
+
+async function authorised<Answer>(request: AxiosRequestConfig): Promise<Answer> {
+  const sendWith = (token: string): Promise<Answer> =>
+    send({ ...request, headers: { ...request.headers, authorization: `Bearer ${token}` } });
+  const token = await accessToken();
+  try {
+    return await sendWith(token);
+  } catch (error) {
+    if (!isAxiosError(error) || error.response?.status !== 401) throw error;
+    return sendWith(await renewAccessToken(token));
+  }
+}
+
+/** The last write, if it may have landed unheard. Sending it again reuses its key, so it takes effect once. */
+let unanswered: { signature: string; key: string } | null = null;
+
+async function change<Answer>(method: string, url: string, data?: object): Promise<Answer> {
+  const signature = JSON.stringify([method, url, data]);
+  const key = unanswered?.signature === signature ? unanswered.key : `${Date.now()}-${Math.random()}`;
+  unanswered = null;
+  try {
+    return await authorised({ method, url, data: data ?? {}, headers: { [RETRY_KEY_HEADER]: key } });
+  } catch (error) {
+    if (!refusalOf(error)) unanswered = { signature, key };
+    throw error;
+  }
+}
+
+export const api = {
+  get: <Answer>(url: string, params?: object): Promise<Answer> => authorised({ url, params }),
+  post: <Answer>(url: string, data?: object): Promise<Answer> => change('POST', url, data),
+  put: <Answer>(url: string, data?: object): Promise<Answer> => change('PUT', url, data),
+  patch: <Answer>(url: string, data?: object): Promise<Answer> => change('PATCH', url, data),
+  delete: (url: string): Promise<void> => change('DELETE', url),
+  /** For uploads and downloads. */
+  request: authorised,
+};

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type Glyph } from './Icon';
+import { Row } from './Stack';
+import { corner, space, tones, type Tone } from './theme';
+import { Words } from './Words';
+
+interface NoticeProps {
+  message: string;
+  tone?: Tone;
+  icon?: Glyph;
+  action?: ReactNode;
+  testID?: string;
+}
+
+export function Notice({ message, tone = 'neutral', icon = 'info', action, testID }: NoticeProps): ReactElement {
+  const { ink, tint } = tones[tone];
+  return (
+    <Row testID={testID} role={tone === 'bad' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: tint }]}>
+      <Icon name={icon} color={ink} />
+      <Words kind="label" color={ink} style={styles.message}>
+        {message}
+      </Words>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: corner.control, padding: space.md },
+  message: { flex: 1 },
+});

@@ -1,0 +1,109 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCommonText } from '@/text/common';
+import { IconButton } from './Button';
+import { Column, Row } from './Stack';
+import { palette, space, widths } from './theme';
+import { useIsWide } from './useIsWide';
+import { Words } from './Words';
+
+export interface PageProps {
+  title: string;
+  overline?: string;
+  /** A tab's page has no back arrow, and on a phone leads to Notifications and Settings. */
+  tab?: boolean;
+  /** A button beside the title. */
+  action?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False when the child scrolls by itself, as a PagedList does. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+/** A page that was opened by a link has nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function Page({ title, overline, tab, action, footer, scroll = true, children }: PageProps): ReactElement {
+  const t = useCommonText();
+  const insets = useSafeAreaInsets();
+  const shortcuts = !useIsWide() && tab;
+  return (
+    <KeyboardAvoidingView behavior="padding" role="main" style={styles.page}>
+      <View style={[styles.page, { paddingTop: insets.top, paddingBottom: tab ? 0 : insets.bottom }]}>
+        <View style={[pageColumn, styles.header]}>
+          {shortcuts && (
+            <Row gap="xs">
+              <Words kind="overline" numberOfLines={1} style={styles.fill}>
+                {overline}
+              </Words>
+              <IconButton
+                testID="open-notifications"
+                icon="bell"
+                label={t('notifications')}
+                onPress={() => router.push('/notifications')}
+              />
+              <IconButton
+                testID="open-settings"
+                icon="menu"
+                label={t('settings')}
+                onPress={() => router.push('/settings')}
+              />
+            </Row>
+          )}
+          <Row style={!shortcuts && styles.lead}>
+            {!tab && <IconButton testID="back" icon="chevron-left" label={t('back')} onPress={goBack} />}
+            <Column gap="xs" grow>
+              {!shortcuts && !!overline && (
+                <Words kind="overline" numberOfLines={1}>
+                  {overline}
+                </Words>
+              )}
+              <Words kind="title" numberOfLines={3}>
+                {title}
+              </Words>
+            </Column>
+            {action}
+          </Row>
+        </View>
+        {scroll ? (
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={pageColumn}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {footer && (
+          <View style={styles.footer}>
+            <View style={[pageColumn, styles.footerColumn]}>{footer}</View>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: palette.canvas },
+  column: {
+    width: '100%',
+    maxWidth: widths.content,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    paddingBottom: space.xl,
+    gap: space.md,
+  },
+  header: { gap: 0, paddingBottom: space.md },
+  lead: { paddingTop: space.lg },
+  fill: { flex: 1 },
+  footer: { borderTopWidth: 1, borderTopColor: palette.line, backgroundColor: palette.card },
+  footerColumn: { paddingTop: space.md, paddingBottom: space.md },
+});
+
+/** The width and padding of a page's content, for a child that scrolls by itself. */
+export const pageColumn = styles.column;

@@ -1,0 +1,6 @@
+// Crashlytics has no web SDK.
+export function reportCrash(error: unknown): void {
+  console.error(error);
+}
+
+export function identifyInCrashes(): void {}

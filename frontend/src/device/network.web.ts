@@ -1,0 +1,6 @@
+export function watchNetwork(onChange: (connected: boolean) => void): void {
+  const report = (): void => onChange(navigator.onLine);
+  window.addEventListener('online', report);
+  window.addEventListener('offline', report);
+  report();
+}

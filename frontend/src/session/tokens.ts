@@ -1,0 +1,53 @@
+import type { SignedIn } from '@academy/contract/auth';
+import { CanceledError, isAxiosError } from 'axios';
+import { postSignedOut } from '@/api/transport';
+import { credentials } from '@/device/credentials';
+import { endSession, onSignOut, updateMe, useSession } from './store';
+
+let renewal: Promise<string> | null = null;
+let signOuts = 0;
+
+onSignOut(() => {
+  signOuts += 1;
+  renewal = null;
+});
+
+async function refresh(): Promise<string> {
+  const startedAt = signOuts;
+  const userId = useSession.getState().me?.id;
+  if (!userId) throw new CanceledError();
+  try {
+    const { user, ...tokens } = await postSignedOut<SignedIn>('/auth/refresh', {
+      refreshToken: credentials.read().refreshToken,
+    });
+    // Another tab may have signed someone else in under the shared cookie.
+    if (startedAt === signOuts && user.id !== userId) endSession();
+    if (startedAt !== signOuts) throw new CanceledError();
+    credentials.write(tokens);
+    updateMe(user);
+    return tokens.accessToken;
+  } catch (error) {
+    // Only the server's refusal ends a sign-in: never a timeout or a dead network.
+    if (startedAt === signOuts && isAxiosError(error) && [401, 403].includes(error.response?.status ?? 0)) endSession();
+    throw error;
+  }
+}
+
+/** Any number of requests that were refused with the same token share one refresh. */
+export async function renewAccessToken(refused?: string): Promise<string> {
+  const current = credentials.read().accessToken;
+  if (current && current !== refused) return current;
+  renewal ??= refresh().finally(() => (renewal = null));
+  return renewal;
+}
+
+export function accessToken(): Promise<string> {
+  return renewAccessToken();
+}
+
+/** Wipes the device at once, offline too, and tells the server if it can be reached. */
+export async function signOut(): Promise<void> {
+  const told = postSignedOut('/auth/logout', { refreshToken: credentials.read().refreshToken });
+  endSession();
+  await told.catch(() => undefined);
+}

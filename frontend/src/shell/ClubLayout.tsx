@@ -1,0 +1,58 @@
+import type { Me } from '@academy/contract/people';
+import { useQuery } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { Redirect, Stack, usePathname } from 'expo-router';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { queryClient } from '@/api/cache';
+import { api } from '@/api/client';
+import { offlineCacheOf } from '@/api/offlineCache';
+import { keepSocketOpen } from '@/api/socket';
+import { QuestionHost } from '@/components/dialogs';
+import { useIsWide } from '@/components/useIsWide';
+import { ClubSync } from '@/push/ClubSync';
+import { useFirstRun } from '@/session/firstRun';
+import { updateMe, useSession } from '@/session/store';
+import { MeContext } from '@/session/useMe';
+import { SideRail } from './SideRail';
+
+function ClubFrame(): ReactElement {
+  const wide = useIsWide();
+  const pathname = usePathname();
+  const welcomed = useFirstRun((state) => state.done);
+  const { data: account } = useQuery({ queryKey: ['people', 'me'], queryFn: () => api.get<Me>('/users/me') });
+  useEffect(() => account && updateMe(account), [account]);
+  useEffect(() => keepSocketOpen(), []);
+
+  return (
+    <View style={styles.frame}>
+      {wide && welcomed && <SideRail />}
+      <View style={styles.screens}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </View>
+      {!welcomed && pathname !== '/welcome' && <Redirect href="/welcome" />}
+      <ClubSync />
+      <QuestionHost />
+    </View>
+  );
+}
+
+/** Everything behind the sign-in. */
+export function ClubLayout(): ReactElement | null {
+  const { me } = useSession();
+  const userId = me?.id ?? '';
+  const persistOptions = useMemo(() => offlineCacheOf(userId), [userId]);
+  if (!me) return null;
+  return (
+    <MeContext key={me.id} value={me}>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <ClubFrame />
+      </PersistQueryClientProvider>
+    </MeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
+  screens: { flex: 1 },
+});

@@ -1,0 +1,81 @@
+import { router, usePathname } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Medallion } from '@/components/Badges';
+import { Tap } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/Stack';
+import { corner, palette, space, widths } from '@/components/theme';
+import { Words } from '@/components/Words';
+import { useMe } from '@/session/useMe';
+import { useCommonText } from '@/text/common';
+import { destinationsFor, type Destination } from './destinations';
+
+function open({ tab, path }: Destination): void {
+  if (tab && router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
+}
+
+export function SideRail(): ReactElement {
+  const t = useCommonText();
+  const me = useMe();
+  const pathname = usePathname();
+  return (
+    <ScrollView role="navigation" aria-label={t('mainMenu')} style={styles.rail} contentContainerStyle={styles.content}>
+      <Words kind="strong" color={palette.onNavy} style={styles.club}>
+        {me.club.name}
+      </Words>
+      <Row style={styles.account}>
+        <Medallion name={me.displayName} />
+        <Column gap="xs" grow>
+          <Words kind="label" color={palette.onNavy}>
+            {me.displayName}
+          </Words>
+          <Words kind="tag" color={palette.onNavyQuiet}>
+            {t(me.role)}
+          </Words>
+        </Column>
+      </Row>
+      {destinationsFor(me.role).map((destination) => {
+        const { name, path, icon } = destination;
+        const current = pathname === path || pathname.startsWith(`${path}/`);
+        const ink = current ? palette.text : palette.onNavyQuiet;
+        return (
+          <Tap
+            key={name}
+            testID={`rail-${name}`}
+            aria-label={t(name)}
+            aria-current={current}
+            onPress={() => open(destination)}
+            style={[styles.item, current && styles.current]}
+          >
+            <Icon name={icon} color={ink} />
+            <Words kind="label" color={ink}>
+              {t(name)}
+            </Words>
+          </Tap>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: { width: widths.rail, flexGrow: 0, flexShrink: 0, backgroundColor: palette.navy },
+  content: { padding: space.md, gap: space.xs },
+  club: { padding: space.md },
+  account: {
+    backgroundColor: palette.navyDeep,
+    borderRadius: corner.control,
+    padding: space.md,
+    marginBottom: space.md,
+  },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: corner.control,
+  },
+  current: { backgroundColor: palette.cyan },
+});

@@ -1,0 +1,29 @@
+import type { Role } from '@academy/contract/people';
+import type { Glyph } from '@/components/Icon';
+
+export interface Destination {
+  name:
+    'feed' | 'schedule' | 'bookings' | 'player' | 'messages' | 'moderation' | 'people' | 'notifications' | 'settings';
+  path: string;
+  icon: Glyph;
+  /** Its route's name among the tabs. */
+  tab?: string;
+  adminOnly?: boolean;
+}
+
+/** The one list behind the tabs, the side rail and the admin links in Settings. */
+export const DESTINATIONS: Destination[] = [
+  { name: 'feed', path: '/', icon: 'home', tab: 'index' },
+  { name: 'schedule', path: '/schedule', icon: 'calendar', tab: 'schedule' },
+  { name: 'bookings', path: '/bookings', icon: 'bookmark', tab: 'bookings' },
+  { name: 'player', path: '/player', icon: 'user', tab: 'player' },
+  { name: 'messages', path: '/messages', icon: 'message-circle', tab: 'messages' },
+  { name: 'moderation', path: '/moderation', icon: 'shield', adminOnly: true },
+  { name: 'people', path: '/people', icon: 'users', adminOnly: true },
+  { name: 'notifications', path: '/notifications', icon: 'bell' },
+  { name: 'settings', path: '/settings', icon: 'settings' },
+];
+
+export function destinationsFor(role: Role): Destination[] {
+  return DESTINATIONS.filter((destination) => !destination.adminOnly || role === 'admin');
+}

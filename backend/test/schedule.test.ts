@@ -258,7 +258,9 @@ describe('RSVP', () => {
       status: 409,
       body: { message: 'Deadline passed; message the coach.' },
     });
-    expect((await parent.get('/events')).body.items[0].rsvps[0].answer).toBe('going');
+    expect((await parent.get('/events')).body.items).toMatchObject([
+      { answersClosed: true, rsvps: [{ answer: 'going' }] },
+    ]);
   });
 
   test('rulings 4 and 11: a coach sees their own squad, with non-responders and namesakes told apart', async () => {

@@ -25,6 +25,8 @@ export interface ClubEvent {
   createdBy: string | null;
   /** Rises with every edit. */
   revision: number;
+  /** Whether the deadline had passed by the server's clock when this was read. A device's clock may be wrong. */
+  answersClosed: boolean;
   /** One entry for each of the caller's own children in the event's squads. */
   rsvps: FamilyAnswer[];
 }

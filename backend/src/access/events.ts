@@ -7,7 +7,7 @@ import { followedSquadIds, managesSquad, seesChild } from './standing';
 import type { Viewer } from './viewer';
 
 /** An event as it is for everyone, without any family's answers. */
-export type StoredEvent = Omit<ClubEvent, 'rsvps'>;
+export type StoredEvent = Omit<ClubEvent, 'rsvps' | 'answersClosed'>;
 
 export const EVENT_COLUMNS = [
   'id',

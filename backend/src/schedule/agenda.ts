@@ -1,4 +1,4 @@
-import type { AgendaQuery, ClubEvent } from '@academy/contract/events';
+import { answersCloseAt, type AgendaQuery, type ClubEvent } from '@academy/contract/events';
 import type { Paged } from '@academy/contract/http';
 import {
   EVENT_COLUMNS,
@@ -11,9 +11,11 @@ import {
 import { ownChildIds } from '../access/standing';
 import type { Viewer } from '../access/viewer';
 import { among, groupBy, pastCursor, toPage } from '../db/queries';
-import type { Context } from '../platform/context';
+import { stamp, type Context } from '../platform/context';
 
-async function withFamilyAnswers(ctx: Context, viewer: Viewer, events: StoredEvent[]): Promise<ClubEvent[]> {
+async function withFamilyAnswers(ctx: Context, viewer: Viewer, stored: StoredEvent[]): Promise<ClubEvent[]> {
+  const now = stamp(ctx);
+  const events = stored.map((event) => ({ ...event, answersClosed: now >= answersCloseAt(event) }));
   if (viewer.children.length === 0) return events.map((event) => ({ ...event, rsvps: [] }));
   const eventIds = events.map((event) => event.id);
   const squadIds = viewer.children.map((child) => child.squadId);

@@ -15,7 +15,6 @@ import { tidyOutboxJob } from './outbox/tidy';
 import type { Config } from './platform/config';
 import type { Context } from './platform/context';
 import { createJobRunner, type JobRunner } from './platform/jobRunner';
-import { reminderJobs } from './reminders/jobs';
 import { routes } from './routers';
 import { chatEvents } from './routers/chat';
 
@@ -42,7 +41,6 @@ export async function createClubServer(config: Config, parts: ServerParts = {}):
     ...authJobs,
     ...feedJobs,
     ...moderationJobs,
-    ...reminderJobs,
     tidyOutboxJob,
     pushDeliveryJob(parts.pushAdapter ?? socketPushAdapter),
     emailDeliveryJob(mailer),

@@ -1,4 +1,6 @@
-import type { Instant } from './fields';
+import { object, type InferType } from 'yup';
+import { flag, requiredText, wholeNumber, type Instant } from './fields';
+import { pageQuery } from './http';
 
 /** What a push is about. The app refetches every query whose key starts with the topic; `access` refetches all. */
 export type Topic = 'feed' | 'events' | 'bookings' | 'feedback' | 'messages' | 'moderation' | 'people' | 'access';
@@ -17,3 +19,12 @@ export interface Push {
   subjectId: string | null;
   createdAt: Instant;
 }
+
+export const pushQuery = pageQuery.shape({
+  /** With it, the pushes that follow that id, oldest first. Without it, newest first. */
+  after: wholeNumber('After', 0, Number.MAX_SAFE_INTEGER).optional(),
+  alertsOnly: flag('Alerts only').default(false),
+});
+export type PushQuery = InferType<typeof pushQuery>;
+
+export const pushRegistration = object({ token: requiredText('Push token', 400) });

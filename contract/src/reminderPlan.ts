@@ -6,19 +6,15 @@ import { MINUTE_MS } from './time';
 export interface Attendance {
   /** The event's id, or the bookable session's. */
   eventId: string;
-  revision: number;
   childId: string;
   firstName: string;
   kind: EventKind | 'booking';
   title: string;
   startAt: Instant;
   venueName: string;
-  notes: string;
   cancelled: boolean;
   reminderLeadMin: number | null;
   answer: RsvpAnswer | null;
-  /** Null for a booking, which takes no RSVP. */
-  answersCloseAt: Instant | null;
 }
 
 export interface ReminderSettings {
@@ -29,8 +25,6 @@ export interface ReminderSettings {
 /** All that one guardian's reminders follow from: the answer to `GET /reminders/sources`. */
 export interface ReminderSources extends ReminderSettings {
   attendances: Attendance[];
-  /** The guardian's newest push when this was read. A phone that reports it back has seen every change up to it. */
-  pushCursor: number;
 }
 
 export interface PlannedReminder extends Attendance {
@@ -61,7 +55,7 @@ export function reminderTiming(
 }
 
 /** Every reminder that a guardian should still get after `now`, soonest first. */
-export function planReminders(sources: Omit<ReminderSources, 'pushCursor'>, now: number): PlannedReminder[] {
+export function planReminders(sources: ReminderSources, now: number): PlannedReminder[] {
   return sources.attendances
     .flatMap((attendance) => {
       const timing = reminderTiming(attendance, sources, now);

@@ -1,14 +1,11 @@
 import { AndroidImportance, setNotificationChannelAsync } from 'expo-notifications';
-import i18next from 'i18next';
 import { Platform } from 'react-native';
+import { defineText } from '@/text/defineText';
 
-export type ChannelId = 'reminders' | 'updates';
+const { text: channelName } = defineText('channels', { reminders: 'Reminders', updates: 'Club updates' });
 
 /** Android shows neither its permission prompt nor a notification until a channel exists. */
-export async function ensureChannel(id: ChannelId): Promise<void> {
+export async function ensureChannel(id: 'reminders' | 'updates'): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await setNotificationChannelAsync(id, {
-    name: i18next.t(`reminders.channels.${id}`),
-    importance: AndroidImportance.HIGH,
-  });
+  await setNotificationChannelAsync(id, { name: channelName(id), importance: AndroidImportance.HIGH });
 }

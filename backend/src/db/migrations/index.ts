@@ -5,7 +5,6 @@ import * as feedback from './feedback';
 import * as messages from './messages';
 import * as outbox from './outbox';
 import * as people from './people';
-import * as reminders from './reminders';
 import * as schedule from './schedule';
 import * as signIns from './signIns';
 
@@ -19,5 +18,4 @@ export const migrations: Record<string, Migration> = {
   '006-feed': feed,
   '007-feedback': feedback,
   '008-messages': messages,
-  '009-reminders': reminders,
 };

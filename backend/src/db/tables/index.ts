@@ -4,7 +4,6 @@ import type { FeedbackTables } from './feedback';
 import type { MessageTables } from './messages';
 import type { OutboxTables } from './outbox';
 import type { PeopleTables } from './people';
-import type { ReminderTables } from './reminders';
 import type { ScheduleTables } from './schedule';
 import type { SignInTables } from './signIns';
 
@@ -17,5 +16,4 @@ export interface Tables
     BookingTables,
     FeedTables,
     FeedbackTables,
-    MessageTables,
-    ReminderTables {}
+    MessageTables {}

@@ -1,0 +1,22 @@
+import type { Paged } from '@academy/contract/http';
+import type { Push, PushQuery } from '@academy/contract/pushes';
+import { pushIsVisible } from '../access/pushes';
+import type { Viewer } from '../access/viewer';
+import { pastCursor, toPage } from '../db/queries';
+import { toPush } from '../outbox/pushDelivery';
+import type { Context } from '../platform/context';
+
+export async function listPushes(ctx: Context, viewer: Viewer, query: PushQuery): Promise<Paged<Push>> {
+  const direction = query.after === undefined ? 'desc' : 'asc';
+  const rows = await ctx.db
+    .selectFrom('pushes')
+    .selectAll()
+    .where((row) => pushIsVisible(row, viewer))
+    .where('id', '>', query.after ?? 0)
+    .where(pastCursor(query.cursor, direction, { id: 'integer' }))
+    .$if(query.alertsOnly, (all) => all.where('alert', '=', 1))
+    .orderBy('id', direction)
+    .limit(query.limit + 1)
+    .execute();
+  return toPage(rows.map(toPush), query.limit, (push) => [push.id]);
+}

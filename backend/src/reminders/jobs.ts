@@ -1,3 +1,0 @@
-import type { Job } from '../platform/jobRunner';
-
-export const reminderJobs: Job[] = [];

@@ -1,0 +1,63 @@
+import type { Attendance, ReminderSources } from '@academy/contract/reminderPlan';
+import { ownChildIds } from '../access/standing';
+import type { Viewer } from '../access/viewer';
+import { among } from '../db/queries';
+import { stamp, type Context } from '../platform/context';
+
+/** Of each kind, soonest first. Far more than a phone holds, as a later event with a long lead can ring earlier. */
+const MAX_ATTENDANCES = 500;
+
+async function eventAttendances(ctx: Context, childIds: string[]): Promise<Attendance[]> {
+  const rows = await ctx.db
+    .selectFrom('children')
+    .innerJoin('eventSquads', 'eventSquads.squadId', 'children.squadId')
+    .innerJoin('events', 'events.id', 'eventSquads.eventId')
+    .leftJoin('rsvps', (rsvp) =>
+      rsvp.onRef('rsvps.eventId', '=', 'events.id').onRef('rsvps.childId', '=', 'children.id'),
+    )
+    .select(['events.id as eventId', 'children.id as childId', 'firstName', 'answer'])
+    .select(['kind', 'title', 'startAt', 'venueName', 'reminderLeadMin', 'status'])
+    .where(among('children.id', childIds))
+    .where('startAt', '>', stamp(ctx))
+    .orderBy('startAt')
+    .orderBy('firstName')
+    .limit(MAX_ATTENDANCES)
+    .execute();
+  return rows.map(({ status, ...row }) => ({ ...row, cancelled: status === 'cancelled' }));
+}
+
+async function bookedAttendances(ctx: Context, childIds: string[]): Promise<Attendance[]> {
+  const rows = await ctx.db
+    .selectFrom('bookings')
+    .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
+    .innerJoin('children', 'children.id', 'bookings.childId')
+    .select(['sessionId as eventId', 'childId', 'firstName', 'title', 'startAt', 'venueName', 'sessions.status'])
+    .where(among('childId', childIds))
+    .where('bookings.status', '=', 'confirmed')
+    .where('startAt', '>', stamp(ctx))
+    .orderBy('startAt')
+    .orderBy('firstName')
+    .limit(MAX_ATTENDANCES)
+    .execute();
+  return rows.map(({ status, ...row }) => ({
+    ...row,
+    kind: 'booking',
+    cancelled: status === 'cancelled',
+    reminderLeadMin: null,
+    answer: null,
+  }));
+}
+
+export async function readReminderSources(ctx: Context, viewer: Viewer): Promise<ReminderSources> {
+  const childIds = ownChildIds(viewer);
+  const user = await ctx.db
+    .selectFrom('users')
+    .select(['remindersEnabled', 'reminderLeadMin'])
+    .where('id', '=', viewer.id)
+    .executeTakeFirstOrThrow();
+  return {
+    remindersEnabled: user.remindersEnabled === 1,
+    reminderLeadMin: user.reminderLeadMin,
+    attendances: [...(await eventAttendances(ctx, childIds)), ...(await bookedAttendances(ctx, childIds))],
+  };
+}

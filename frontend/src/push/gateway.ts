@@ -1,0 +1,69 @@
+import { MAX_PAGE_SIZE, type Paged } from '@academy/contract/http';
+import type { Push } from '@academy/contract/pushes';
+import { Platform } from 'react-native';
+import { api } from '@/api/client';
+import { socket } from '@/api/socket';
+import { createListeners } from '@/device/listeners';
+import { storage } from '@/device/storage';
+import { onSignOut, useSession } from '@/session/store';
+import { openInbox, type Inbox, type InboxMark } from './inbox';
+
+export interface PushGateway {
+  registerToken(): Promise<void>;
+  /** The handler hears each push once. Answers with the way to stop. */
+  onReceive(handler: (push: Push) => void): () => void;
+  /** Signing out needs no call: the token ends with its sign-in. */
+  clearToken(): Promise<void>;
+  /** Marks the moment from which a new sign-in hears pushes, since its socket connects a little later. */
+  startListening(): void;
+  /** Fetches what was sent while the device was away, for `onReceive`. */
+  catchUp(): Promise<void>;
+}
+
+const TOKEN_KEY = 'push-token';
+const MARK_KEY = 'push-mark';
+
+const received = createListeners<Push>();
+let inbox: Inbox | null = null;
+
+function currentInbox(): Inbox | null {
+  if (!useSession.getState().me) return null;
+  inbox ??= openInbox({
+    mark: JSON.parse(storage.getItem(MARK_KEY) ?? 'null') as InboxMark | null,
+    saveMark: (mark) => storage.setItem(MARK_KEY, JSON.stringify(mark)),
+    fetchPushes: (after) => api.get<Paged<Push>>('/pushes', after === null ? {} : { after, limit: MAX_PAGE_SIZE }),
+    deliver: received.tell,
+    now: () => Date.now(),
+  });
+  return inbox;
+}
+
+socket.on('push', (push: Push) => currentInbox()?.receive(push));
+
+onSignOut(() => {
+  inbox?.close();
+  inbox = null;
+});
+
+/** With no vendor to issue one, the token only names this device. It grants nothing. */
+function newToken(): string {
+  return [Platform.OS, Date.now().toString(36), Math.random().toString(36).slice(2)].join('-');
+}
+
+export const pushGateway: PushGateway = {
+  async registerToken() {
+    const { me } = useSession.getState();
+    const token = storage.getItem(TOKEN_KEY) ?? newToken();
+    if (!me || me.pushTokens.includes(token)) return;
+    storage.setItem(TOKEN_KEY, token);
+    await api.request({ method: 'PUT', url: '/pushes/token', data: { token } });
+  },
+  onReceive: received.add,
+  async clearToken() {
+    if (storage.getItem(TOKEN_KEY) === null) return;
+    await api.request({ method: 'DELETE', url: '/pushes/token' });
+    storage.removeItem(TOKEN_KEY);
+  },
+  startListening: () => void currentInbox(),
+  catchUp: async () => currentInbox()?.catchUp(),
+};

@@ -1,0 +1,40 @@
+import type { Push } from '@academy/contract/pushes';
+import { queryClient, refreshTopics } from '@/api/cache';
+import { reportCrash } from '@/device/crashReports';
+import { notices } from '@/device/notices';
+import { onSignOut } from '@/session/store';
+import { pushGateway } from './gateway';
+
+/** The query key of the Notifications list, which every topic adds to. */
+export const ALERTS_KEY = ['people', 'list', '/pushes'] as const;
+
+let arrived: Push[] = [];
+let handling = Promise.resolve();
+
+// Pushes that arrive together, as they do when catching up, share one refresh.
+async function handleArrived(): Promise<void> {
+  const batch = arrived;
+  if (batch.length === 0) return;
+  const alerts = batch.filter((push) => push.alert);
+  arrived = [];
+  void refreshTopics(...new Set(batch.map((push) => push.topic)));
+  if (alerts.length > 0) void queryClient.invalidateQueries({ queryKey: ALERTS_KEY });
+  // A later alert about the same thing replaces the earlier one.
+  for (const alert of alerts) await notices.show(`push:${alert.subjectId ?? alert.id}`, alert).catch(reportCrash);
+}
+
+pushGateway.onReceive((push) => {
+  arrived.push(push);
+  handling = handling.then(handleArrived);
+});
+
+onSignOut(() => {
+  arrived = [];
+  handling = handling.then(() => notices.dismissAll()).catch(reportCrash);
+});
+
+/** Ends once every missed alert has been shown. */
+export async function catchUpOnPushes(): Promise<void> {
+  await pushGateway.catchUp();
+  await handling;
+}

@@ -1,0 +1,9 @@
+import { defineText } from '@/text/defineText';
+
+export const { useText: usePushText } = defineText('push', {
+  title: 'Notifications',
+  overline: 'The last 90 days',
+  none: 'No notifications yet',
+  noneHint: 'New posts, schedule changes, feedback and messages are listed here.',
+  dismiss: 'Dismiss',
+});

@@ -1,6 +1,6 @@
 import { array, object, type ArraySchema, type InferType } from 'yup';
 import type { AgeStage } from './ageStage';
-import { oneOf, recordId, requiredText, type Instant } from './fields';
+import { oneOf, optionalText, recordId, requiredText, type Instant } from './fields';
 import { pageQuery, type Paged } from './http';
 import type { ChildProfile } from './people';
 
@@ -11,12 +11,10 @@ export const FEEDBACK_VISIBILITIES = ['draft', 'shared'] as const;
 export type FeedbackVisibility = (typeof FEEDBACK_VISIBILITIES)[number];
 
 export const MAX_POINTS = 3;
-export const MAX_POINT_LENGTH = 80;
-
-export const feedbackPoint = (label: string): ReturnType<typeof requiredText> => requiredText(label, MAX_POINT_LENGTH);
+const MAX_POINT_LENGTH = 80;
 
 function points(label: string, each: string): ArraySchema<string[] | undefined, object> {
-  return array(feedbackPoint(each)).label(label).max(MAX_POINTS);
+  return array(requiredText(each, MAX_POINT_LENGTH)).label(label).max(MAX_POINTS);
 }
 
 const type = oneOf('Type', FEEDBACK_TYPES);
@@ -49,6 +47,18 @@ export const feedbackChange = object({
   visibility: visibility.optional(),
 });
 export type FeedbackChange = InferType<typeof feedbackChange>;
+
+/** The editor has a box for each strength and focus area, and any of them may be left empty. */
+export const feedbackForm = object({
+  type,
+  eventId: eventId.default(null),
+  title,
+  body,
+  strengths: array(optionalText('A strength', MAX_POINT_LENGTH).default('')).required(),
+  focusAreas: array(optionalText('A focus area', MAX_POINT_LENGTH).default('')).required(),
+  visibility,
+});
+export type FeedbackForm = InferType<typeof feedbackForm>;
 
 export const playerFeedbackQuery = pageQuery.shape({ type: type.optional() });
 export const feedbackQuery = playerFeedbackQuery.shape({ childId: recordId('Child').optional() });

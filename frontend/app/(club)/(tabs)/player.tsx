@@ -1,0 +1,1 @@
+export { PlayerTabScreen as default } from '@/feedback/PlayerTabScreen';

@@ -1,0 +1,4 @@
+import { FeedbackEditorScreen } from '@/feedback/FeedbackEditorScreen';
+import { onlyFor } from '@/shell/onlyFor';
+
+export default onlyFor(['coach'], FeedbackEditorScreen);

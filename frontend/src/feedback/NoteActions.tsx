@@ -1,0 +1,60 @@
+import type { Feedback } from '@academy/contract/feedback';
+import type { ReactElement } from 'react';
+import { api } from '@/api/client';
+import { Button } from '@/components/Button';
+import { askFirst } from '@/components/dialogs';
+import { goBack } from '@/components/Page';
+import { useAction } from '@/components/useAction';
+import { keepDraft, useHasKeptDraft } from './keptDrafts';
+import { useFeedbackText } from './text';
+import { useSharing } from './useSharing';
+
+export function NoteActions({ note }: { note: Feedback }): ReactElement {
+  const t = useFeedbackText();
+  const sharing = useSharing(note.child.firstName);
+  const isDraft = note.visibility === 'draft';
+  // With newer typing on the device, sharing from here would send the older words.
+  const hasKept = useHasKeptDraft(note.id);
+  const share = useAction(['feedback'], async () => {
+    await api.patch(`/feedback/${note.id}`, { visibility: 'shared' });
+    sharing.announce();
+  });
+  const remove = useAction(['feedback'], async () => {
+    await api.delete(`/feedback/${note.id}`);
+    keepDraft(note.id, null);
+    goBack();
+  });
+
+  async function askToShare(): Promise<void> {
+    if (await sharing.confirm()) share.mutate();
+  }
+
+  async function askToDelete(): Promise<void> {
+    const message = t(isDraft ? 'deleteDraftBody' : 'deleteSharedBody');
+    if (await askFirst({ title: t('deleteTitle'), message, confirmLabel: t('delete') })) remove.mutate();
+  }
+
+  return (
+    <>
+      {isDraft && !hasKept && (
+        <Button
+          testID="share-feedback"
+          icon="send"
+          label={t('shareWithFamily')}
+          busy={share.isPending}
+          onPress={() => void askToShare()}
+        />
+      )}
+      {note.canDelete && (
+        <Button
+          testID="delete-feedback"
+          look="danger"
+          icon="trash-2"
+          label={t('delete')}
+          busy={remove.isPending}
+          onPress={() => void askToDelete()}
+        />
+      )}
+    </>
+  );
+}

@@ -1,9 +1,10 @@
 import type { ClubSetup, SetupChoices } from '@academy/contract/auth';
 import { tokenHash } from '../access/viewer';
 import { recordAct } from '../audit/record';
+import { knownZone, timeZoneNames } from '../club/details';
 import { siteUrl } from '../platform/config';
 import { newId, stamp, type Context } from '../platform/context';
-import { invalid, Refusal } from '../platform/refusals';
+import { Refusal } from '../platform/refusals';
 import { startSignIn, type Tokens } from './signIns';
 
 /** It follows from the club's key, so every server process prints and accepts the same link. */
@@ -28,15 +29,7 @@ async function checkLink(ctx: Context, token: string): Promise<void> {
 
 export async function readSetupChoices(ctx: Context, token: string): Promise<SetupChoices> {
   await checkLink(ctx, token);
-  return { timeZones: [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])] };
-}
-
-function knownZone(timeZone: string): string {
-  try {
-    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
-  } catch {
-    throw invalid('timeZone', 'Time zone must be a name such as Europe/London.');
-  }
+  return { timeZones: timeZoneNames() };
 }
 
 export async function setUpClub(

@@ -1,0 +1,25 @@
+import { useState, type ReactElement } from 'react';
+import { Toggle } from '@/components/forms/Toggle';
+import { credentials } from '@/device/credentials';
+import { Entrance } from './Entrance';
+import { usePublicRecord } from './requests';
+import { CodeStep, EmailStep, PasswordStep, type StepName } from './signInSteps';
+import { useAuthText } from './text';
+
+const STEPS = { email: EmailStep, code: CodeStep, password: PasswordStep };
+
+export function SignInScreen(): ReactElement {
+  const t = useAuthText();
+  const club = usePublicRecord<{ name: string }>('/auth/club');
+  const [place, setPlace] = useState<{ step: StepName; email: string }>({ step: 'email', email: '' });
+  const [keep, setKeep] = useState(false);
+  const Step = STEPS[place.step];
+  const keepToggle = credentials.keepingIsOptional && (
+    <Toggle testID="keep-signed-in" label={t('keep')} hint={t('keepHint')} value={keep} onChange={setKeep} />
+  );
+  return (
+    <Entrance overline={club.data?.name} headline={t('headline')} lede={t('lede')}>
+      <Step email={place.email} keep={keep} keepToggle={keepToggle} goTo={(step, email) => setPlace({ step, email })} />
+    </Entrance>
+  );
+}

@@ -1,0 +1,116 @@
+import { CODE_LIFE_MIN, codeAnswer, codeRequest, passwordAnswer } from '@academy/contract/auth';
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { useEditor } from '@/components/forms/useEditor';
+import { Column } from '@/components/Stack';
+import { Words } from '@/components/Words';
+import { CodeField, EmailField, PasswordField } from './fields';
+import { requestCode, signInAt } from './requests';
+import { SendCodeButton } from './SendCodeButton';
+import { Submit } from './Submit';
+import { useAuthText } from './text';
+
+export type StepName = 'email' | 'code' | 'password';
+
+interface StepProps {
+  email: string;
+  keep: boolean;
+  keepToggle: ReactNode;
+  /** The email that was typed goes along. */
+  goTo: (step: StepName, email: string) => void;
+}
+
+function StepHeading({ title, hint }: { title: string; hint: string }): ReactElement {
+  return (
+    <Column gap="xs">
+      <Words kind="heading">{title}</Words>
+      <Words kind="small">{hint}</Words>
+    </Column>
+  );
+}
+
+export function EmailStep({ email, keepToggle, goTo }: StepProps): ReactElement {
+  const t = useAuthText();
+  const editor = useEditor({
+    schema: codeRequest,
+    initial: { email },
+    save: (values) => requestCode(values.email).then(() => goTo('code', values.email)),
+  });
+  return (
+    <>
+      <StepHeading title={t('signIn')} hint={t('signInHint')} />
+      <EmailField
+        control={editor.control}
+        name="email"
+        label={t('email')}
+        enterKeyHint="send"
+        onSubmitEditing={editor.submit}
+      />
+      {keepToggle}
+      <Submit testID="send-code" editor={editor} label={t('sendCode')} />
+      <Button
+        testID="use-password"
+        look="plain"
+        label={t('usePassword')}
+        onPress={() => goTo('password', editor.form.getValues('email'))}
+      />
+    </>
+  );
+}
+
+export function CodeStep({ email, keep, goTo }: StepProps): ReactElement {
+  const t = useAuthText();
+  const editor = useEditor({
+    schema: codeAnswer,
+    initial: { email, code: '' },
+    save: (values) => signInAt('/auth/verify-code', values, keep),
+  });
+  return (
+    <>
+      <StepHeading title={t('checkEmail')} hint={t('codeSent', { email, minutes: CODE_LIFE_MIN })} />
+      <CodeField control={editor.control} name="code" label={t('code')} autoFocus onSubmitEditing={editor.submit} />
+      <Submit testID="sign-in" editor={editor} label={t('signIn')} />
+      <Column gap="xs">
+        <SendCodeButton email={email} label={t('resend')} />
+        <Button testID="change-email" look="plain" label={t('changeEmail')} onPress={() => goTo('email', email)} />
+      </Column>
+    </>
+  );
+}
+
+export function PasswordStep({ email, keep, keepToggle, goTo }: StepProps): ReactElement {
+  const t = useAuthText();
+  const editor = useEditor({
+    schema: passwordAnswer,
+    initial: { email, password: '' },
+    save: (values) => signInAt('/auth/login', values, keep),
+  });
+  return (
+    <>
+      <StepHeading title={t('signIn')} hint={t('signInHint')} />
+      <EmailField
+        control={editor.control}
+        name="email"
+        label={t('email')}
+        enterKeyHint="next"
+        onSubmitEditing={() => editor.form.setFocus('password')}
+      />
+      <PasswordField
+        control={editor.control}
+        name="password"
+        label={t('password')}
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={editor.submit}
+      />
+      {keepToggle}
+      <Submit testID="sign-in" editor={editor} label={t('signIn')} />
+      <Button
+        testID="use-code"
+        look="plain"
+        label={t('useCode')}
+        onPress={() => goTo('email', editor.form.getValues('email'))}
+      />
+    </>
+  );
+}

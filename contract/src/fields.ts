@@ -34,8 +34,16 @@ const TYPE_WORDS: Record<string, string> = {
 /** An ISO 8601 time in UTC with milliseconds, so two of them compare as text. */
 export type Instant = string;
 
+/** yup's own `trim` and `lowercase` throw on a list or an object. */
+function ifText(change: (text: string) => string): (value: unknown) => unknown {
+  return (value) => (typeof value === 'string' ? change(value) : value);
+}
+
 export function optionalText(label: string, max: number): StringSchema<string | undefined> {
-  return string().label(label).trim().max(max);
+  return string()
+    .label(label)
+    .transform(ifText((text) => text.trim()))
+    .max(max);
 }
 
 export function requiredText(label: string, max: number): StringSchema<string> {
@@ -67,7 +75,9 @@ export function flag(label: string): BooleanSchema<boolean> {
 }
 
 export function emailAddress(label = 'Email'): StringSchema<string> {
-  return requiredText(label, 254).lowercase().email();
+  return requiredText(label, 254)
+    .transform(ifText((text) => text.toLowerCase()))
+    .email();
 }
 
 const ZONED_TIME = /^(2\d{3}-\d\d-\d\d)T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { expect, shown, test } from './support';
+import { DESKTOP, expect, shown, test } from './support';
 
 function publish(author, title, squad = undefined, extra = {}) {
   const audience = squad ? { squadIds: [squad.id] } : { all: true };
@@ -146,4 +146,9 @@ test('a parent’s Home takes at most 2 API requests of its own, and older posts
     await parent.getByTestId('feed').evaluate((list) => (list.scrollTop = list.scrollHeight));
     await expect(titles(parent).last()).toHaveText('Post 1', { timeout: 500 });
   }).toPass();
+});
+
+test('the demo club’s feed shows its picture on a wide screen', async ({ demo, open }) => {
+  const parent = await open(demo.adults.parent, '/', { viewport: DESKTOP });
+  await expect(parent.getByAltText('Image for Foxes lift the Riverside Shield')).toHaveJSProperty('naturalWidth', 1200);
 });

@@ -7,11 +7,8 @@ void i18n
   .use(initReactI18next)
   .init({ lng: 'en', resources: {}, initAsync: false, interpolation: { escapeValue: false } });
 
-type KeyOf<Strings> = keyof Strings extends infer Key
-  ? Key extends `${infer Base}_${'one' | 'other'}`
-    ? Base
-    : Key & string
-  : never;
+type PluralBase<Key> = Key extends `${infer Base}_other` ? Base : never;
+type KeyOf<Strings> = (keyof Strings & string) | PluralBase<keyof Strings>;
 
 export type Translate<Strings> = (key: KeyOf<Strings>, values?: Record<string, string | number>) => string;
 

@@ -1,10 +1,14 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { corner, palette, space, TOUCH_SIZE, typeScale } from '../theme';
 import { fieldTestId, Labelled, type FieldProps } from './Labelled';
 
-export function TextBox({ label, style, ...rest }: ComponentProps<typeof TextInput> & { label: string }): ReactElement {
+export function TextBox({
+  label,
+  style,
+  ...rest
+}: TextInputProps & { label: string; ref?: Ref<TextInput> }): ReactElement {
   return (
     <TextInput
       aria-label={label}

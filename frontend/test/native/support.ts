@@ -1,0 +1,57 @@
+import { fork } from 'node:child_process';
+import { join } from 'node:path';
+import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
+import { phone } from './fakes/phone';
+
+export { phone };
+
+configure({ asyncUtilTimeout: 20_000 });
+
+const server = fork(join(__dirname, 'server.mts'), { execArgv: ['--import', 'tsx'] });
+const waiting = new Map();
+const ready = new Promise((resolve) => waiting.set('ready', resolve));
+server.on('message', ({ id, result }) => waiting.get(id)(result));
+
+export async function onServer(action, ...args) {
+  await ready;
+  return new Promise((resolve) => {
+    const id = waiting.size;
+    waiting.set(id, resolve);
+    server.send({ id, action, args });
+  });
+}
+
+/** Acts as someone on another device. */
+export async function actAs(user, method, path, body = null) {
+  const answer = await onServer('call', user.accessToken, method, path, body);
+  expect(answer.status).toBeLessThan(300);
+  return answer.body;
+}
+
+export async function press(testID) {
+  const control = await screen.findByTestId(testID);
+  await act(async () => fireEvent.press(control));
+}
+
+/** Opens the app at `path`, signed in and past first-run. */
+export async function openApp(user, path = '/') {
+  const me = await actAs(user, 'get', '/users/me');
+  require('@/session/store').beginSession({ user: me, accessToken: user.accessToken, refreshToken: user.refreshToken });
+  require('@/session/firstRun').finishFirstRun();
+  renderRouter(join(__dirname, '../../app'), { initialUrl: path });
+}
+
+beforeAll(async () => {
+  process.env.EXPO_PUBLIC_API_URL = await onServer('url');
+  AppState.currentState = 'active';
+});
+
+afterEach(async () => {
+  await act(async () => {
+    phone.setAirplaneMode(false);
+    require('@/session/store').endSession();
+  });
+});
+
+afterAll(() => void server.kill());

@@ -1,0 +1,117 @@
+import { sql, type Expression, type Selectable, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Tables } from '../db/tables';
+import type { Context } from '../platform/context';
+import { forbidden, found } from '../platform/refusals';
+import { activeUserIds, coachIdsOf, guardianLinks } from './recipients';
+import type { Viewer } from './viewer';
+
+// These read the links as they stand, so a change of child, squad or role holds at once. `c` is the conversation.
+const GUARDIAN_STAYS = sql<SqlBool>`(c."childId" is null or exists (
+  select 1 from guardianships g join children k on k.id = g."childId"
+  where g."childId" = c."childId" and g."userId" = c."guardianId" and k."archivedAt" is null))`;
+
+const STAFF_STAYS = sql<SqlBool>`exists (
+  select 1 from users u where u.id = c."staffId" and (u.role = 'admin' or (u.role = 'coach' and exists (
+    select 1 from "squadCoaches" s join children k on k."squadId" = s."squadId"
+    where s."userId" = u.id and k.id = c."childId" and k."archivedAt" is null))))`;
+
+const NOBODY_SUSPENDED = sql<SqlBool>`2 = (
+  select count(*) from users u where u.id in (c."guardianId", c."staffId") and u.status <> 'suspended')`;
+
+export type ConversationRow = Selectable<Tables['conversations']> & {
+  /** Truthy while both members are still connected by the child, or the member of staff is an admin. */
+  open: SqlBool;
+};
+
+type ConversationQuery = SelectQueryBuilder<Tables & { c: Tables['conversations'] }, 'c', ConversationRow>;
+
+function takesPart(viewer: Viewer): Expression<SqlBool> {
+  return sql`((c."guardianId" = ${viewer.id} and ${GUARDIAN_STAYS}) or (c."staffId" = ${viewer.id} and ${STAFF_STAYS}))`;
+}
+
+/** `mine` is those the viewer takes part in. `club` adds, for an admin, the ones they are a silent member of. */
+export function visibleConversations(ctx: Context, viewer: Viewer, scope: 'mine' | 'club'): ConversationQuery {
+  const all = ctx.db
+    .selectFrom('conversations as c')
+    .selectAll('c')
+    .select(sql<SqlBool>`(${GUARDIAN_STAYS} and ${STAFF_STAYS} and ${NOBODY_SUSPENDED})`.as('open'));
+  return scope === 'club' && viewer.role === 'admin' ? all : all.where(takesPart(viewer));
+}
+
+export async function visibleConversation(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  what = 'conversation',
+): Promise<ConversationRow> {
+  return found(await visibleConversations(ctx, viewer, 'club').where('c.id', '=', id).executeTakeFirst(), what);
+}
+
+export function memberIdsOf(conversation: Pick<ConversationRow, 'guardianId' | 'staffId'>): string[] {
+  return [conversation.guardianId, conversation.staffId].filter((id) => id !== null);
+}
+
+export function isMember(viewer: Viewer, conversation: ConversationRow): boolean {
+  return memberIdsOf(conversation).includes(viewer.id);
+}
+
+export function assertMaySend(viewer: Viewer, conversation: ConversationRow): void {
+  if (!isMember(viewer, conversation)) throw forbidden('Admins can read this conversation, but not write in it.');
+  if (!conversation.open) throw forbidden('This conversation is closed. Start a new one from Messages.');
+}
+
+/** Everyone who may hold a copy of the thread: the members who can still read it, and the admins. */
+export async function readerIdsOf(ctx: Context, conversationId: string): Promise<string[]> {
+  const members = await ctx.db
+    .selectFrom('conversations as c')
+    .select([
+      sql<string | null>`case when ${GUARDIAN_STAYS} then c."guardianId" end`.as('guardianId'),
+      sql<string | null>`case when ${STAFF_STAYS} then c."staffId" end`.as('staffId'),
+    ])
+    .where('c.id', '=', conversationId)
+    .executeTakeFirstOrThrow();
+  return [...new Set([...memberIdsOf(members), ...(await activeUserIds(ctx, 'admin'))])];
+}
+
+export interface Pairing {
+  guardianId: string;
+  staffId: string;
+  childId: string | null;
+}
+
+async function pairingsAsGuardian(ctx: Context, viewer: Viewer): Promise<Pairing[]> {
+  if (viewer.role !== 'parent' && viewer.children.length === 0) return [];
+  const adminIds = await activeUserIds(ctx, 'admin');
+  const pairings: Pairing[] = adminIds.map((staffId) => ({ guardianId: viewer.id, staffId, childId: null }));
+  for (const child of viewer.children) {
+    const staffIds = new Set([...(await coachIdsOf(ctx, [child.squadId])), ...adminIds]);
+    for (const staffId of staffIds) pairings.push({ guardianId: viewer.id, staffId, childId: child.id });
+  }
+  return pairings;
+}
+
+async function pairingsAsStaff(ctx: Context, viewer: Viewer): Promise<Pairing[]> {
+  const isAdmin = viewer.role === 'admin';
+  const squadIds = isAdmin
+    ? (await ctx.db.selectFrom('squads').select('id').execute()).map((squad) => squad.id)
+    : viewer.coachedSquadIds;
+  const links = await guardianLinks(ctx, { squadIds });
+  const anyTopicIds = isAdmin ? [...(await activeUserIds(ctx, 'parent')), ...links.map((link) => link.userId)] : [];
+  return [
+    ...[...new Set(anyTopicIds)].map((guardianId) => ({ guardianId, staffId: viewer.id, childId: null })),
+    ...links.map((link) => ({ guardianId: link.userId, staffId: viewer.id, childId: link.childId })),
+  ];
+}
+
+/** Every conversation that the viewer may start. Each joins one guardian to one member of staff. */
+export async function allowedPairings(ctx: Context, viewer: Viewer): Promise<Pairing[]> {
+  const pairings = [...(await pairingsAsGuardian(ctx, viewer)), ...(await pairingsAsStaff(ctx, viewer))];
+  return pairings.filter((pairing) => pairing.guardianId !== pairing.staffId);
+}
+
+/** Who moderates something by `authorId`: the other admins, or the author when the club has no other. */
+export async function moderatorIdsFor(ctx: Context, authorId?: string | null): Promise<string[]> {
+  const adminIds = await activeUserIds(ctx, 'admin');
+  const others = adminIds.filter((id) => id !== authorId);
+  return others.length > 0 ? others : adminIds;
+}

@@ -1,0 +1,58 @@
+import type { MessagePage, MessageRemoved, MessagesQuery } from '@academy/contract/messages';
+import { isMember, readerIdsOf, visibleConversation } from '../access/messages';
+import type { Viewer } from '../access/viewer';
+import { recordAct } from '../audit/record';
+import { pastCursor, toPage } from '../db/queries';
+import { queuePush } from '../outbox/pushes';
+import { write, type Context } from '../platform/context';
+
+export async function readThread(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  { after, cursor, limit }: MessagesQuery,
+): Promise<MessagePage> {
+  const conversation = await visibleConversation(ctx, viewer, id);
+  if (!isMember(viewer, conversation)) {
+    await write(ctx, (tx) =>
+      recordAct(tx, { action: 'conversation.read', actorId: viewer.id, target: { type: 'conversation', id } }),
+    );
+  }
+  const direction = after === undefined ? 'desc' : 'asc';
+  const inThread = ctx.db.selectFrom('messages').where('conversationId', '=', id);
+  const rows = await inThread
+    .select(['id', 'conversationId', 'seq', 'clientId', 'senderId', 'text', 'createdAt'])
+    .where('status', '=', 'delivered')
+    .where('seq', '>', after ?? 0)
+    .where(pastCursor(cursor, direction, { seq: 'integer' }))
+    .orderBy('seq', direction)
+    .limit(limit + 1)
+    .execute();
+  const removed = await inThread.select('id').where('status', '=', 'removed').execute();
+  const { items, nextCursor } = toPage(rows, limit, (row) => [row.seq]);
+  return {
+    items: items.sort((a, b) => a.seq - b.seq),
+    nextCursor,
+    lastSeq: conversation.lastSeq,
+    removedIds: removed.map((row) => row.id),
+  };
+}
+
+/** Takes a message out of its thread and off devices. The row stays, as evidence. */
+export async function removeMessage(tx: Context, actorId: string, messageId: string): Promise<void> {
+  const removed = await tx.db
+    .updateTable('messages')
+    .set({ status: 'removed' })
+    .where('id', '=', messageId)
+    .where('status', '=', 'delivered')
+    .returning('conversationId')
+    .executeTakeFirst();
+  if (!removed) return;
+  const { conversationId } = removed;
+  const readerIds = await readerIdsOf(tx, conversationId);
+  await recordAct(tx, { action: 'message.removed', actorId, target: { type: 'message', id: messageId } });
+  // The silent push reaches a device that is away now.
+  await queuePush(tx, readerIds, { topic: 'messages', subjectId: conversationId });
+  const notice: MessageRemoved = { conversationId, messageId };
+  tx.afterCommit(() => tx.live.emit(readerIds, 'message:removed', notice));
+}

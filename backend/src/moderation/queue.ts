@@ -1,0 +1,98 @@
+import type { Paged } from '@academy/contract/http';
+import type { QueuedReport, ReportAction, ReportsQuery } from '@academy/contract/moderation';
+import { moderatorIdsFor } from '../access/messages';
+import type { Viewer } from '../access/viewer';
+import { recordAct } from '../audit/record';
+import { among, pastCursor, toPage } from '../db/queries';
+import { removeMessage } from '../messages/thread';
+import { queuePush } from '../outbox/pushes';
+import { suspendUser } from '../people/suspension';
+import type { Context } from '../platform/context';
+import { conflict, found } from '../platform/refusals';
+
+async function visibleReports(
+  ctx: Context,
+  viewer: Viewer,
+  { id, status, cursor, limit }: ReportsQuery & { id?: string },
+): Promise<QueuedReport[]> {
+  const moderatesOwn = (await moderatorIdsFor(ctx, viewer.id)).includes(viewer.id);
+  let query = ctx.db
+    .selectFrom('reports as r')
+    .innerJoin('messages as m', 'm.id', 'r.messageId')
+    .leftJoin('users as author', 'author.id', 'm.senderId')
+    .leftJoin('users as reporter', 'reporter.id', 'r.reporterId')
+    .selectAll('r')
+    .select(['m.conversationId', 'm.text', 'm.status as messageStatus', 'm.createdAt as sentAt', 'm.senderId'])
+    .select(['author.displayName', 'author.role', 'author.status as authorStatus'])
+    .select('reporter.displayName as reporterName')
+    .where(pastCursor(cursor, 'desc', { 'r.id': 'text' }));
+  if (id !== undefined) query = query.where('r.id', '=', id);
+  if (status) query = query.where('r.status', '=', status);
+  if (!moderatesOwn) query = query.where((eb) => eb('m.senderId', 'is', null).or('m.senderId', '<>', viewer.id));
+
+  return (await query.orderBy('r.id', 'desc').limit(limit).execute()).map((row) => {
+    const { senderId, displayName, role } = row;
+    const aboutViewer = senderId === viewer.id;
+    return {
+      id: row.id,
+      messageId: row.messageId,
+      channelId: row.conversationId,
+      reporterId: aboutViewer ? null : row.reporterId,
+      reporterName: aboutViewer ? null : row.reporterName,
+      reason: row.reason,
+      status: row.status,
+      createdAt: row.createdAt,
+      message: { text: row.text, status: row.messageStatus, createdAt: row.sentAt },
+      author:
+        senderId && displayName && role
+          ? { id: senderId, displayName, role, suspended: row.authorStatus === 'suspended' }
+          : null,
+    };
+  });
+}
+
+export async function listReports(ctx: Context, viewer: Viewer, query: ReportsQuery): Promise<Paged<QueuedReport>> {
+  const reports = await visibleReports(ctx, viewer, { ...query, limit: query.limit + 1 });
+  return toPage(reports, query.limit, (report) => [report.id]);
+}
+
+async function readReport(ctx: Context, viewer: Viewer, id: string): Promise<QueuedReport> {
+  return found((await visibleReports(ctx, viewer, { id, limit: 1 }))[0], 'report');
+}
+
+async function openReportIdsOn(ctx: Context, messageId: string): Promise<string[]> {
+  const rows = await ctx.db
+    .selectFrom('reports')
+    .select('id')
+    .where('messageId', '=', messageId)
+    .where('status', '=', 'open')
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+/** An actioned report takes the other action too, so a message can be removed and its author suspended. */
+export async function decideReport(
+  tx: Context,
+  viewer: Viewer,
+  id: string,
+  action: ReportAction,
+): Promise<QueuedReport> {
+  const report = await readReport(tx, viewer, id);
+  const status = action === 'dismiss' ? 'dismissed' : 'actioned';
+  if (report.status !== 'open' && report.status !== status) {
+    throw conflict('already_decided', `This report has already been ${report.status}.`);
+  }
+  if (action === 'remove') await removeMessage(tx, viewer.id, report.messageId);
+  if (action === 'suspend') {
+    const author = found(report.author, 'account');
+    if (!author.suspended) await suspendUser(tx, viewer.id, author.id);
+  }
+  if (report.status === 'open') {
+    const settledIds = action === 'remove' ? await openReportIdsOn(tx, report.messageId) : [id];
+    await tx.db.updateTable('reports').set({ status }).where(among('id', settledIds)).execute();
+    const target = { type: 'message', id: report.messageId } as const;
+    await recordAct(tx, { action: `report.${status}`, actorId: viewer.id, target, detail: { action } });
+  }
+  await queuePush(tx, await moderatorIdsFor(tx, report.author?.id), { topic: 'moderation' });
+  return readReport(tx, viewer, id);
+}

@@ -1,0 +1,4 @@
+import { ModerationScreen } from '@/moderation/ModerationScreen';
+import { onlyFor } from '@/shell/onlyFor';
+
+export default onlyFor(['admin'], ModerationScreen);

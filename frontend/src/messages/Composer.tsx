@@ -1,0 +1,60 @@
+import { newMessage } from '@academy/contract/messages';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ValidationError } from 'yup';
+import { Button } from '@/components/Button';
+import { TextBox } from '@/components/forms/TextField';
+import { Row } from '@/components/Stack';
+import { palette, TOUCH_SIZE } from '@/components/theme';
+import { Words } from '@/components/Words';
+import { newClientId, sendMessage } from './send';
+import { useMessagesText } from './text';
+
+interface ComposerProps {
+  conversationId: string;
+  draft: string;
+  onChange: (draft: string) => void;
+}
+
+export function Composer({ conversationId, draft, onChange }: ComposerProps): ReactElement {
+  const t = useMessagesText();
+  const [problem, setProblem] = useState('');
+
+  function submit(): void {
+    try {
+      void sendMessage(newMessage.validateSync({ conversationId, text: draft, clientId: newClientId() }));
+      onChange('');
+      setProblem('');
+    } catch (error) {
+      if (!ValidationError.isError(error)) throw error;
+      setProblem(error.message);
+    }
+  }
+
+  return (
+    <>
+      <Row style={styles.row}>
+        <TextBox
+          multiline
+          testID="message-box"
+          label={t('messageBox')}
+          placeholder={t('placeholder')}
+          value={draft}
+          onChangeText={onChange}
+          style={styles.box}
+        />
+        <Button testID="send" icon="send" label={t('send')} disabled={!draft.trim()} onPress={submit} />
+      </Row>
+      {!!problem && (
+        <Words kind="label" role="alert" color={palette.bad}>
+          {problem}
+        </Words>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-end' },
+  box: { flex: 1, minWidth: 0, minHeight: TOUCH_SIZE, maxHeight: 3 * TOUCH_SIZE },
+});

@@ -1,0 +1,38 @@
+import type { Message } from '@academy/contract/messages';
+import { reportReason } from '@academy/contract/moderation';
+import type { ReactElement } from 'react';
+import { api } from '@/api/client';
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/dialogs';
+import { TextField } from '@/components/forms/TextField';
+import { useEditor } from '@/components/forms/useEditor';
+import { Notice } from '@/components/Notice';
+import { toast } from '@/components/toast';
+import { Words } from '@/components/Words';
+import { useCommonText } from '@/text/common';
+import { useMessagesText } from './text';
+
+export function ReportDialog({ message, onClose }: { message: Message; onClose: () => void }): ReactElement {
+  const t = useMessagesText();
+  const common = useCommonText();
+  const editor = useEditor({
+    schema: reportReason,
+    initial: { reason: '' },
+    async save({ reason }) {
+      await api.post('/reports', { messageId: message.id, reason });
+      onClose();
+      toast(t('reported'));
+    },
+  });
+  return (
+    <Dialog title={t('reportTitle')} onClose={onClose}>
+      <Words kind="small" numberOfLines={3}>
+        {message.text}
+      </Words>
+      <TextField multiline control={editor.control} name="reason" label={t('reason')} hint={t('reasonHint')} />
+      {!!editor.refusal && <Notice tone="bad" icon="alert-circle" message={editor.refusal} />}
+      <Button testID="send-report" label={t('sendReport')} busy={editor.busy} onPress={editor.submit} />
+      <Button testID="cancel-report" look="secondary" label={common('cancel')} onPress={onClose} />
+    </Dialog>
+  );
+}

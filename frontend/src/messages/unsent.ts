@@ -1,0 +1,42 @@
+import type { Message, NewMessage } from '@academy/contract/messages';
+import { create } from 'zustand';
+import { storage } from '@/device/storage';
+import { onSignOut } from '@/session/store';
+
+/** A failed message can be tried again as it is. A refused one cannot, and says why. */
+export interface Unsent extends NewMessage {
+  state: 'sending' | 'failed' | 'refused';
+  reason?: string;
+}
+
+const KEY = 'unsent-messages';
+
+function readKept(): Unsent[] {
+  const kept = JSON.parse(storage.getItem(KEY) ?? '[]') as Unsent[];
+  return kept.map((each) => (each.state === 'sending' ? { ...each, state: 'failed' } : each));
+}
+
+export const useUnsent = create(() => ({ all: readKept() }));
+
+function change(revise: (all: Unsent[]) => Unsent[]): void {
+  const before = useUnsent.getState().all;
+  const all = revise(before);
+  // A reply can come after sign-out, when nothing may be written.
+  if (before.length + all.length === 0) return;
+  storage.setItem(KEY, JSON.stringify(all));
+  useUnsent.setState({ all });
+}
+
+export function keepUnsent(message: NewMessage): void {
+  change((all) => [...all.filter((each) => each.clientId !== message.clientId), { ...message, state: 'sending' }]);
+}
+
+export function markUnsent(clientId: string, state: Unsent['state'], reason?: string): void {
+  change((all) => all.map((each) => (each.clientId === clientId ? { ...each, state, reason } : each)));
+}
+
+export function forgetUnsent(messages: Pick<Message, 'clientId'>[]): void {
+  change((all) => all.filter((each) => !messages.some(({ clientId }) => clientId === each.clientId)));
+}
+
+onSignOut(() => useUnsent.setState({ all: [] }));

@@ -1,0 +1,39 @@
+import type { QueuedReport } from '@academy/contract/moderation';
+import { useState, type ReactElement } from 'react';
+import { usePaged } from '@/api/usePaged';
+import { Chips } from '@/components/Chips';
+import { Page } from '@/components/Page';
+import { PagedList } from '@/components/PagedList';
+import { PendingImages } from '@/feed/PendingImages';
+import { ReportCard } from './ReportCard';
+import { useModerationText } from './text';
+
+const STATUSES = ['open', 'actioned', 'dismissed'] as const;
+
+export function ModerationScreen(): ReactElement {
+  const t = useModerationText();
+  const [status, setStatus] = useState<QueuedReport['status']>('open');
+  const reports = usePaged<QueuedReport>('moderation', '/reports', { status });
+  const choices = STATUSES.map((value) => ({ value, label: t(value) }));
+  const showsOpen = status === 'open';
+  return (
+    <Page scroll={false} overline={t('overline')} title={t('title')}>
+      <PagedList
+        testID="reports"
+        query={reports}
+        header={
+          <>
+            <Chips testID="status" label={t('status')} choices={choices} value={status} onChoose={setStatus} />
+            {showsOpen && <PendingImages />}
+          </>
+        }
+        renderItem={(report) => <ReportCard report={report} />}
+        empty={
+          showsOpen
+            ? { icon: 'shield', title: t('noneOpen'), hint: t('noneOpenHint') }
+            : { icon: 'archive', title: t('noneDecided') }
+        }
+      />
+    </Page>
+  );
+}

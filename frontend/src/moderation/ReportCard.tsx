@@ -1,0 +1,93 @@
+import type { QueuedReport, ReportAction } from '@academy/contract/moderation';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { api } from '@/api/client';
+import { Medallion, Pill } from '@/components/Badges';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { askFirst } from '@/components/dialogs';
+import { Column, Row } from '@/components/Stack';
+import { corner, palette, space } from '@/components/theme';
+import { useAction } from '@/components/useAction';
+import { Words } from '@/components/Words';
+import { useClubTime } from '@/session/useClubTime';
+import { useCommonText } from '@/text/common';
+import { useModerationText } from './text';
+
+function actionsFor({ status, message, author }: QueuedReport): ReportAction[] {
+  if (status === 'dismissed') return [];
+  const actions: ReportAction[] = status === 'open' ? ['dismiss'] : [];
+  if (message.status === 'delivered') actions.push('remove');
+  if (author && !author.suspended) actions.push('suspend');
+  return actions;
+}
+
+export function ReportCard({ report }: { report: QueuedReport }): ReactElement {
+  const t = useModerationText();
+  const common = useCommonText();
+  const time = useClubTime();
+  const { message, author, reporterName } = report;
+  const name = author?.displayName ?? t('formerMember');
+  const sentAt = time.recent(message.createdAt);
+  const reportedAt = time.recent(report.createdAt);
+  const decision = useAction(['moderation', 'messages', 'people'], (action: ReportAction) =>
+    api.patch(`/reports/${report.id}`, { action }),
+  );
+
+  async function decide(action: ReportAction): Promise<void> {
+    const question = { title: t(`${action}Title`, { name }), message: t(`${action}Body`), confirmLabel: t(action) };
+    if (await askFirst({ ...question, destructive: action !== 'dismiss' })) decision.mutate(action);
+  }
+
+  return (
+    <Card testID="report-card">
+      <Row gap="md">
+        <Medallion name={name} />
+        <Column gap="xs" grow>
+          <Words kind="strong">{name}</Words>
+          <Words kind="small">{author ? t('sent', { role: common(author.role), time: sentAt }) : sentAt}</Words>
+        </Column>
+      </Row>
+      <Row wrap>
+        {message.status === 'delivered' && <Pill tone="caution" icon="flag" label={t('reported')} />}
+        {message.status === 'blocked' && <Pill tone="bad" icon="slash" label={t('blocked')} />}
+        {message.status === 'removed' && <Pill icon="trash-2" label={t('removed')} />}
+        {author?.suspended && <Pill icon="user-x" label={t('suspended')} />}
+      </Row>
+      <View style={styles.evidence}>
+        <Words selectable>{message.text}</Words>
+      </View>
+      {message.status !== 'blocked' && (
+        <Column gap="xs">
+          <Words kind="small">
+            {t(reporterName ? 'reportedBy' : 'reportedAt', { name: reporterName ?? '', time: reportedAt })}
+          </Words>
+          <Words selectable>{report.reason}</Words>
+        </Column>
+      )}
+      <Row wrap>
+        {actionsFor(report).map((action) => (
+          <Button
+            key={action}
+            testID={`report-${action}`}
+            look={action === 'dismiss' ? 'secondary' : 'danger'}
+            label={t(action)}
+            disabled={decision.isPending}
+            onPress={() => void decide(action)}
+          />
+        ))}
+        <Button
+          testID="report-thread"
+          look="plain"
+          label={t('openThread')}
+          onPress={() => router.push(`/conversations/${report.channelId}`)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  evidence: { padding: space.md, borderRadius: corner.control, backgroundColor: palette.navyTint },
+});

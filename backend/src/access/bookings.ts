@@ -1,0 +1,46 @@
+import { isOfferedTo, type BookableSession } from '@academy/contract/bookings';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { among } from '../db/queries';
+import type { Context } from '../platform/context';
+import { forbidden } from '../platform/refusals';
+import { squadOfSeenChild } from './events';
+import { activeUserIds, coachIdsOf, guardianLinks } from './recipients';
+import { followedSquadIds, isGuardianOf, ownChildIds } from './standing';
+import type { Viewer } from './viewer';
+
+/** A condition on `bookings`. */
+export function ofOwnChildren(viewer: Viewer): Expression<SqlBool> {
+  return among('bookings.childId', ownChildIds(viewer));
+}
+
+/** A condition on `bookings`. Whoever sees a booking may cancel it. */
+export function bookingsSeenBy(viewer: Viewer): Expression<SqlBool> {
+  return viewer.role === 'admin' ? sql`1 = 1` : ofOwnChildren(viewer);
+}
+
+/** A condition on `sessions`. A family keeps sight of one that it has booked, even after a change of squad. */
+export function sessionsSeenBy(viewer: Viewer): Expression<SqlBool> {
+  if (viewer.role === 'admin') return sql`1 = 1`;
+  return sql`(sessions."allSquads" = 1
+    or exists (select 1 from "sessionSquads" where "sessionId" = sessions.id and ${among('squadId', followedSquadIds(viewer))})
+    or exists (select 1 from bookings
+      where "sessionId" = sessions.id and bookings.status <> 'cancelled' and ${ofOwnChildren(viewer)}))`;
+}
+
+export async function assertBooksFor(
+  ctx: Context,
+  viewer: Viewer,
+  session: BookableSession,
+  childId: string,
+): Promise<void> {
+  const squadId = await squadOfSeenChild(ctx, viewer, childId);
+  if (!isGuardianOf(viewer, childId)) throw forbidden('Only a child’s guardian can book for them.');
+  if (!isOfferedTo(session, squadId)) throw forbidden('This session is not for that child’s squad.');
+}
+
+/** Everyone whose list shows a session for these squads. */
+export async function sessionAudienceIds(ctx: Context, squadIds: string[] | null): Promise<string[]> {
+  if (!squadIds) return activeUserIds(ctx);
+  const guardianIds = (await guardianLinks(ctx, { squadIds })).map((link) => link.userId);
+  return [...guardianIds, ...(await coachIdsOf(ctx, squadIds)), ...(await activeUserIds(ctx, 'admin'))];
+}

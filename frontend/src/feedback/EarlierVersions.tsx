@@ -22,7 +22,7 @@ export function EarlierVersions({ noteId }: { noteId: string }): ReactElement {
       {shownData(versions)?.map((version) => (
         <Card key={version.id}>
           <Words kind="small">
-            {t('versionUntil', { type: t(version.type), time: time.show(version.replacedAt, 'dateTime') })}
+            {t('versionUntil', { type: t(`${version.type}Name`), time: time.show(version.replacedAt, 'dateTime') })}
           </Words>
           <Words kind="strong">{version.title}</Words>
           <Words>{version.body}</Words>

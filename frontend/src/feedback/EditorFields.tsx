@@ -21,7 +21,7 @@ interface InForm {
 
 type PointKind = 'strengths' | 'focusAreas';
 
-const EVENTS_AT_FIRST = 3;
+const EVENTS_AT_FIRST = 2;
 
 export function EventField({ control, squadId, note }: InForm & { squadId: string; note?: Feedback }): ReactElement {
   const t = useFeedbackText();
@@ -47,7 +47,13 @@ export function EventField({ control, squadId, note }: InForm & { squadId: strin
         choices={[{ value: null, label: t('noEvent') }, ...choices]}
       />
       {offered.length < events.length && (
-        <Button testID="more-events" look="plain" label={t('moreEvents')} onPress={() => setShowAll(true)} />
+        <Button
+          testID="more-events"
+          style={styles.more}
+          look="plain"
+          label={t('moreEvents')}
+          onPress={() => setShowAll(true)}
+        />
       )}
     </Column>
   );
@@ -130,6 +136,7 @@ export function PointsField({ control, kind, hint }: InForm & { kind: PointKind;
 
 const styles = StyleSheet.create({
   prompts: { backgroundColor: palette.navyTint, borderRadius: corner.control, padding: space.lg },
+  more: { alignSelf: 'flex-start' },
   prompt: { alignItems: 'flex-start' },
   bullet: { flexShrink: 0 },
 });

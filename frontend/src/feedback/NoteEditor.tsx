@@ -61,7 +61,7 @@ export function NoteEditor({ player, note }: { player: Player; note?: Feedback }
         control={control}
         name="type"
         label={t('type')}
-        choices={FEEDBACK_TYPES.map((value) => ({ value, label: t(value) }))}
+        choices={FEEDBACK_TYPES.map((value) => ({ value, label: t(`${value}Name`) }))}
       />
       <EventField control={control} squadId={player.squadId} note={note} />
       <TextField control={control} name="title" label={t('title')} />

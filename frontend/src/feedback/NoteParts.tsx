@@ -26,7 +26,7 @@ export function NotePills({ note }: { note: Feedback }): ReactElement {
   const hasKept = useHasKeptDraft(note.id);
   return (
     <Row wrap>
-      <Pill label={t(note.type)} {...TYPE_LOOKS[note.type]} />
+      <Pill label={t(`${note.type}Name`)} {...TYPE_LOOKS[note.type]} />
       {note.visibility === 'draft' && <Pill label={t('draft')} tone="caution" icon="lock" />}
       {!!note.editedAt && <Pill label={t('edited')} />}
       {hasKept && note.canEdit && <Pill label={t('unsavedChanges')} tone="caution" />}

@@ -45,7 +45,7 @@ export function PlayerNotes({ childId, above }: { childId: string; above?: React
   const [filter, setFilter] = useState<FeedbackType | 'all'>('all');
   const notes = usePlayerNotes(childId, filter === 'all' ? null : filter);
   const { player } = notes;
-  const filters = (['all', ...FEEDBACK_TYPES] as const).map((value) => ({ value, label: t(value) }));
+  const filters = (['all', ...FEEDBACK_TYPES] as const).map((value) => ({ value, label: t(`${value}Filter`) }));
   return (
     <PagedList
       testID="feedback-list"

@@ -22,7 +22,7 @@ const MATCHES_SHOWN = 5;
 function matchingZones(timeZones: string[], typed: string): string[] {
   const sought = typed.trim().toLowerCase().replaceAll(' ', '_');
   if (!sought || timeZones.includes(typed)) return [];
-  return timeZones.filter((zone) => zone.toLowerCase().includes(sought)).slice(0, MATCHES_SHOWN);
+  return timeZones.filter((zone) => `/${zone.toLowerCase()}`.includes(`/${sought}`)).slice(0, MATCHES_SHOWN);
 }
 
 function SetupForm({ token, timeZones }: SetupChoices & { token: string }): ReactElement {

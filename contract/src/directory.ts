@@ -20,6 +20,8 @@ export const accountChange = object({
 });
 export type AccountChange = InferType<typeof accountChange>;
 
+export const renaming = object({ displayName });
+
 export const accountQuery = pageQuery.shape({ search, role: oneOf('Role', [...ROLES, 'staff'] as const).optional() });
 export type AccountQuery = InferType<typeof accountQuery>;
 

@@ -1,0 +1,4 @@
+import { ChildScreen } from '@/people/ChildScreen';
+import { onlyFor } from '@/shell/onlyFor';
+
+export default onlyFor(['admin'], ChildScreen);

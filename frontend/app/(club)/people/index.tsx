@@ -1,0 +1,4 @@
+import { PeopleScreen } from '@/people/PeopleScreen';
+import { onlyFor } from '@/shell/onlyFor';
+
+export default onlyFor(['admin'], PeopleScreen);

@@ -1,0 +1,71 @@
+import { distinctChildName, type Account, type Child, type NamedAdult, type Squad } from '@academy/contract/directory';
+import { childName, type AccountStatus } from '@academy/contract/people';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Medallion, Pill } from '@/components/Badges';
+import { Card, RowCard } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/Stack';
+import { Words } from '@/components/Words';
+import { useMe } from '@/session/useMe';
+import { useCommonText } from '@/text/common';
+import { usePeopleText } from './text';
+
+const STATUS_TONES = { invited: 'caution', active: 'good', suspended: 'bad' } as const;
+
+const namesOf = (adults: NamedAdult[]): string => adults.map((adult) => adult.displayName).join(', ');
+
+export function StatusPill({ status }: { status: AccountStatus }): ReactElement {
+  const t = usePeopleText();
+  return <Pill label={t(status)} tone={STATUS_TONES[status]} />;
+}
+
+export function AccountRow({ account }: { account: Account }): ReactElement {
+  const common = useCommonText();
+  const standing = [common(account.role), account.children.map(childName).join(', ')].filter(Boolean).join(' · ');
+  return (
+    <Card testID="account-row" onPress={() => router.push(`/people/adult?id=${account.id}`)}>
+      <Row gap="md">
+        <Medallion name={account.displayName} tone={account.role === 'parent' ? 'neutral' : 'action'} />
+        <Column gap="xs" grow>
+          <Row wrap>
+            <Words kind="strong">{account.displayName}</Words>
+            {account.status !== 'active' && <StatusPill status={account.status} />}
+          </Row>
+          <Words kind="small">{`${standing}\n${account.email}`}</Words>
+        </Column>
+        <Icon name="chevron-right" />
+      </Row>
+    </Card>
+  );
+}
+
+export function ChildRow({ child }: { child: Child }): ReactElement {
+  const t = usePeopleText();
+  const squad = useMe().squads.find(({ id }) => id === child.squadId);
+  return (
+    <RowCard
+      testID="child-row"
+      title={distinctChildName(child)}
+      detail={[squad?.name, namesOf(child.guardians)].filter(Boolean).join(' · ')}
+      leading={<Medallion name={childName(child)} tone="good" />}
+      trailing={child.guardians.length === 0 && <Pill label={t('noGuardian')} tone="caution" />}
+      onPress={() => router.push(`/people/child?id=${child.id}`)}
+    />
+  );
+}
+
+export function SquadRow({ squad }: { squad: Squad }): ReactElement {
+  const t = usePeopleText();
+  const details = [squad.ageGroup, t('players', { count: squad.playerCount }), namesOf(squad.coaches)];
+  return (
+    <RowCard
+      testID="squad-row"
+      title={squad.name}
+      detail={details.filter(Boolean).join(' · ')}
+      leading={<Medallion icon="flag" />}
+      trailing={squad.coaches.length === 0 && <Pill label={t('noCoach')} tone="caution" />}
+      onPress={() => router.push(`/people/squad?id=${squad.id}`)}
+    />
+  );
+}

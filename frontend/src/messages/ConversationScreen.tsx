@@ -17,10 +17,9 @@ import { useMessagesText } from './text';
 import { useThread } from './threadCache';
 import { forgetUnsent, useUnsent, type Unsent } from './unsent';
 
-export function ConversationScreen(): ReactElement {
+function OpenConversation({ id }: { id: string }): ReactElement {
   const t = useMessagesText();
   const me = useMe();
-  const { id } = useLocalSearchParams<{ id: string }>();
   const conversationQuery = useRecord<Conversation>('messages', `/conversations/${id}`);
   const threadQuery = useThread(id);
   const unsent = useUnsent().all.filter((message) => message.conversationId === id);
@@ -65,6 +64,12 @@ export function ConversationScreen(): ReactElement {
       />
     </Page>
   );
+}
+
+export function ConversationScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // An alert can swap the conversation in place, and a draft must not follow it to someone else.
+  return <OpenConversation key={id} id={id} />;
 }
 
 const styles = StyleSheet.create({ notices: { paddingBottom: space.sm } });

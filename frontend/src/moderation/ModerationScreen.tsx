@@ -4,7 +4,9 @@ import { usePaged } from '@/api/usePaged';
 import { Chips } from '@/components/Chips';
 import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
+import { Words } from '@/components/Words';
 import { PendingImages } from '@/feed/PendingImages';
+import { usePendingImageCount } from '@/feed/queries';
 import { ReportCard } from './ReportCard';
 import { useModerationText } from './text';
 
@@ -15,6 +17,7 @@ export function ModerationScreen(): ReactElement {
   const [status, setStatus] = useState<QueuedReport['status']>('open');
   const reports = usePaged<QueuedReport>('moderation', '/reports', { status });
   const choices = STATUSES.map((value) => ({ value, label: t(value) }));
+  const imagesWait = usePendingImageCount() > 0;
   const showsOpen = status === 'open';
   return (
     <Page scroll={false} overline={t('overline')} title={t('title')}>
@@ -25,6 +28,7 @@ export function ModerationScreen(): ReactElement {
           <>
             <Chips testID="status" label={t('status')} choices={choices} value={status} onChoose={setStatus} />
             {showsOpen && <PendingImages />}
+            {showsOpen && imagesWait && <Words kind="heading">{t('messages')}</Words>}
           </>
         }
         renderItem={(report) => <ReportCard report={report} />}

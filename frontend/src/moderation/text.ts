@@ -4,6 +4,7 @@ export const { useText: useModerationText } = defineText('moderation', {
   title: 'Moderation',
   overline: 'Safeguarding',
   status: 'Reports to show',
+  messages: 'Flagged messages',
   open: 'Open',
   actioned: 'Actioned',
   dismissed: 'Dismissed',

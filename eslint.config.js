@@ -41,6 +41,8 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  // Jest tests load app modules only once the server's address is known.
+  { files: ['frontend/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   forbid(['contract/src/**'], ['../*'], 'The contract depends on nothing of ours.'),
   forbid(['backend/src/*/**'], ['**/routers', '**/routers/*'], 'Routers call features, never the other way.'),
   forbid(['frontend/{app,src}/**'], NATIVE, 'Native modules belong in src/device.', ['frontend/src/device/**']),

@@ -45,8 +45,6 @@ export interface Me extends User {
   pushTokens: string[];
   reminderLeadMin: number;
   remindersEnabled: boolean;
-  /** Whether reminders that no phone holds come by email. */
-  reminderEmails: boolean;
   notifyPrefs: NotifyPrefs;
   /** The children this user is a guardian of, whatever their role. */
   children: ChildProfile[];

@@ -35,7 +35,6 @@ export async function readMe(ctx: Context, viewer: Viewer): Promise<Me> {
     pushTokens: devices.flatMap((device) => device.pushToken ?? []),
     reminderLeadMin: user.reminderLeadMin,
     remindersEnabled: user.remindersEnabled === 1,
-    reminderEmails: user.reminderEmails === 1,
     notifyPrefs: {
       feed: user.notifyFeed === 1,
       events: user.notifyEvents === 1,
@@ -61,7 +60,6 @@ export async function changePreferences(tx: Context, viewer: Viewer, change: Pre
     displayName: change.displayName,
     reminderLeadMin: change.reminderLeadMin,
     remindersEnabled: bitIfGiven(change.remindersEnabled),
-    reminderEmails: bitIfGiven(change.reminderEmails),
     notifyFeed: bitIfGiven(change.notifyPrefs?.feed),
     notifyEvents: bitIfGiven(change.notifyPrefs?.events),
     notifyFeedback: bitIfGiven(change.notifyPrefs?.feedback),

@@ -28,7 +28,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('deletionRequestedAt', 'text')
     .addColumn('reminderLeadMin', 'integer', defaulting(120))
     .addColumn('remindersEnabled', 'integer', defaulting(1))
-    .addColumn('reminderEmails', 'integer', defaulting(1))
     .addColumn('notifyFeed', 'integer', defaulting(1))
     .addColumn('notifyEvents', 'integer', defaulting(1))
     .addColumn('notifyFeedback', 'integer', defaulting(1))

@@ -14,7 +14,11 @@ declare module 'fastify' {
   }
 }
 
-async function identify(ctx: Context, { admits }: Route, request: FastifyRequest): Promise<Viewer | null> {
+export async function identify(
+  ctx: Context,
+  { admits }: Pick<Route, 'admits'>,
+  request: FastifyRequest,
+): Promise<Viewer | null> {
   if (admits === 'anyone') return null;
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) throw unauthenticated();

@@ -9,7 +9,20 @@ import { Refusal } from '../platform/refusals';
 import { announceChange } from './announce';
 
 // Not taken from the address, which coaches and co-guardians must not learn.
-const UNNAMED: Record<Role, string> = { parent: 'New parent', coach: 'New coach', admin: 'New admin' };
+export const UNNAMED: Record<Role, string> = { parent: 'New parent', coach: 'New coach', admin: 'New admin' };
+
+export async function sendInvitation(tx: Context, userId: string): Promise<void> {
+  const club = await readClub(tx);
+  await queueEmail(tx, userId, {
+    toUnprovenAddress: true,
+    subject: `You are invited to ${club.name}`,
+    text: [
+      `${club.name} has invited you to its club app.`,
+      `Sign in with this email address at ${siteUrl(tx.config)} and we will send you a code.`,
+      'If you were not expecting this, you can ignore it.',
+    ].join('\n\n'),
+  });
+}
 
 export async function inviteUser(tx: Context, actorId: string | null, invitation: Invitation): Promise<User> {
   const email = invitation.email.trim().toLowerCase();
@@ -25,16 +38,7 @@ export async function inviteUser(tx: Context, actorId: string | null, invitation
     .values({ ...user, createdAt: stamp(tx), invitedAt: stamp(tx) })
     .execute();
 
-  const club = await readClub(tx);
-  await queueEmail(tx, user.id, {
-    toUnprovenAddress: true,
-    subject: `You are invited to ${club.name}`,
-    text: [
-      `${club.name} has invited you to its club app.`,
-      `Sign in with this email address at ${siteUrl(tx.config)} and we will send you a code.`,
-      'If you were not expecting this, you can ignore it.',
-    ].join('\n\n'),
-  });
+  await sendInvitation(tx, user.id);
   await recordAct(tx, { action: 'user.invited', actorId, target: { type: 'user', id: user.id }, detail: { role } });
   await announceChange(tx);
   return user;

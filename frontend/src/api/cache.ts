@@ -34,4 +34,5 @@ export async function refreshTopics(...topics: Topic[]): Promise<void> {
 
 onSignOut(() => queryClient.clear());
 AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+onlineManager.setOnline(useReachability.getState().connected);
 useReachability.subscribe(({ connected }) => onlineManager.setOnline(connected));

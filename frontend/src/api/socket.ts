@@ -1,6 +1,7 @@
 import { io, type Socket } from 'socket.io-client';
 import { SERVER_URL } from '@/device/server';
 import { accessToken, renewAccessToken } from '@/session/tokens';
+import { queryClient } from './cache';
 import { useReachability } from './reachability';
 
 const RETRY_MS = 5000;
@@ -33,6 +34,8 @@ export function keepSocketOpen(): () => void {
   const onConnect = (): void => {
     refusals = 0;
     useReachability.setState({ answering: true });
+    // The server can come back with no change of network, and nothing else would retry what failed meanwhile.
+    void queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' });
   };
   const stopWatching = useReachability.subscribe((now, before) => {
     if (now.connected === before.connected) return;

@@ -2,7 +2,7 @@ import type { ClubEvent, RsvpAnswer } from '@academy/contract/events';
 import type { Instant } from '@academy/contract/fields';
 
 export interface ScheduleTables {
-  events: Omit<ClubEvent, 'squadIds' | 'rsvps'> & { updatedAt: Instant };
+  events: Omit<ClubEvent, 'squadIds' | 'rsvps' | 'answersClosed'> & { updatedAt: Instant };
   eventSquads: { eventId: string; squadId: string };
   rsvps: {
     id: string;

@@ -1,6 +1,41 @@
+import { SECOND_MS } from '@academy/contract/time';
+import { setupLinkIfEmpty } from './auth/setup';
 import { readConfig } from './platform/config';
-import { createClubServer } from './server';
+import { exitWith } from './platform/fatal';
+import { createClubServer, type ClubServer } from './server';
 
-const server = await createClubServer(readConfig(process.env));
-console.log(`The club is running at ${await server.listen()}`);
-server.jobs.start();
+const DRAIN_LIMIT_MS = 20 * SECOND_MS;
+
+function drainOnSignals(server: ClubServer): void {
+  let draining = false;
+  function drain(): void {
+    // npm passes on the signal that the terminal has already sent, so it comes twice.
+    if (draining) return;
+    draining = true;
+    setTimeout(
+      () => exitWith(new Error('Stopped with work unfinished. Queued emails go at the next start.')),
+      DRAIN_LIMIT_MS,
+    );
+    server.close().then(() => process.exit(0), exitWith);
+  }
+  process.on('SIGTERM', drain).on('SIGINT', drain);
+}
+
+async function start(): Promise<void> {
+  const config = readConfig(process.env);
+  const server = await createClubServer(config);
+  const address = await server.listen();
+  const setupLink = await setupLinkIfEmpty(server.ctx);
+  drainOnSignals(server);
+
+  const lines = [
+    `The club is running at ${address}`,
+    config.publicUrl ? `Families reach it at ${config.publicUrl}` : 'This is a trial, open to this computer only.',
+    !config.smtpUrl && 'Emails, sign-in codes included, are printed here.',
+    setupLink && `\nSet up your club with this one-time link:\n${setupLink}`,
+  ];
+  console.log(lines.filter(Boolean).join('\n'));
+  server.jobs.start();
+}
+
+await start().catch(exitWith);

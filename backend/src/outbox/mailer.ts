@@ -7,11 +7,26 @@ export interface Mailer {
   close(): void;
 }
 
+const TIMEOUTS_MS = { dnsTimeout: 10_000, connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 30_000 };
+
 export function smtpMailer(smtpUrl: string, mailFrom: string): Mailer {
-  const transport = createTransport({ url: smtpUrl, pool: true });
+  // As defaults in the URL's query, where an operator can override them.
+  const url = new URL(smtpUrl);
+  for (const [name, ms] of Object.entries(TIMEOUTS_MS)) {
+    if (!url.searchParams.has(name)) url.searchParams.set(name, String(ms));
+  }
+  const transport = createTransport(url.href);
+  const address = /<(.+)>/.exec(mailFrom)?.[1] ?? mailFrom;
   return {
-    async send({ to, subject, text }) {
-      await transport.sendMail({ from: mailFrom, to, subject, text });
+    async send({ to, fromName, subject, text, unsubscribeUrl }) {
+      await transport.sendMail({
+        from: { name: fromName, address },
+        to: { name: '', address: to },
+        subject,
+        text,
+        headers: { 'Auto-Submitted': 'auto-generated' },
+        list: unsubscribeUrl ? { unsubscribe: unsubscribeUrl } : undefined,
+      });
     },
     close: () => transport.close(),
   };

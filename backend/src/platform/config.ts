@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 
 export interface Config {
@@ -14,21 +15,74 @@ export interface Config {
   logLevel: string;
 }
 
+const LOG_LEVELS = ['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace'];
+
+function urlWith(protocols: string[], value: string): URL | null {
+  const url = URL.canParse(value) ? new URL(value) : null;
+  return url && protocols.includes(url.protocol) ? url : null;
+}
+
+function isLoopback(host: string): boolean {
+  return host === 'localhost' || host === '::1' || (isIP(host) === 4 && host.startsWith('127.'));
+}
+
+function isProxyAddress(entry: string): boolean {
+  const [, address = '', prefix = '1'] = /^([^/]*)(?:\/(\d+))?$/.exec(entry.trim()) ?? [];
+  const bits = { 4: 32, 6: 128 }[isIP(address)] ?? 0;
+  return entry.trim() === 'loopback' || (Number(prefix) >= 1 && Number(prefix) <= bits);
+}
+
+/** An empty variable counts as unset. Every problem is reported at once, without its value, which may hold a password. */
 export function readConfig(env: NodeJS.ProcessEnv): Config {
+  const setting = (name: string): string | null => env[name]?.trim() || null;
+  const port = setting('PORT') ?? '3000';
+  const host = setting('HOST') ?? '127.0.0.1';
+  const databaseUrl = setting('DATABASE_URL');
+  const publicUrl = setting('PUBLIC_URL');
+  const site = publicUrl ? urlWith(['https:'], publicUrl) : null;
+  const smtpUrl = setting('SMTP_URL');
+  const mailFrom = setting('MAIL_FROM');
+  const proxy = setting('TRUST_PROXY') ?? 'false';
+  const trustProxy = ['true', 'false'].includes(proxy) ? proxy === 'true' : proxy;
+  const logLevel = setting('LOG_LEVEL') ?? 'info';
+
+  const problems = [
+    !(/^\d+$/.test(port) && Number(port) <= 65_535) && 'PORT must be a whole number from 0 to 65535.',
+    !publicUrl && !isLoopback(host) && 'HOST must be a loopback address, such as 127.0.0.1, until PUBLIC_URL is set.',
+    publicUrl &&
+      (!site || site.href !== `${site.origin}/`) &&
+      'PUBLIC_URL must be an https address with no path, such as https://club.example.org.',
+    publicUrl && !smtpUrl && 'SMTP_URL is required with PUBLIC_URL, because sign-in codes go by email.',
+    smtpUrl &&
+      !urlWith(['smtp:', 'smtps:'], smtpUrl)?.hostname &&
+      'SMTP_URL must look like smtps://user:password@mail.example.org, or start with smtp://.',
+    mailFrom &&
+      !/^([^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/.test(mailFrom) &&
+      'MAIL_FROM must be an email address, such as club@example.org.',
+    databaseUrl &&
+      !/^postgres(ql)?:\/\//.test(databaseUrl) &&
+      'DATABASE_URL must start with postgres://. Leave it unset for SQLite.',
+    typeof trustProxy === 'string' &&
+      !trustProxy.split(',').every(isProxyAddress) &&
+      'TRUST_PROXY must be true, false, loopback, or the proxies’ addresses or ranges with commas between.',
+    !LOG_LEVELS.includes(logLevel) && `LOG_LEVEL must be one of: ${LOG_LEVELS.join(', ')}.`,
+  ].filter(Boolean);
+  if (problems.length > 0) throw new Error(problems.join('\n'));
+
   return {
-    port: Number(env.PORT ?? 3000),
-    host: env.HOST ?? '127.0.0.1',
-    dataDir: resolve(env.DATA_DIR ?? 'data'),
-    databaseUrl: env.DATABASE_URL ?? null,
-    publicUrl: env.PUBLIC_URL ?? null,
-    smtpUrl: env.SMTP_URL ?? null,
-    mailFrom: env.MAIL_FROM ?? 'club@localhost',
-    trustProxy: env.TRUST_PROXY ?? false,
-    logLevel: env.LOG_LEVEL ?? 'info',
+    port: Number(port),
+    host,
+    dataDir: resolve(setting('DATA_DIR') ?? 'data'),
+    databaseUrl,
+    publicUrl: site?.origin ?? null,
+    smtpUrl,
+    mailFrom: mailFrom ?? `club@${site?.hostname ?? 'localhost'}`,
+    trustProxy,
+    logLevel,
   };
 }
 
 /** Where links in emails point. */
-export function siteUrl(config: Config): string {
-  return config.publicUrl ?? `http://localhost:${config.port}`;
+export function siteUrl({ publicUrl, host, port }: Config): string {
+  return publicUrl ?? `http://${isIP(host) === 6 ? `[${host}]` : host}:${port}`;
 }

@@ -4,7 +4,7 @@ import { managedSquads, type Me } from '@academy/contract/people';
 import type { ClubZone } from '@academy/contract/time';
 
 /** `17:30–18:45`. The end names its day when that is a later one. */
-export function timeSpan({ startAt, endAt }: ClubEvent, zone: ClubZone): string {
+export function timeSpan({ startAt, endAt }: Pick<ClubEvent, 'startAt' | 'endAt'>, zone: ClubZone): string {
   const start = showClubTime(startAt, zone, 'time');
   return clubDay(startAt, zone) === clubDay(endAt, zone)
     ? `${start}–${showClubTime(endAt, zone, 'time')}`

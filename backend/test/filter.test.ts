@@ -5,6 +5,7 @@ const NAMES = ['Dick Advocaat', 'Fanny Müller', 'Kike García', 'Sam Dyke'];
 
 test.each([
   'Away at Penistone, Coach Dickson has the Arsenal kit',
+  'Take the A55 to the U10s game against FK Sarajevo',
   'Scunthorpe, then Cockermouth, Clitheroe and Middlesex',
   'Great assist! His assessment and analysis are in the class pass',
   'Shittu and Cummings are in the title race with Hancock and Dickens',
@@ -41,6 +42,10 @@ test.each([
   'shitty pitch',
   'what a dick',
   'dickhead',
+  'dumbass',
+  'fuckoff',
+  'Don’t tell your mum and dad',
+  'Don’t tell your dad what happened',
   'You wanker',
   'arsehole',
   'asshole',

@@ -9,10 +9,10 @@ const ENDINGS =
 
 /** Whole words that the list catches and a club has plain uses for. */
 const HARMLESS =
-  /^(sex|cum|cumin|cummings?|cummins|cocky|cocker|dickey|dicky|assess|asses|assed|asser|titter|tittered|annals?)$/;
+  /^(sex|fk|fu|scat|booby|hooker|cum|cumin|cummings?|cummins|cocky|cocker|dickey|dicky|assess|asses|assed|asser|titter|tittered|annals?)$/;
 /** Whole words that the list lacks, most of them British. */
 const ALSO_LISTED =
-  /^(pakis?|pikeys?|gyppos?|fagg?ots?|spaz|spazz|spastics?|mongs?|poofs?|poofters?|tossers?|bellends?|knobheads?|nobheads?|slags?|coons?|wogs?|shite|stfu|f\*+(c?k)?(ing|er|ed)?|c\*+n?ts?|sh?\*+t)$/;
+  /^(pakis?|pikeys?|gyppos?|fagg?ots?|spaz|spazz|spastics?|mongs?|poofs?|poofters?|tossers?|bellends?|knobheads?|nobheads?|slags?|coons?|wogs?|shite|stfu|dumbass|cocksuckers?|fuck\w+|f\*+(c?k)?(ing|er|ed)?|c\*+n?ts?|sh?\*+t)$/;
 /** Anyone can rename themselves, so a name cannot unlock these. */
 const NEVER_A_NAME =
   /fuck|cunt|nigg|bitch|wanker|bastard|twat|faggot|retard|whore|slut|hole$|head$|^shite?$|^paki$|[^a-z]/;
@@ -22,8 +22,11 @@ const WORD = /[\p{L}\d@$*]+(?:![\p{L}\d@$*]+)*/gu;
 /** Letters set apart, as in "f.u.c.k". */
 const SPELLED_OUT = /(?<![\p{L}'])\p{L}(?:[ ._-]\p{L}(?!\p{L})){3,}/gu;
 
+/** Scores, times, age groups and roads such as the A55. */
+const NUMBERED = /^\d|^[a-z]?\d+s?$|^[^\p{L}]+$/u;
+
 function isSwearWord(word: string): boolean {
-  if (HARMLESS.test(word) || /^\d|^[^\p{L}]+$/u.test(word)) return false;
+  if (HARMLESS.test(word) || NUMBERED.test(word)) return false;
   if (ALSO_LISTED.test(word)) return true;
   const single = (letters: string): string => letters.replace(/(.)\1+$/, '$1');
   return matcher

@@ -8,7 +8,8 @@ const PROTECTOR =
   '(?:(?:your|ur|his|her|their) (?:parents?|mum|mom|mummy|dad|daddy|mother|father)|the club|safeguarding|the welfare officer)';
 const OTHER_APP =
   '(?:whats ?app|snap ?chat|snap|insta(?:gram)?|telegram|discord|kik|tik ?tok|messenger|facebook|signal)';
-const CLAUSE_END = '(?= ?[.,!?]| ?$| about (?:this|us|it|our)| (?:that )?(?:we|i) | ok)';
+const CLAUSE_END =
+  '(?= ?[.,!?]| ?$| about (?:this|us|it|our)| (?:that )?(?:we|i) | what (?:happened|we|i)| (?:and|or) (?:your )?(?:dad|mum)| ok)';
 
 const THREATS = [
   `${I_WILL} (?:kill|murder|stab|hurt|batter|strangle|punch|slap|rape) ${PERSON}`,

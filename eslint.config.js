@@ -6,6 +6,7 @@ const NATIVE = [
   'expo-*',
   '!expo-router',
   '!expo-image',
+  '!expo-font',
   'react-native-mmkv',
   '@react-native-community/*',
   '@react-native-firebase/*',

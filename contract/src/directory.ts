@@ -1,4 +1,4 @@
-import { object, string, type InferType } from 'yup';
+import { object, type InferType } from 'yup';
 import { emailAddress, oneOf, optionalText, recordId, recordIds, requiredText, wholeNumber } from './fields';
 import { pageQuery } from './http';
 import { childName, ROLES, type ChildProfile, type SquadLabel, type User } from './people';
@@ -27,11 +27,10 @@ export type AccountQuery = InferType<typeof accountQuery>;
 
 const childFields = {
   firstName: requiredText('First name', 40),
-  lastInitial: string()
-    .label('Last initial')
-    .trim()
-    .transform((value: unknown) => (typeof value === 'string' ? value.normalize().replace(/\.$/, '') : value))
-    .uppercase()
+  lastInitial: optionalText('Last initial', 80)
+    .transform((value: unknown) =>
+      typeof value === 'string' ? value.normalize().replace(/\.$/, '').toUpperCase() : value,
+    )
     .matches(/^\p{L}$/u, {
       message: '${path} must be one letter. The club does not keep surnames.',
       excludeEmptyString: true,

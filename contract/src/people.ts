@@ -52,6 +52,8 @@ export interface Me extends User {
   squads: SquadLabel[];
   coachedSquadIds: string[];
   club: ClubProfile;
+  /** Present while the server admits them to nothing but setting up two-step sign-in. */
+  owesTwoStep?: boolean;
 }
 
 /** The only form in which a child is ever named: "Maya O." */

@@ -1,10 +1,13 @@
-import { forbidden } from '../platform/refusals';
+import { forbidden, Refusal } from '../platform/refusals';
 import type { Viewer } from './viewer';
 
-/** Who may call a route or send a socket event. */
-export type Admits = 'members' | 'staff' | 'admins';
+/** Who may call a route or send a socket event. Only `signedIn` admits someone who still owes two-step sign-in. */
+export type Admits = 'signedIn' | 'members' | 'staff' | 'admins';
 
 export function admit(viewer: Viewer, admits: Admits): void {
+  if (viewer.owesTwoStep && admits !== 'signedIn') {
+    throw new Refusal(403, 'two_step_required', 'Set up two-step sign-in to continue.');
+  }
   if (admits === 'staff' && viewer.role === 'parent') throw forbidden('Only coaches and admins can do that.');
   if (admits === 'admins' && viewer.role !== 'admin') throw forbidden('Only a club admin can do that.');
 }

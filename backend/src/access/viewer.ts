@@ -1,8 +1,10 @@
 import { hash } from 'node:crypto';
 import type { Role } from '@academy/contract/people';
 import { sql } from 'kysely';
+import type { Bit } from '../db/columns';
 import { stamp, type Context } from '../platform/context';
 import { unauthenticated } from '../platform/refusals';
+import { needsTwoStep } from './twoStep';
 
 /** Who is asking. Read afresh for every request and socket event, so a change of access holds at once. */
 export interface Viewer {
@@ -12,6 +14,8 @@ export interface Viewer {
   /** Their own children, whatever their role. Archived children are left out. */
   children: { id: string; squadId: string }[];
   coachedSquadIds: string[];
+  /** Their role needs two-step sign-in and they have not set it up. */
+  owesTwoStep?: boolean;
 }
 
 interface ViewerRow {
@@ -21,6 +25,8 @@ interface ViewerRow {
   childId: string | null;
   squadId: string | null;
   coachedSquadId: string | null;
+  enrolledId: string | null;
+  coachesNeedTwoStep: Bit;
 }
 
 /** Tokens are long and random, so a plain hash is enough to keep a stolen database from signing in. */
@@ -30,10 +36,12 @@ export function tokenHash(token: string): string {
 
 async function readViewer(ctx: Context, signInId: ReturnType<typeof sql>): Promise<Viewer> {
   const { rows } = await sql<ViewerRow>`
-    select u.id, s.id as "signInId", u.role,
+    select u.id, s.id as "signInId", u.role, a."userId" as "enrolledId",
+      (select "coachesNeedTwoStep" from club) as "coachesNeedTwoStep",
       c.id as "childId", c."squadId", k."squadId" as "coachedSquadId"
     from "signIns" s
     join users u on u.id = s."userId" and u.status = 'active'
+    left join authenticators a on a."userId" = u.id and a."offeredTo" is null
     left join guardianships g on g."userId" = u.id
     left join children c on c.id = g."childId" and c."archivedAt" is null
     left join "squadCoaches" k on k."userId" = u.id and u.role <> 'parent'
@@ -46,6 +54,7 @@ async function readViewer(ctx: Context, signInId: ReturnType<typeof sql>): Promi
     id: user.id,
     signInId: user.signInId,
     role: user.role,
+    owesTwoStep: !user.enrolledId && needsTwoStep(ctx.config, user.role, user),
     children: [...children].map(([id, squadId]) => ({ id, squadId })),
     coachedSquadIds: [...new Set(rows.flatMap((row) => row.coachedSquadId ?? []))],
   };

@@ -1,6 +1,8 @@
+import type { TwoStepAnswer, TwoStepChallenge } from '@academy/contract/security';
 import { recordAct } from '../audit/record';
 import { stamp, write, type Context } from '../platform/context';
 import { invalid, Refusal } from '../platform/refusals';
+import { findTicket, hasTwoStep, issueTicket, proveSecondStep, wrongTwoStepCode } from '../security/proofs';
 import { emailCode, redeemCode, wrongCode } from './codes';
 import { passwordMatches, storedPassword } from './passwords';
 import { startSignIn, type Tokens } from './signIns';
@@ -11,6 +13,7 @@ export interface Entrant extends Caller {
 }
 
 type Method = 'code' | 'password';
+type Passage = Tokens | TwoStepChallenge;
 
 /** Commits before it refuses, so that a failure is counted and recorded. */
 async function decide<Result>(ctx: Context, work: (tx: Context) => Promise<Result | Refusal>): Promise<Result> {
@@ -46,10 +49,22 @@ async function letIn(tx: Context, id: string, entrant: Entrant, method: Method):
     .set({ status: 'active', lastSignInAt: stamp(tx) })
     .where('id', '=', id)
     .execute();
-  await forgiveAttempt(tx, `${method}Guess`, entrant);
   await tally(tx, 'signIn', entrant);
   await recordAct(tx, { action: 'sign_in.started', actorId: id, target: { type: 'user', id }, detail: { method } });
-  return startSignIn(tx, id, entrant);
+  const tokens = await startSignIn(tx, id, entrant);
+  if (method === 'code') {
+    await tx.db
+      .updateTable('signIns')
+      .set({ codeUsedAt: stamp(tx) })
+      .where('id', '=', tokens.signInId)
+      .execute();
+  }
+  return tokens;
+}
+
+async function passFirstStep(tx: Context, id: string, entrant: Entrant, method: Method): Promise<Passage> {
+  await forgiveAttempt(tx, `${method}Guess`, entrant);
+  return (await hasTwoStep(tx, id)) ? issueTicket(tx, id, entrant, method) : letIn(tx, id, entrant, method);
 }
 
 async function proveAddress(tx: Context, userId: string): Promise<void> {
@@ -73,7 +88,7 @@ export function requestCode(ctx: Context, caller: Caller): Promise<void> {
   });
 }
 
-export function enterWithCode(ctx: Context, entrant: Entrant, code: string): Promise<Tokens> {
+export function enterWithCode(ctx: Context, entrant: Entrant, code: string): Promise<Passage> {
   return decide(ctx, async (tx) => {
     const member = await findMember(tx, entrant);
     if (member instanceof Refusal) return member;
@@ -85,17 +100,11 @@ export function enterWithCode(ctx: Context, entrant: Entrant, code: string): Pro
     }
     await proveAddress(tx, member);
     await forgiveAttempt(tx, 'codeRequest', entrant);
-    const tokens = await letIn(tx, member, entrant, 'code');
-    await tx.db
-      .updateTable('signIns')
-      .set({ codeUsedAt: stamp(tx) })
-      .where('id', '=', tokens.signInId)
-      .execute();
-    return tokens;
+    return passFirstStep(tx, member, entrant, 'code');
   });
 }
 
-export async function enterWithPassword(ctx: Context, entrant: Entrant, password: string): Promise<Tokens> {
+export async function enterWithPassword(ctx: Context, entrant: Entrant, password: string): Promise<Passage> {
   // The attempt is counted before the slow check, so guesses sent together cannot pass the limit.
   const stored = await decide(ctx, async (tx) => {
     const member = await findMember(tx, entrant);
@@ -108,8 +117,21 @@ export async function enterWithPassword(ctx: Context, entrant: Entrant, password
     const member = await findMember(tx, entrant);
     if (member instanceof Refusal) return member;
     if (member && matches && stored === (await storedPassword(tx, member)))
-      return letIn(tx, member, entrant, 'password');
+      return passFirstStep(tx, member, entrant, 'password');
     if (member) await recordFailure(tx, member, 'wrong_password');
     return invalid('password', 'That password is not right. If you have forgotten it or never set one, use a code.');
+  });
+}
+
+export function enterWithSecondStep(ctx: Context, entrant: Entrant, { ticket, code }: TwoStepAnswer): Promise<Tokens> {
+  return decide(ctx, async (tx) => {
+    const held = await findTicket(tx, entrant, ticket);
+    if (!held) return new Refusal(400, 'ticket_expired', 'This sign-in has timed out. Start again.');
+    if (!(await proveSecondStep(tx, held.userId, entrant, code))) {
+      await recordFailure(tx, held.userId, 'wrong_second_step');
+      return wrongTwoStepCode();
+    }
+    await tx.db.deleteFrom('twoStepTickets').where('hash', '=', held.hash).execute();
+    return letIn(tx, held.userId, entrant, held.method);
   });
 }

@@ -1,10 +1,12 @@
 import { COOKIE_MODE_HEADER, type SignedIn } from '@academy/contract/auth';
+import type { TwoStepChallenge } from '@academy/contract/security';
 import { SECOND_MS } from '@academy/contract/time';
 import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { viewerOfSignIn } from '../access/viewer';
 import { readMe } from '../people/me';
 import type { Context } from '../platform/context';
+import { noteDevice } from '../security/devices';
 import { PARENT_LIFE_MS, type Tokens } from './signIns';
 
 const COOKIE = 'refresh';
@@ -26,7 +28,13 @@ export function dropRefreshCookie(ctx: Context, reply: FastifyReply): void {
 }
 
 /** A browser gets its refresh token where no script can read it. */
-export async function handOver(ctx: Context, reply: FastifyReply, tokens: Tokens): Promise<SignedIn> {
+export async function handOver(
+  ctx: Context,
+  reply: FastifyReply,
+  tokens: Tokens | TwoStepChallenge,
+): Promise<SignedIn | TwoStepChallenge> {
+  if ('ticket' in tokens) return tokens;
+  await noteDevice(ctx, tokens.signInId, reply.request.headers['user-agent']);
   const { accessToken, refreshToken } = tokens;
   const user = await readMe(ctx, await viewerOfSignIn(ctx, tokens.signInId));
   if (!isFromBrowser(reply.request)) return { accessToken, refreshToken, user };

@@ -13,6 +13,7 @@ const tidySignInsJob: Job = {
       await endSignInsWhere(tx, sql`"expiresAt" <= ${now}`);
       await tx.db.deleteFrom('accessTokens').where('expiresAt', '<=', now).execute();
       await tx.db.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute();
+      await tx.db.deleteFrom('twoStepTickets').where('expiresAt', '<=', now).execute();
       await tx.db.deleteFrom('throttles').where('lapsesAt', '<=', now).execute();
     }),
 };

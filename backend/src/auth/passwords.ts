@@ -90,6 +90,7 @@ export async function setPassword(
       .onConflict((held) => held.column('userId').doUpdateSet({ hash: row.hash }))
       .execute();
     await endSignInsWhere(tx, among('userId', [userId]), sql`id <> ${signInId}`);
+    await tx.db.deleteFrom('twoStepTickets').where('userId', '=', userId).execute();
     await recordAct(tx, { action: 'password.set', actorId: userId, target: { type: 'user', id: userId } });
     await queueEmail(tx, userId, {
       subject: `Your password for ${club.name} was set`,

@@ -108,6 +108,7 @@ export async function endSignInsWhere(tx: Context, ...conditions: Expression<Sql
 /** Signs a user out everywhere, which also clears their push tokens and any code on its way to them. */
 export async function endSignInsOf(tx: Context, userId: string): Promise<void> {
   await endSignInsWhere(tx, among('userId', [userId]));
+  await tx.db.deleteFrom('twoStepTickets').where('userId', '=', userId).execute();
   await tx.db.deleteFrom('signInCodes').where('userId', '=', userId).execute();
 }
 

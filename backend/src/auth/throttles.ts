@@ -32,6 +32,7 @@ const LIMITS = {
     { per: ['email'], max: 30, windowMs: HOUR_MS, sparesFamiliar: true },
   ],
   codeGuess: GUESSES,
+  twoStepGuess: GUESSES,
   passwordGuess: [...GUESSES, { per: ['network'], max: 300, windowMs: QUARTER_HOUR_MS }],
   unknownEmail: [{ per: ['network'], max: 20, windowMs: QUARTER_HOUR_MS }],
   signIn: [{ per: ['email', 'network'], max: 1, windowMs: 90 * DAY_MS }],

@@ -7,6 +7,7 @@ import { recordAct } from '../audit/record';
 import { among, groupBy } from '../db/queries';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusals';
+import { disconnectThoseOwing } from '../security/twoStep';
 import { announceChange } from './announce';
 import { recordLinks } from './links';
 import { matchesSearch, pageByName } from './listing';
@@ -59,6 +60,7 @@ export async function readAccount(ctx: Context, viewer: Viewer, userId: string):
 async function changeRole(tx: Context, actorId: string, account: Account, role: Role): Promise<void> {
   await keepAnAdminBesides(tx, account.id);
   await tx.db.updateTable('users').set({ role }).where('id', '=', account.id).execute();
+  await disconnectThoseOwing(tx);
   await recordAct(tx, {
     action: 'user.role_changed',
     actorId,

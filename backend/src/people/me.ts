@@ -44,6 +44,7 @@ export async function readMe(ctx: Context, viewer: Viewer): Promise<Me> {
     children,
     squads: squads.sort((a, b) => naturalOrder(a.name, b.name)),
     coachedSquadIds: viewer.coachedSquadIds,
+    ...(viewer.owesTwoStep && { owesTwoStep: true, children: [], squads: [] }),
     club: { name: club.name, zone: describeZone(club.timeZone, ctx.now()) },
   };
 }

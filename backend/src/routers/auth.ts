@@ -1,6 +1,7 @@
 import { CODE_LIFE_MIN, codeAnswer, codeRequest, passwordAnswer, refreshRequest } from '@academy/contract/auth';
+import { twoStepAnswer } from '@academy/contract/security';
 import type { FastifyRequest } from 'fastify';
-import { enterWithCode, enterWithPassword, requestCode, type Entrant } from '../auth/entry';
+import { enterWithCode, enterWithPassword, enterWithSecondStep, requestCode, type Entrant } from '../auth/entry';
 import { dropRefreshCookie, handOver, isFromBrowser, refreshCookie } from '../auth/handOver';
 import { refreshSignIn, signOut } from '../auth/signIns';
 import { readClub } from '../club/profile';
@@ -35,6 +36,12 @@ export const authRoutes = [
     { summary: 'Sign in with a password', ...countingFailures, body: passwordAnswer },
     async ({ ctx, body, request, reply }) =>
       handOver(ctx, reply, await enterWithPassword(ctx, entrant(request, body.email), body.password)),
+  ),
+  route(
+    'POST /auth/two-step',
+    { summary: 'Finish signing in with an app code or a recovery code', ...countingFailures, body: twoStepAnswer },
+    async ({ ctx, body, request, reply }) =>
+      handOver(ctx, reply, await enterWithSecondStep(ctx, entrant(request, body.email), body)),
   ),
   route(
     'POST /auth/refresh',

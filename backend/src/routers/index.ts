@@ -5,6 +5,7 @@ import { bookingRoutes } from './bookings';
 import { childRoutes } from './children';
 import { clubRoutes } from './club';
 import { conversationRoutes } from './conversations';
+import { deviceRoutes } from './devices';
 import { eventRoutes } from './events';
 import { feedbackRoutes } from './feedback';
 import { healthRoutes } from './health';
@@ -23,6 +24,7 @@ import { securityRoutes } from './security';
 import { sessionRoutes } from './sessions';
 import { setupRoutes } from './setup';
 import { squadRoutes } from './squads';
+import { twoStepRoutes } from './twoStep';
 import { userRoutes } from './users';
 
 export const routes: Route[] = [
@@ -32,6 +34,7 @@ export const routes: Route[] = [
   ...childRoutes,
   ...clubRoutes,
   ...conversationRoutes,
+  ...deviceRoutes,
   ...eventRoutes,
   ...feedbackRoutes,
   ...healthRoutes,
@@ -50,5 +53,6 @@ export const routes: Route[] = [
   ...sessionRoutes,
   ...setupRoutes,
   ...squadRoutes,
+  ...twoStepRoutes,
   ...userRoutes,
 ];

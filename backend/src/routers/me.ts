@@ -3,7 +3,7 @@ import { route } from '../http/route';
 import { changePreferences, readMe } from '../people/me';
 
 export const meRoutes = [
-  route('GET /users/me', { summary: 'Read your own account', admits: 'members' }, ({ ctx, viewer }) =>
+  route('GET /users/me', { summary: 'Read your own account', admits: 'signedIn' }, ({ ctx, viewer }) =>
     readMe(ctx, viewer),
   ),
   route(

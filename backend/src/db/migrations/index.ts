@@ -5,8 +5,10 @@ import * as feedback from './feedback';
 import * as messages from './messages';
 import * as outbox from './outbox';
 import * as people from './people';
+import * as privacy from './privacy';
 import * as schedule from './schedule';
 import * as signIns from './signIns';
+import * as twoStep from './twoStep';
 
 /** A released migration never changes: add a later one. */
 export const migrations: Record<string, Migration> = {
@@ -18,4 +20,6 @@ export const migrations: Record<string, Migration> = {
   '006-feed': feed,
   '007-feedback': feedback,
   '008-messages': messages,
+  '009-two-step': twoStep,
+  '010-privacy': privacy,
 };

@@ -4,13 +4,17 @@ import type { FeedbackTables } from './feedback';
 import type { MessageTables } from './messages';
 import type { OutboxTables } from './outbox';
 import type { PeopleTables } from './people';
+import type { PrivacyTables } from './privacy';
 import type { ScheduleTables } from './schedule';
 import type { SignInTables } from './signIns';
+import type { TwoStepTables } from './twoStep';
 
 export interface Tables
   extends
     PeopleTables,
+    PrivacyTables,
     SignInTables,
+    TwoStepTables,
     OutboxTables,
     ScheduleTables,
     BookingTables,

@@ -12,6 +12,7 @@ export interface PeopleTables {
     name: string;
     timeZone: string;
     welfareContact: string;
+    coachesNeedTwoStep: Generated<Bit>;
   };
   users: {
     id: string;

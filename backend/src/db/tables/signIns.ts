@@ -8,6 +8,9 @@ export interface SignInTables {
     userId: string;
     inBrowser: Bit;
     pushToken: string | null;
+    deviceName: string | null;
+    /** When it last took new tokens. */
+    lastSeenAt: Instant | null;
     /** The hash of the part that all its refresh tokens share, by which a spent one is recognised. */
     lineageHash: string;
     refreshHash: string;

@@ -1,0 +1,53 @@
+import { appCode, twoStepPolicy, twoStepProof } from '@academy/contract/security';
+import { route } from '../http/route';
+import {
+  confirmTwoStep,
+  offerTwoStep,
+  readTwoStepPolicy,
+  readTwoStepStatus,
+  renewRecoveryCodes,
+  resetTwoStep,
+  setTwoStepPolicy,
+  turnOffTwoStep,
+} from '../security/twoStep';
+
+const proven = { admits: 'members', body: twoStepProof, ownTransaction: true } as const;
+
+export const twoStepRoutes = [
+  route('GET /two-step', { summary: 'See whether you have two-step sign-in', admits: 'signedIn' }, ({ ctx, viewer }) =>
+    readTwoStepStatus(ctx, viewer),
+  ),
+  route(
+    'POST /two-step/offer',
+    { summary: 'Get a key for an authenticator app', admits: 'signedIn', ownTransaction: true },
+    ({ ctx, viewer }) => offerTwoStep(ctx, viewer),
+  ),
+  route(
+    'POST /two-step/confirm',
+    { summary: 'Turn on two-step sign-in', admits: 'signedIn', body: appCode },
+    ({ ctx, viewer, body }) => confirmTwoStep(ctx, viewer, body.code),
+  ),
+  route(
+    'POST /two-step/recovery-codes',
+    { summary: 'Replace your recovery codes', ...proven },
+    ({ ctx, viewer, body, request }) => renewRecoveryCodes(ctx, viewer, { code: body.code, network: request.ip }),
+  ),
+  route(
+    'POST /two-step/turn-off',
+    { summary: 'Turn off two-step sign-in', ...proven },
+    ({ ctx, viewer, body, request }) => turnOffTwoStep(ctx, viewer, { code: body.code, network: request.ip }),
+  ),
+  route('GET /club/two-step', { summary: 'See whether coaches need two-step sign-in', admits: 'admins' }, ({ ctx }) =>
+    readTwoStepPolicy(ctx),
+  ),
+  route(
+    'PUT /club/two-step',
+    { summary: 'Choose whether coaches need two-step sign-in', admits: 'admins', body: twoStepPolicy },
+    ({ ctx, viewer, body }) => setTwoStepPolicy(ctx, viewer.id, body),
+  ),
+  route(
+    'DELETE /users/:id/two-step',
+    { summary: 'Reset someone’s two-step sign-in', admits: 'admins' },
+    ({ ctx, viewer, params }) => resetTwoStep(ctx, viewer.id, params.id),
+  ),
+];

@@ -53,6 +53,7 @@ describe('reading a file', () => {
       Buffer.from(`\uFEFF${CLEAN.replaceAll(',', '\t')}`, 'utf16le'),
       `sep=|\r${CELLS.map((row) => row.join('|')).join('\r')}`,
       CLEAN.toUpperCase(),
+      CLEAN.replace('Sam,Tan', 'Ｓａｍ,Tan').replace('Sam,Turner,2016,U10', 'Sam.,Turner,2016,U 10.'),
       CLEAN.toLowerCase().normalize('NFD'),
       `Riverside, 2026, all squads\n\n${CLEAN}\n,,,\nTotal,5\n`,
     ]) {

@@ -63,6 +63,7 @@ export interface RosterChange {
   needsTick: boolean;
   row: number;
   child: string;
+  birthYear: number;
   squad: string;
   emails: string[];
 }

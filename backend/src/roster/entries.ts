@@ -62,6 +62,11 @@ function inNameCase(name: string): string {
   return name.toLowerCase().replace(/(?<![\p{L}\p{M}])\p{L}/gu, (letter) => letter.toUpperCase());
 }
 
+/** Initials such as "T.J." keep theirs. */
+function withoutFullStop(name: string): string {
+  return name.replace(/(?<=\p{L}{2})\.$/u, '');
+}
+
 /** "Tan, Sam" or "Sam Tan". With more words, where the surname starts would be a guess. */
 function splitFullName(name: string): string[] | null {
   const parts = name.split(name.includes(',') ? /\s*,\s*/ : ' ');
@@ -113,7 +118,7 @@ export function readLine({ row, cells }: Line, { meanings, thisYear, shortYear }
   const faults: string[] = [];
   const whole = meanings.includes('firstName') && meanings.includes('lastName') ? '' : cell('fullName');
   const names = whole ? splitFullName(whole) : [cell('firstName'), cell('lastName')];
-  const [firstName = '', surname = ''] = names ?? [];
+  const [firstName = '', surname = ''] = (names ?? []).map(withoutFullStop);
   const lastInitial = /\p{L}/u.exec(surname.toUpperCase())?.[0] ?? '';
   if (!names) faults.push(`Write ${quoted(whole)} as “Surname, First name”, to show where the surname starts.`);
   else {
@@ -148,5 +153,5 @@ export function namesakeKey(child: { firstName: string; lastInitial: string; bir
 }
 
 export function squadKey(name: string): string {
-  return name.toLowerCase().replace(/\s/g, '');
+  return name.toLowerCase().replace(/\s|\.$/g, '');
 }

@@ -98,6 +98,7 @@ export async function planImport(ctx: Context, reading: Reading): Promise<{ prev
         needsTick,
         row: entry.row,
         child: childName(entry),
+        birthYear: entry.birthYear,
         squad: squad.name,
         emails,
         entry,

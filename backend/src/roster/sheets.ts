@@ -36,7 +36,8 @@ export function tooManyRows(): Refusal {
 function tidy(cell: unknown): string {
   const text = cell instanceof Date ? (cell.toJSON()?.slice(0, 10) ?? '') : String(cell ?? '');
   return text
-    .normalize()
+    .replaceAll('´', '’')
+    .normalize('NFKC')
     .replace(/[\u200B\u200E\u200F\u00AD]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()

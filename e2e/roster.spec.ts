@@ -1,0 +1,50 @@
+import { readFileSync } from 'node:fs';
+import { DESKTOP, expect, shown, test } from './support';
+
+const PORTAL = readFileSync('backend/test/fixtures/rosters/fa-portal-style.csv', 'utf8');
+
+async function choose(page, text) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByTestId('roster-choose').click();
+  await (await chooser).setFiles({ name: 'players.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+}
+
+test('an admin matches a column, imports a roster, invites its guardians and later ticks a change', async ({
+  club,
+  cast,
+  open,
+}, info) => {
+  const page = await open(cast.admin, '/people');
+  const picture = (name) => page.screenshot({ path: info.outputPath(`${name}.png`) });
+  await page.getByTestId('open-roster-import').waitFor();
+  await picture('people');
+  await page.getByTestId('open-roster-import').click();
+  const download = page.waitForEvent('download');
+  await page.getByTestId('roster-template').click();
+  expect(readFileSync(await (await download).path(), 'utf8')).toMatch(/^\uFEFFFirst name,/);
+  await picture('start');
+
+  await choose(page, PORTAL.replace('Surname', 'Nachname'));
+  await expect(shown(page, 'No column is matched to the child’s last name.')).toBeVisible();
+  await picture('columns');
+  await page.getByTestId('roster-column-1').click();
+  await page.getByRole('radio', { name: 'Last name' }).click();
+  await expect(shown(page, 'Row 6: Left out')).toBeVisible();
+  await picture('preview');
+  await page.getByRole('button', { name: 'Import 5 changes' }).click();
+
+  await page.getByRole('button', { name: 'Send 5 invitations' }).waitFor();
+  await picture('imported');
+  expect(club.emails).toEqual([]);
+  await page.getByTestId('roster-invite').click();
+  await page.getByTestId('confirm-yes').click();
+  await expect.poll(() => club.emails.length).toBe(5);
+
+  await choose(page, PORTAL.replace(', m.tan@example.net', ''));
+  await expect(page.getByTestId('roster-import')).toBeDisabled();
+  await page.getByRole('switch', { name: 'Unlink m.tan@example.net from Sam T.' }).click();
+  await page.setViewportSize(DESKTOP);
+  await picture('ticks');
+  await page.getByRole('button', { name: 'Import 1 change' }).click();
+  await expect(shown(page, 'Other changes: 1.')).toBeVisible();
+});

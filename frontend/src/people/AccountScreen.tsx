@@ -14,6 +14,8 @@ import { Page } from '@/components/Page';
 import { Loaded } from '@/components/states';
 import { useAction } from '@/components/useAction';
 import { Words } from '@/components/Words';
+import { FamilyDataSection } from '@/privacy/FamilyDataSection';
+import { AccountSignIns } from '@/security/AccountSignIns';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
 import { RenameButton } from './Rename';
@@ -96,6 +98,7 @@ function AccountDetails({ account }: { account: Account }): ReactElement {
         onChoose={(role) => void changeRole(role)}
       />
       <Links account={account} />
+      <AccountSignIns userId={account.id} name={name} />
       <Words kind="heading">{t('access')}</Words>
       {suspended ? (
         <Button
@@ -116,6 +119,7 @@ function AccountDetails({ account }: { account: Account }): ReactElement {
           onPress={() => void suspend()}
         />
       )}
+      <FamilyDataSection adult={account} />
     </>
   );
 }

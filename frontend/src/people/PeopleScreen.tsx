@@ -8,6 +8,8 @@ import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
 import { Column, Row } from '@/components/Stack';
 import type { BlankProps } from '@/components/states';
+import { ImportLink } from '@/roster/ImportLink';
+import { DeletionRequests } from '@/privacy/DeletionRequests';
 import { useCommonText } from '@/text/common';
 import { AccountRow, ChildRow, SquadRow } from './rows';
 import { SearchBox, useSettledSearch } from './SearchBox';
@@ -59,6 +61,7 @@ export function PeopleScreen(): ReactElement {
         empty={search ? { icon: 'search', title: t('noMatch', { search }), hint: t('noMatchHint') } : blanks[section]}
         header={
           <>
+            <DeletionRequests />
             <Row>
               <Column grow>
                 <Chips
@@ -76,6 +79,7 @@ export function PeopleScreen(): ReactElement {
                 onPress={() => router.push('/people/club')}
               />
             </Row>
+            <ImportLink />
             <SearchBox testID="people-search" label={t(searchLabel)} value={typed} onChangeText={setTyped} />
           </>
         }

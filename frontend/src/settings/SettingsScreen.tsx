@@ -11,6 +11,7 @@ import { Page } from '@/components/Page';
 import { useIsWide } from '@/components/useIsWide';
 import { Words } from '@/components/Words';
 import { RenameButton } from '@/people/Rename';
+import { DeleteMyAccount, RulesRow } from '@/privacy/settingsRows';
 import { RemindersOffBanner } from '@/reminders/RemindersOffBanner';
 import { signOut } from '@/session/tokens';
 import { useMe } from '@/session/useMe';
@@ -86,7 +87,10 @@ export function SettingsScreen(): ReactElement {
       <AlertPreferences />
       <Words kind="heading">{t('account')}</Words>
       <LinkRow testID="settings-password" icon="lock" path="/settings/password" title={t('password')} />
+      <LinkRow testID="settings-security" icon="shield" path="/settings/security" title={t('security')} />
+      <RulesRow />
       <Button testID="sign-out" look="danger" icon="log-out" label={t('signOut')} onPress={() => void leave()} />
+      <DeleteMyAccount />
     </Page>
   );
 }

@@ -1,0 +1,4 @@
+import { RulesEditorScreen } from '@/privacy/RulesEditorScreen';
+import { onlyFor } from '@/shell/onlyFor';
+
+export default onlyFor(['admin'], RulesEditorScreen);

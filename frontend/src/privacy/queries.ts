@@ -1,0 +1,14 @@
+import type { ClubRules } from '@academy/contract/privacy';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { api } from '@/api/client';
+import { useRecord } from '@/api/usePaged';
+import { useAction } from '@/components/useAction';
+
+export function useRules(): UseQueryResult<ClubRules> {
+  return useRecord<ClubRules>('people', '/club/rules');
+}
+
+/** Takes the version that is on screen. */
+export function useAcceptRules(): UseMutationResult<ClubRules, Error, number> {
+  return useAction(['people'], (version: number) => api.post<ClubRules>('/club/rules/acceptance', { version }));
+}

@@ -4,6 +4,7 @@ import { inviteUser } from './people/invitations';
 import { readConfig } from './platform/config';
 import { write, type Context } from './platform/context';
 import { exitWith } from './platform/fatal';
+import { resetTwoStep } from './security/twoStep';
 
 interface Command {
   operands: string[];
@@ -22,6 +23,20 @@ const COMMANDS = new Map<string, Command>([
         const email = emailAddress().validateSync(typed);
         await write(ctx, (tx) => inviteUser(tx, null, { email, role: 'admin', displayName: '' }));
         return `Invited ${email} as an admin. The server sends the invitation as soon as it is running.`;
+      },
+    },
+  ],
+  [
+    'reset-two-step',
+    {
+      operands: ['EMAIL'],
+      summary: 'Remove someone’s two-step sign-in',
+      async run(ctx, [typed]) {
+        const email = emailAddress().validateSync(typed);
+        const user = await ctx.db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
+        if (!user) throw new Error(`Nobody in the club has the address ${email}.`);
+        await write(ctx, (tx) => resetTwoStep(tx, null, user.id));
+        return `Reset two-step sign-in for ${email}, and signed them out everywhere.`;
       },
     },
   ],

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Toggle } from '@/components/forms/Toggle';
 import { credentials } from '@/device/credentials';
+import { SecondStep } from '@/security/SecondStep';
 import { Entrance } from './Entrance';
 import { usePublicRecord } from './requests';
 import { CodeStep, EmailStep, PasswordStep, type StepName } from './signInSteps';
@@ -11,7 +12,7 @@ const STEPS = { email: EmailStep, code: CodeStep, password: PasswordStep };
 export function SignInScreen(): ReactElement {
   const t = useAuthText();
   const club = usePublicRecord<{ name: string }>('/auth/club');
-  const [place, setPlace] = useState<{ step: StepName; email: string }>({ step: 'email', email: '' });
+  const [place, setPlace] = useState<{ step: StepName; email: string; ticket?: string }>({ step: 'email', email: '' });
   const [keep, setKeep] = useState(false);
   const Step = STEPS[place.step];
   const keepToggle = credentials.keepingIsOptional && (
@@ -19,7 +20,21 @@ export function SignInScreen(): ReactElement {
   );
   return (
     <Entrance overline={club.data?.name} headline={t('headline')} lede={t('lede')}>
-      <Step email={place.email} keep={keep} keepToggle={keepToggle} goTo={(step, email) => setPlace({ step, email })} />
+      {place.ticket ? (
+        <SecondStep
+          email={place.email}
+          ticket={place.ticket}
+          keep={keep}
+          startAgain={() => setPlace({ ...place, ticket: undefined })}
+        />
+      ) : (
+        <Step
+          email={place.email}
+          keep={keep}
+          keepToggle={keepToggle}
+          goTo={(step, email, ticket) => setPlace({ step, email, ticket })}
+        />
+      )}
     </Entrance>
   );
 }

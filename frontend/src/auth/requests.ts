@@ -1,4 +1,5 @@
 import type { SignedIn } from '@academy/contract/auth';
+import type { TwoStepChallenge } from '@academy/contract/security';
 import { useEffect, useState } from 'react';
 import { postSignedOut, send } from '@/api/transport';
 import { credentials } from '@/device/credentials';
@@ -8,9 +9,13 @@ export function requestCode(email: string): Promise<unknown> {
   return postSignedOut('/auth/request-code', { email });
 }
 
-export async function signInAt(url: string, answer: object, keep: boolean): Promise<void> {
+/** Answers with a ticket when a second step is still to come. */
+export async function signInAt(url: string, answer: object, keep: boolean): Promise<string | undefined> {
   credentials.setKept(keep);
-  beginSession(await postSignedOut<SignedIn>(url, answer));
+  const outcome = await postSignedOut<SignedIn | TwoStepChallenge>(url, answer);
+  if ('ticket' in outcome) return outcome.ticket;
+  beginSession(outcome);
+  return undefined;
 }
 
 interface Outcome<Data> {

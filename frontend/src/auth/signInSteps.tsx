@@ -16,8 +16,8 @@ interface StepProps {
   email: string;
   keep: boolean;
   keepToggle: ReactNode;
-  /** The email that was typed goes along. */
-  goTo: (step: StepName, email: string) => void;
+  /** The email that was typed goes along. A ticket puts the second step in front of `step`. */
+  goTo: (step: StepName, email: string, ticket?: string) => void;
 }
 
 function StepHeading({ title, hint }: { title: string; hint: string }): ReactElement {
@@ -63,7 +63,8 @@ export function CodeStep({ email, keep, goTo }: StepProps): ReactElement {
   const editor = useEditor({
     schema: codeAnswer,
     initial: { email, code: '' },
-    save: (values) => signInAt('/auth/verify-code', values, keep),
+    save: (values) =>
+      signInAt('/auth/verify-code', values, keep).then((ticket) => ticket && goTo('email', email, ticket)),
   });
   return (
     <>
@@ -83,7 +84,8 @@ export function PasswordStep({ email, keep, keepToggle, goTo }: StepProps): Reac
   const editor = useEditor({
     schema: passwordAnswer,
     initial: { email, password: '' },
-    save: (values) => signInAt('/auth/login', values, keep),
+    save: (values) =>
+      signInAt('/auth/login', values, keep).then((ticket) => ticket && goTo('password', values.email, ticket)),
   });
   return (
     <>

@@ -23,6 +23,7 @@ export const { useText: useSettingsText } = defineText('settings', {
   feedback: 'Coaching feedback',
   messages: 'Messages',
   account: 'Account',
+  security: 'Sign-in and devices',
   password: 'Password',
   signOut: 'Sign out',
   signOutQuestion: 'Sign out?',

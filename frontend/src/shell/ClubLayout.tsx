@@ -11,6 +11,7 @@ import { keepSocketOpen } from '@/api/socket';
 import { QuestionHost } from '@/components/dialogs';
 import { useIsWide } from '@/components/useIsWide';
 import { ClubSync } from '@/push/ClubSync';
+import { OwedTwoStepScreen } from '@/security/OwedTwoStepScreen';
 import { useFirstRun } from '@/session/firstRun';
 import { updateMe, useSession } from '@/session/store';
 import { MeContext } from '@/session/useMe';
@@ -46,7 +47,7 @@ export function ClubLayout(): ReactElement | null {
   return (
     <MeContext key={me.id} value={me}>
       <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-        <ClubFrame />
+        {me.owesTwoStep ? <OwedTwoStepScreen /> : <ClubFrame />}
       </PersistQueryClientProvider>
     </MeContext>
   );

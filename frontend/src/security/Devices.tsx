@@ -1,0 +1,66 @@
+import type { Device } from '@academy/contract/security';
+import type { ReactElement } from 'react';
+import { api } from '@/api/client';
+import { Medallion, Pill } from '@/components/Badges';
+import { Button, IconButton } from '@/components/Button';
+import { RowCard } from '@/components/Card';
+import { askFirst } from '@/components/dialogs';
+import { toast } from '@/components/toast';
+import { useAction } from '@/components/useAction';
+import { signOut } from '@/session/tokens';
+import { useClubTime } from '@/session/useClubTime';
+import { useSecurityText } from './text';
+
+export function Devices({ devices }: { devices: Device[] }): ReactElement {
+  const t = useSecurityText();
+  const time = useClubTime();
+  const endOne = useAction(['people'], (id: string) => api.delete(`/devices/${id}`).then(() => toast(t('signedOut'))));
+  const endAll = useAction([], () => api.delete('/devices').then(() => signOut()));
+
+  async function askToEnd({ id, name }: Device): Promise<void> {
+    const question = { title: t('signOutQuestion'), message: t('signOutEffect', { name }), confirmLabel: t('signOut') };
+    if (await askFirst(question)) endOne.mutate(id);
+  }
+
+  async function askToEndAll(): Promise<void> {
+    const question = { title: t('signOutAllQuestion'), message: t('signOutAllEffect'), confirmLabel: t('signOutAll') };
+    if (await askFirst(question)) endAll.mutate();
+  }
+
+  return (
+    <>
+      {devices.map((device) => (
+        <RowCard
+          key={device.id}
+          testID="device"
+          title={device.name}
+          detail={t('deviceTimes', {
+            seen: time.recent(device.lastSeenAt),
+            since: time.show(device.signedInAt, 'date'),
+          })}
+          leading={<Medallion icon={device.inBrowser ? 'monitor' : 'smartphone'} />}
+          trailing={
+            device.isCurrent ? (
+              <Pill label={t('thisDevice')} tone="action" />
+            ) : (
+              <IconButton
+                testID="sign-out-device"
+                icon="log-out"
+                label={t('signOutOf', { name: device.name })}
+                onPress={() => void askToEnd(device)}
+              />
+            )
+          }
+        />
+      ))}
+      <Button
+        testID="sign-out-everywhere"
+        look="danger"
+        icon="log-out"
+        label={t('signOutAll')}
+        busy={endAll.isPending}
+        onPress={() => void askToEndAll()}
+      />
+    </>
+  );
+}

@@ -108,3 +108,11 @@ test('add-admin works with the server down, and explains what it refuses', async
   server.child.kill('SIGTERM');
   expect((await server.ended).output).not.toContain('/setup');
 }, 120_000);
+
+test('reset-two-step finds the account by its email, and says when there is nothing to reset', async () => {
+  const run = operator();
+  await run('cli', ['add-admin', 'pat@example.org']).ended;
+  const reset = async (email) => (await run('cli', ['reset-two-step', email]).ended).output;
+  expect(await reset('Pat@Example.org')).toContain('not on for this account');
+  expect(await reset('sam@example.org')).toContain('Nobody in the club');
+}, 120_000);

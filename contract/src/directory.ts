@@ -1,7 +1,17 @@
 import { object, type InferType } from 'yup';
-import { emailAddress, oneOf, optionalText, recordId, recordIds, requiredText, wholeNumber } from './fields';
+import {
+  emailAddress,
+  flag,
+  oneOf,
+  optionalText,
+  recordId,
+  recordIds,
+  requiredText,
+  wholeNumber,
+  type Instant,
+} from './fields';
 import { pageQuery } from './http';
-import { childName, ROLES, type ChildProfile, type SquadLabel, type User } from './people';
+import { ACCOUNT_STATUSES, childName, ROLES, type ChildProfile, type SquadLabel, type User } from './people';
 import { displayName } from './preferences';
 
 export const MAX_GUARDIANS = 6;
@@ -22,7 +32,11 @@ export type AccountChange = InferType<typeof accountChange>;
 
 export const renaming = object({ displayName });
 
-export const accountQuery = pageQuery.shape({ search, role: oneOf('Role', [...ROLES, 'staff'] as const).optional() });
+export const accountQuery = pageQuery.shape({
+  search,
+  role: oneOf('Role', [...ROLES, 'staff'] as const).optional(),
+  status: oneOf('Status', [...ACCOUNT_STATUSES, 'never_signed_in'] as const).optional(),
+});
 export type AccountQuery = InferType<typeof accountQuery>;
 
 const childFields = {
@@ -53,7 +67,12 @@ export const childChange = object({
 });
 export type ChildChange = InferType<typeof childChange>;
 
-export const childQuery = pageQuery.shape({ search, squadId: recordId('Squad').optional() });
+export const childQuery = pageQuery.shape({
+  search,
+  squadId: recordId('Squad').optional(),
+  /** Admins get the children who have left, in place of the current ones. */
+  archived: flag('Archived').optional(),
+});
 export type ChildQuery = InferType<typeof childQuery>;
 
 const squadFields = {
@@ -91,11 +110,16 @@ export interface NamedAdult {
 
 /** A user as admins see them. */
 export interface Account extends User {
+  /** Null for someone who was imported and has not been written to. */
+  invitedAt: Instant | null;
+  lastSignInAt: Instant | null;
   children: ChildProfile[];
   coachedSquadIds: string[];
 }
 
 export interface Child extends ChildProfile {
+  /** Present once the child has left. */
+  archivedAt?: Instant;
   guardianIds: string[];
   guardians: NamedAdult[];
   /** A guardian's name, for staff only, when another child in the squad would show alike. */

@@ -6,7 +6,8 @@ import { admit, followedSquadIds, ownChildIds, seesChild } from './standing';
 import type { Viewer } from './viewer';
 
 /** The rows of `children` that belong in the viewer's lists. */
-export function listedChildren(viewer: Viewer): Expression<SqlBool> {
+export function listedChildren(viewer: Viewer, archived = false): Expression<SqlBool> {
+  if (archived) return viewer.role === 'admin' ? sql`children."archivedAt" is not null` : sql`1 = 0`;
   const current = sql<SqlBool>`children."archivedAt" is null`;
   if (viewer.role === 'admin') return current;
   const own = among('children.id', ownChildIds(viewer));

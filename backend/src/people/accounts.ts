@@ -1,6 +1,6 @@
 import type { Account, AccountChange, AccountQuery } from '@academy/contract/directory';
 import type { Paged } from '@academy/contract/http';
-import type { Role, User } from '@academy/contract/people';
+import type { Role } from '@academy/contract/people';
 import { checkChangesAccount, checkSeesAccount } from '../access/people';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
@@ -13,9 +13,10 @@ import { recordLinks } from './links';
 import { matchesSearch, pageByName } from './listing';
 import { keepAnAdminBesides, liftSuspension, suspendUser } from './suspension';
 
-const USER_COLUMNS = ['id', 'email', 'displayName', 'role', 'status'] as const;
+const USER_COLUMNS = ['id', 'email', 'displayName', 'role', 'status', 'invitedAt', 'lastSignInAt'] as const;
+type AccountRow = Pick<Account, (typeof USER_COLUMNS)[number]>;
 
-async function withLinks(ctx: Context, users: User[]): Promise<Account[]> {
+async function withLinks(ctx: Context, users: AccountRow[]): Promise<Account[]> {
   const ids = users.map((user) => user.id);
   const children = await ctx.db
     .selectFrom('guardianships')
@@ -41,12 +42,18 @@ async function withLinks(ctx: Context, users: User[]): Promise<Account[]> {
   }));
 }
 
+function hasStatus(user: AccountRow, status: AccountQuery['status']): boolean {
+  return status === 'never_signed_in' ? !user.lastSignInAt : !status || user.status === status;
+}
+
 export async function listAccounts(ctx: Context, query: AccountQuery): Promise<Paged<Account>> {
-  const { role, search } = query;
+  const { role, search, status } = query;
   const everyone = ctx.db.selectFrom('users').select(USER_COLUMNS);
   const roles = role === 'staff' ? ['coach', 'admin'] : role && [role];
   const users = await (roles ? everyone.where(among('role', roles)) : everyone).execute();
-  const matching = users.filter((user) => matchesSearch(search, [user.displayName, user.email]));
+  const matching = users.filter(
+    (user) => hasStatus(user, status) && matchesSearch(search, [user.displayName, user.email]),
+  );
   const page = pageByName(matching, query, (user) => user.displayName);
   return { ...page, items: await withLinks(ctx, page.items) };
 }

@@ -16,7 +16,9 @@ function lookOf(child: Pick<ChildProfile, 'firstName' | 'lastInitial' | 'squadId
 
 async function childrenWhere(ctx: Context, viewer: Viewer, condition: Expression<SqlBool>): Promise<Child[]> {
   const chosen = ctx.db.selectFrom('children').where(condition);
-  const children = await chosen.select(['id', 'firstName', 'lastInitial', 'birthYear', 'squadId']).execute();
+  const children = await chosen
+    .select(['id', 'firstName', 'lastInitial', 'birthYear', 'squadId', 'archivedAt'])
+    .execute();
   const links = await ctx.db
     .selectFrom('guardianships')
     .innerJoin('users', 'users.id', 'guardianships.userId')
@@ -39,6 +41,7 @@ async function childrenWhere(ctx: Context, viewer: Viewer, condition: Expression
     const isAmbiguous = (lookalikes.get(lookOf(child))?.length ?? 0) > 1;
     return {
       ...child,
+      archivedAt: child.archivedAt ?? undefined,
       guardianIds: guardians.map((guardian) => guardian.id),
       guardians,
       toldApartBy: isAmbiguous ? (guardians[0]?.displayName ?? null) : null,
@@ -47,7 +50,7 @@ async function childrenWhere(ctx: Context, viewer: Viewer, condition: Expression
 }
 
 export async function listChildren(ctx: Context, viewer: Viewer, query: ChildQuery): Promise<Paged<Child>> {
-  const matching = (await childrenWhere(ctx, viewer, listedChildren(viewer))).filter(
+  const matching = (await childrenWhere(ctx, viewer, listedChildren(viewer, query.archived))).filter(
     (child) =>
       (!query.squadId || child.squadId === query.squadId) &&
       matchesSearch(query.search, [childName(child), ...child.guardians.map((guardian) => guardian.displayName)]),

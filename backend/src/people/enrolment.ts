@@ -10,7 +10,7 @@ import { announceChange } from './announce';
 import { readChild } from './children';
 import { linkChanges, recordLinks, type LinkChanges } from './links';
 
-async function checkDetails(tx: Context, { birthYear, squadId, guardianIds = [] }: ChildChange): Promise<void> {
+export async function checkDetails(tx: Context, { birthYear, squadId, guardianIds = [] }: ChildChange): Promise<void> {
   if (birthYear && birthYear > new Date(tx.now()).getUTCFullYear()) {
     throw invalid('birthYear', 'Birth year cannot be in the future.');
   }

@@ -24,12 +24,16 @@ export async function sendInvitation(tx: Context, userId: string): Promise<void>
   });
 }
 
-export async function inviteUser(tx: Context, actorId: string | null, invitation: Invitation): Promise<User> {
-  const email = invitation.email.trim().toLowerCase();
+export async function checkEmailIsFree(tx: Context, email: string): Promise<void> {
   if (await tx.db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst()) {
     const message = 'Email already belongs to someone in the club.';
     throw new Refusal(409, 'already_invited', message, { email: message });
   }
+}
+
+export async function inviteUser(tx: Context, actorId: string | null, invitation: Invitation): Promise<User> {
+  const email = invitation.email.trim().toLowerCase();
+  await checkEmailIsFree(tx, email);
   const { role } = invitation;
   const displayName = invitation.displayName || UNNAMED[role];
   const user: User = { id: newId(), email, displayName, role, status: 'invited' };

@@ -1,3 +1,11 @@
-import type { Route } from '../http/route';
+import { auditQuery } from '@academy/contract/audit';
+import { listAudit } from '../audit/reading';
+import { route } from '../http/route';
 
-export const auditRoutes: Route[] = [];
+export const auditRoutes = [
+  route(
+    'GET /audit',
+    { summary: 'Read the audit log, newest first', admits: 'admins', query: auditQuery },
+    ({ ctx, query }) => listAudit(ctx, query),
+  ),
+];

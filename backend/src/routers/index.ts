@@ -11,6 +11,7 @@ import { feedbackRoutes } from './feedback';
 import { healthRoutes } from './health';
 import { imageRoutes } from './images';
 import { meRoutes } from './me';
+import { membershipRoutes } from './membership';
 import { phraseRoutes } from './phrases';
 import { playerRoutes } from './players';
 import { postRoutes } from './posts';
@@ -40,6 +41,7 @@ export const routes: Route[] = [
   ...healthRoutes,
   ...imageRoutes,
   ...meRoutes,
+  ...membershipRoutes,
   ...phraseRoutes,
   ...playerRoutes,
   ...postRoutes,

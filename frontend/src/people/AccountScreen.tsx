@@ -14,6 +14,7 @@ import { Page } from '@/components/Page';
 import { Loaded } from '@/components/states';
 import { useAction } from '@/components/useAction';
 import { Words } from '@/components/Words';
+import { InvitationSection } from '@/membership/InvitationSection';
 import { FamilyDataSection } from '@/privacy/FamilyDataSection';
 import { AccountSignIns } from '@/security/AccountSignIns';
 import { useMe } from '@/session/useMe';
@@ -98,6 +99,7 @@ function AccountDetails({ account }: { account: Account }): ReactElement {
         onChoose={(role) => void changeRole(role)}
       />
       <Links account={account} />
+      <InvitationSection account={account} />
       <AccountSignIns userId={account.id} name={name} />
       <Words kind="heading">{t('access')}</Words>
       {suspended ? (

@@ -9,6 +9,7 @@ import { EditorPage } from '@/components/forms/EditorPage';
 import { TextField } from '@/components/forms/TextField';
 import { useEditor } from '@/components/forms/useEditor';
 import { Notice } from '@/components/Notice';
+import { ArchiveSection } from '@/membership/ArchiveSection';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
 import { AdultsField } from './AdultsField';
@@ -64,6 +65,7 @@ function ChildForm({ child }: { child?: Child }): ReactElement {
         searchLabel={t('findGuardian')}
         linked={child?.guardians ?? []}
       />
+      {child && <ArchiveSection child={child} />}
     </EditorPage>
   );
 }

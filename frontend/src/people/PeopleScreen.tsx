@@ -8,6 +8,8 @@ import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
 import { Column, Row } from '@/components/Stack';
 import type { BlankProps } from '@/components/states';
+import { PeopleTools, type Filters } from '@/membership/PeopleTools';
+import { useMembershipText } from '@/membership/text';
 import { ImportLink } from '@/roster/ImportLink';
 import { DeletionRequests } from '@/privacy/DeletionRequests';
 import { useCommonText } from '@/text/common';
@@ -31,20 +33,26 @@ function rowOf(entry: Entry): ReactElement {
 export function PeopleScreen(): ReactElement {
   const t = usePeopleText();
   const common = useCommonText();
+  const membership = useMembershipText();
   const [section, setSection] = useState<Section>('adults');
   const [typed, setTyped] = useState('');
+  const [filters, setFilters] = useState<Filters>({});
   const search = useSettledSearch(typed);
   const { url, searchLabel, addLabel, editor } = SECTIONS[section];
-  const query = usePaged<Entry>('people', url, { search });
+  const query = usePaged<Entry>('people', url, { search, ...filters });
   const blanks: Record<Section, BlankProps> = {
     adults: { icon: 'users', title: t('noAdults') },
     children: { icon: 'user', title: t('noChildren'), hint: t('noChildrenHint') },
     squads: { icon: 'flag', title: t('noSquads'), hint: t('noSquadsHint') },
   };
+  const blank: BlankProps = Object.values(filters).some(Boolean)
+    ? { icon: 'filter', title: membership('noneFiltered'), hint: membership('noneFilteredHint') }
+    : blanks[section];
 
   function show(chosen: Section): void {
     setSection(chosen);
     setTyped('');
+    setFilters({});
   }
 
   return (
@@ -58,7 +66,7 @@ export function PeopleScreen(): ReactElement {
         testID="people-list"
         query={query}
         renderItem={rowOf}
-        empty={search ? { icon: 'search', title: t('noMatch', { search }), hint: t('noMatchHint') } : blanks[section]}
+        empty={search ? { icon: 'search', title: t('noMatch', { search }), hint: t('noMatchHint') } : blank}
         header={
           <>
             <DeletionRequests />
@@ -81,6 +89,7 @@ export function PeopleScreen(): ReactElement {
             </Row>
             <ImportLink />
             <SearchBox testID="people-search" label={t(searchLabel)} value={typed} onChangeText={setTyped} />
+            <PeopleTools section={section} filters={filters} onFilter={setFilters} />
           </>
         }
       />

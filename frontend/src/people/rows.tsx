@@ -7,6 +7,7 @@ import { Card, RowCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
+import { useMembershipText } from '@/membership/text';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
 import { usePeopleText } from './text';
@@ -22,7 +23,14 @@ export function StatusPill({ status }: { status: AccountStatus }): ReactElement 
 
 export function AccountRow({ account }: { account: Account }): ReactElement {
   const common = useCommonText();
-  const standing = [common(account.role), account.children.map(childName).join(', ')].filter(Boolean).join(' · ');
+  const membership = useMembershipText();
+  const standing = [
+    common(account.role),
+    account.children.map(childName).join(', '),
+    !account.lastSignInAt && membership('never_signed_in'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Card testID="account-row" onPress={() => router.push(`/people/adult?id=${account.id}`)}>
       <Row gap="md">

@@ -1,4 +1,5 @@
 import type { Migration } from 'kysely';
+import * as auditGuard from './auditGuard';
 import * as bookings from './bookings';
 import * as feed from './feed';
 import * as feedback from './feedback';
@@ -22,4 +23,5 @@ export const migrations: Record<string, Migration> = {
   '008-messages': messages,
   '009-two-step': twoStep,
   '010-privacy': privacy,
+  '011-audit-guard': auditGuard,
 };

@@ -1,0 +1,60 @@
+import type { AuditEntry, AuditKind, AuditQuery } from '@academy/contract/audit';
+import type { Paged } from '@academy/contract/http';
+import { childName } from '@academy/contract/people';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { among, pastCursor, toPage } from '../db/queries';
+import type { Context } from '../platform/context';
+
+type Act = Omit<AuditEntry, 'names'>;
+
+const NOUNS: Record<AuditKind, string[]> = {
+  sign_ins: ['sign_in', 'password', 'two_step'],
+  membership: ['user', 'child', 'guardian', 'coach', 'squad', 'roster', 'club'],
+  safeguarding: ['conversation', 'message', 'report', 'image', 'post', 'feedback'],
+  data: ['family', 'deletion', 'rules'],
+};
+
+function ofKind(kind: AuditKind | undefined): Expression<SqlBool> {
+  if (!kind) return sql`1 = 1`;
+  const matches = NOUNS[kind].map((noun) => sql`"action" like ${`${noun}.%`}`);
+  return sql`(${sql.join(matches, sql` or `)})`;
+}
+
+function involving(userId: string | undefined): Expression<SqlBool> {
+  if (!userId) return sql`1 = 1`;
+  // A link's target is the child or squad, and its adult is all of the detail.
+  return sql`("actorId" = ${userId} or "targetId" = ${userId} or detail = ${JSON.stringify({ userId })})`;
+}
+
+function idsIn(act: Act): string[] {
+  return [act.actorId, act.targetId, ...Object.values(act.detail)].filter((value) => typeof value === 'string');
+}
+
+async function namesOf({ db }: Context, ids: string[]): Promise<Map<string, string>> {
+  const wanted = among('id', ids);
+  const users = await db.selectFrom('users').select(['id', 'displayName as name']).where(wanted).execute();
+  const squads = await db.selectFrom('squads').select(['id', 'name']).where(wanted).execute();
+  const children = await db.selectFrom('children').select(['id', 'firstName', 'lastInitial']).where(wanted).execute();
+  const named = [...users, ...squads, ...children.map((child) => ({ id: child.id, name: childName(child) }))];
+  return new Map(named.map(({ id, name }) => [id, name]));
+}
+
+export async function listAudit(ctx: Context, query: AuditQuery): Promise<Paged<AuditEntry>> {
+  const rows = await ctx.db
+    .selectFrom('audit')
+    .selectAll()
+    .where(ofKind(query.kind))
+    .where(involving(query.userId))
+    .where(pastCursor(query.cursor, 'desc', { id: 'integer' }))
+    .orderBy('id', 'desc')
+    .limit(query.limit + 1)
+    .execute();
+  const page = toPage(rows, query.limit, (row) => [row.id]);
+  const acts = page.items.map((row) => ({ ...row, detail: JSON.parse(row.detail) as Act['detail'] }));
+  const names = await namesOf(ctx, [...new Set(acts.flatMap(idsIn))]);
+  const items = acts.map((act) => {
+    const ids = idsIn(act);
+    return { ...act, names: Object.fromEntries([...names].filter(([id]) => ids.includes(id))) };
+  });
+  return { ...page, items };
+}

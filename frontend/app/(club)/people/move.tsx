@@ -1,0 +1,4 @@
+import { MoveScreen } from '@/membership/MoveScreen';
+import { onlyFor } from '@/shell/onlyFor';
+
+export default onlyFor(['admin'], MoveScreen);

@@ -1,0 +1,46 @@
+import { defineText } from '@/text/defineText';
+
+/** One for each action, with its dot written as an underscore. */
+export const ACTS = {
+  sign_in_started: 'Signed in',
+  sign_in_failed: 'Sign-in failed',
+  sign_in_ended: 'Signed out',
+  sign_in_all_ended: 'Signed out everywhere',
+  sign_in_token_reused: 'Sign-in ended after its token was reused',
+  password_set: 'Password set',
+  two_step_policy_changed: 'Two-step rule for coaches changed',
+  two_step_recovery_code_used: 'Recovery code used',
+  user_invited: 'Invited',
+  user_reinvited: 'Invitation resent',
+  user_invitation_withdrawn: 'Invitation withdrawn',
+  user_imported: 'Imported from a roster',
+  user_email_corrected: 'Email corrected',
+  user_renamed: 'Name changed',
+  user_role_changed: 'Role changed',
+  user_suspended: 'Suspended',
+  user_reinstated: 'Suspension lifted',
+  child_moved: 'Moved squad',
+  child_unarchived: 'Child restored',
+  conversation_read: 'Conversation read by an admin',
+  family_exported: 'Family’s data exported',
+  family_erased: 'Family’s data erased',
+};
+
+export const { useText: useAuditText } = defineText('audit', {
+  ...ACTS,
+  title: 'Audit log',
+  onePerson: 'Showing only entries about or by {{name}}.',
+  kind: 'Kind of entry',
+  all: 'All',
+  sign_ins: 'Sign-ins',
+  membership: 'Membership',
+  safeguarding: 'Safeguarding',
+  data: 'Data',
+  empty: 'Nothing recorded.',
+  emptyHint: 'Entries appear as people sign in and admins make changes. Nobody can edit or delete one.',
+  by: '{{time}} · by {{name}}',
+  change: '{{from}} to {{to}}',
+  goneUser: 'a removed account',
+  goneChild: 'a removed child',
+  goneSquad: 'a deleted squad',
+});

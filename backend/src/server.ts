@@ -6,6 +6,7 @@ import { feedJobs } from './feed/jobs';
 import { buildHttpApp } from './http/app';
 import { attachSockets } from './live/attach';
 import { liveOver, serveSockets } from './live/sockets';
+import { socketSweepJob } from './live/sweep';
 import { moderationJobs } from './moderation/jobs';
 import { openClub, type ClubParts } from './open';
 import { emailDeliveryJob } from './outbox/emailDelivery';
@@ -41,6 +42,7 @@ export async function createClubServer(config: Config, parts: ServerParts = {}):
     ...authJobs,
     ...feedJobs,
     ...moderationJobs,
+    socketSweepJob(io),
     tidyOutboxJob,
     pushDeliveryJob(parts.pushAdapter ?? socketPushAdapter),
     emailDeliveryJob(mailer),

@@ -91,12 +91,12 @@ async function pairingsAsGuardian(ctx: Context, viewer: Viewer): Promise<Pairing
 }
 
 async function pairingsAsStaff(ctx: Context, viewer: Viewer): Promise<Pairing[]> {
-  const isAdmin = viewer.role === 'admin';
-  const squadIds = isAdmin
+  const runsClub = viewer.role === 'admin';
+  const squadIds = runsClub
     ? (await ctx.db.selectFrom('squads').select('id').execute()).map((squad) => squad.id)
     : viewer.coachedSquadIds;
   const links = await guardianLinks(ctx, { squadIds });
-  const anyTopicIds = isAdmin ? [...(await activeUserIds(ctx, 'parent')), ...links.map((link) => link.userId)] : [];
+  const anyTopicIds = runsClub ? [...(await activeUserIds(ctx, 'parent')), ...links.map((link) => link.userId)] : [];
   return [
     ...[...new Set(anyTopicIds)].map((guardianId) => ({ guardianId, staffId: viewer.id, childId: null })),
     ...links.map((link) => ({ guardianId: link.userId, staffId: viewer.id, childId: link.childId })),

@@ -14,8 +14,8 @@ export function otherParty(viewer: Viewer, pairing: Pairing): string {
 }
 
 /** An admin is offered once, for any topic. Anyone else is offered once for each child who connects them. */
-function worthOffering(pairings: Pairing[], isAdmin: boolean): Pairing[] {
-  const preferred = pairings.filter((pairing) => (pairing.childId === null) === isAdmin);
+function worthOffering(pairings: Pairing[], runsClub: boolean): Pairing[] {
+  const preferred = pairings.filter((pairing) => (pairing.childId === null) === runsClub);
   return [...new Map((preferred.length > 0 ? preferred : pairings).map((each) => [each.childId, each])).values()];
 }
 

@@ -32,7 +32,7 @@ function BookingCard({ booking }: { booking: Booking }): ReactElement {
 export function BookingsScreen(): ReactElement {
   const t = useBookingsText();
   const me = useMe();
-  const isAdmin = me.role === 'admin';
+  const runsClub = me.role === 'admin';
   const isGuardian = me.children.length > 0;
   const [view, setView] = useState<(typeof VIEWS)[number]>('sessions');
   // Both load with the tab, so both are there offline.
@@ -48,7 +48,7 @@ export function BookingsScreen(): ReactElement {
       onChoose={setView}
     />
   );
-  const add = isAdmin && (
+  const add = runsClub && (
     <Button testID="new-session" label={t('addSession')} onPress={() => router.push('/sessions/edit')} />
   );
 
@@ -70,7 +70,7 @@ export function BookingsScreen(): ReactElement {
           empty={{
             icon: 'bookmark',
             title: t('noSessions'),
-            hint: t(isAdmin ? 'noSessionsForAdmins' : 'noSessionsForFamilies'),
+            hint: t(runsClub ? 'noSessionsForAdmins' : 'noSessionsForFamilies'),
           }}
           renderItem={(session) => <SessionCard session={session} />}
         />

@@ -21,7 +21,12 @@ export function TabsLayout(): ReactElement {
         tabBarActiveTintColor: palette.action,
         tabBarInactiveTintColor: palette.quiet,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: typeScale.tag.fontSize, lineHeight: typeScale.tag.lineHeight, fontWeight: '600' },
+        tabBarLabelStyle: {
+          fontFamily: 'System',
+          fontSize: typeScale.tag.fontSize,
+          lineHeight: typeScale.tag.lineHeight,
+          fontWeight: '600',
+        },
         tabBarStyle: { height: BAR_HEIGHT + bottom, backgroundColor: palette.card, borderTopColor: palette.line },
       }}
     >

@@ -46,6 +46,7 @@ export function EditorPage<Values extends FieldValues>({
   const leave = useEffectEvent(onSaved);
   useEffect(() => {
     if (editor.saved) leave();
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is never a dependency
   }, [editor.saved]);
 
   return (

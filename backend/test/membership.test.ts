@@ -85,6 +85,17 @@ describe('leavers and the new season', () => {
     expect((await admin.get(`/users/${leaver.id}`)).body.status).toBe('suspended');
   });
 
+  test('an archived child’s place goes to the waitlist', async () => {
+    const { club, admin, parent, squadParent, maya, zoe, u10 } = await peopledClub();
+    const when = { startAt: club.inHours(48), endAt: club.inHours(49), venueName: 'Mill Lane' };
+    const session = await admin.post('/sessions', { ...when, title: 'Camp', capacity: 1, squadIds: [u10.id] });
+    await parent.post('/bookings', { sessionId: session.body.id, childId: maya.id });
+    await squadParent.post('/bookings', { sessionId: session.body.id, childId: zoe.id });
+    await admin.post(`/children/${maya.id}/archive`, {});
+    const bookings = await club.ctx.db.selectFrom('bookings').select('status').orderBy('id').execute();
+    expect(bookings).toEqual([{ status: 'cancelled' }, { status: 'confirmed' }]);
+  });
+
   test('a parent’s access can be kept', async () => {
     const { admin, parent, maya } = await peopledClub();
     await admin.post(`/children/${maya.id}/archive`, { endAccess: false });

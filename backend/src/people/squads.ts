@@ -106,7 +106,10 @@ export async function deleteSquad(tx: Context, viewer: Viewer, id: string): Prom
   checkChangesSquad(viewer, id);
   const { coachIds } = await readSquad(tx, viewer, id);
   if (await tx.db.selectFrom('children').select('id').where('squadId', '=', id).executeTakeFirst()) {
-    throw conflict('squad_in_use', 'This squad still has children. Move them to another squad first.');
+    throw conflict(
+      'squad_in_use',
+      'This squad still has children, current or archived. Move them to another squad first.',
+    );
   }
   await tx.db.deleteFrom('squads').where('id', '=', id).execute();
   await recordAct(tx, { action: 'squad.deleted', actorId: viewer.id, target: { type: 'squad', id } });

@@ -1,4 +1,4 @@
-import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import { among } from '../db/queries';
 import type { Tables } from '../db/tables';
 import { ownChildIds } from './standing';
@@ -18,3 +18,11 @@ export function pushIsVisible(row: ExpressionBuilder<Tables, 'pushes'>, viewer: 
     row.or([row('childId', 'is', null), among('childId', ownChildIds(viewer)), row('childId', 'in', coached)]),
   ]);
 }
+
+/** A condition on `pushes`: the same rule for each one's own recipient, whose access may have changed while it waited. */
+export const STILL_DELIVERABLE = sql<SqlBool>`exists (
+  select 1 from users u where u.id = pushes."userId" and u.status = 'active' and (
+    pushes."childId" is null or u.role = 'admin' or exists (
+      select 1 from children k where k.id = pushes."childId" and k."archivedAt" is null and (
+        exists (select 1 from guardianships g where g."childId" = k.id and g."userId" = u.id)
+        or exists (select 1 from "squadCoaches" s where s."squadId" = k."squadId" and s."userId" = u.id)))))`;

@@ -2,6 +2,8 @@ import type { AuditEntry, AuditKind, AuditQuery } from '@academy/contract/audit'
 import type { Paged } from '@academy/contract/http';
 import { childName } from '@academy/contract/people';
 import { sql, type Expression, type SqlBool } from 'kysely';
+import { actsSeenBy } from '../access/audit';
+import type { Viewer } from '../access/viewer';
 import { among, pastCursor, toPage } from '../db/queries';
 import type { Context } from '../platform/context';
 
@@ -39,10 +41,11 @@ async function namesOf({ db }: Context, ids: string[]): Promise<Map<string, stri
   return new Map(named.map(({ id, name }) => [id, name]));
 }
 
-export async function listAudit(ctx: Context, query: AuditQuery): Promise<Paged<AuditEntry>> {
+export async function listAudit(ctx: Context, viewer: Viewer, query: AuditQuery): Promise<Paged<AuditEntry>> {
   const rows = await ctx.db
     .selectFrom('audit')
     .selectAll()
+    .where(await actsSeenBy(ctx, viewer))
     .where(ofKind(query.kind))
     .where(involving(query.userId))
     .where(pastCursor(query.cursor, 'desc', { id: 'integer' }))

@@ -9,7 +9,10 @@ import type { Context } from '../platform/context';
 import { noteDevice } from '../security/devices';
 import { PARENT_LIFE_MS, type Tokens } from './signIns';
 
-const COOKIE = 'refresh';
+/** Browsers refuse the prefix from a page without HTTPS, so nobody on the network can plant their own sign-in. */
+function cookieName(ctx: Context): string {
+  return ctx.config.publicUrl === null ? 'refresh' : '__Secure-refresh';
+}
 
 function cookieScope(ctx: Context): CookieSerializeOptions {
   return { path: '/api/auth', httpOnly: true, sameSite: 'strict', secure: ctx.config.publicUrl !== null };
@@ -19,12 +22,12 @@ export function isFromBrowser(request: FastifyRequest): boolean {
   return COOKIE_MODE_HEADER in request.headers;
 }
 
-export function refreshCookie(request: FastifyRequest): string | undefined {
-  return request.cookies[COOKIE];
+export function refreshCookie(ctx: Context, request: FastifyRequest): string | undefined {
+  return request.cookies[cookieName(ctx)];
 }
 
 export function dropRefreshCookie(ctx: Context, reply: FastifyReply): void {
-  reply.clearCookie(COOKIE, cookieScope(ctx));
+  reply.clearCookie(cookieName(ctx), cookieScope(ctx));
 }
 
 /** A browser gets its refresh token where no script can read it. */
@@ -39,6 +42,6 @@ export async function handOver(
   const user = await readMe(ctx, await viewerOfSignIn(ctx, tokens.signInId));
   if (!isFromBrowser(reply.request)) return { accessToken, refreshToken, user };
   const maxAge = reply.request.headers[COOKIE_MODE_HEADER] === 'keep' ? PARENT_LIFE_MS / SECOND_MS : undefined;
-  reply.setCookie(COOKIE, refreshToken, { ...cookieScope(ctx), maxAge });
+  reply.setCookie(cookieName(ctx), refreshToken, { ...cookieScope(ctx), maxAge });
   return { accessToken, user };
 }

@@ -1,6 +1,7 @@
 import type { Push } from '@academy/contract/pushes';
 import { SECOND_MS } from '@academy/contract/time';
 import type { Selectable } from 'kysely';
+import { STILL_DELIVERABLE } from '../access/pushes';
 import { among } from '../db/queries';
 import type { Tables } from '../db/tables';
 import { stamp, write, type Context } from '../platform/context';
@@ -40,12 +41,13 @@ export function pushDeliveryJob(deliver: PushAdapter): Job {
           .set({ dueAt: stamp(tx, LEASE_MS) })
           .where('id', 'in', due.limit(BATCH_SIZE))
           .returningAll()
+          .returning(STILL_DELIVERABLE.as('deliverable'))
           .execute(),
       );
       claimed.sort((a, b) => a.id - b.id);
       await deliver(
         ctx,
-        claimed.map((row) => ({ userId: row.userId, push: toPush(row) })),
+        claimed.filter((row) => row.deliverable).map((row) => ({ userId: row.userId, push: toPush(row) })),
       );
       const delivered = among(
         'id',

@@ -6,6 +6,6 @@ export const auditRoutes = [
   route(
     'GET /audit',
     { summary: 'Read the audit log, newest first', admits: 'admins', query: auditQuery },
-    ({ ctx, query }) => listAudit(ctx, query),
+    ({ ctx, viewer, query }) => listAudit(ctx, viewer, query),
   ),
 ];

@@ -47,7 +47,7 @@ export const authRoutes = [
     'POST /auth/refresh',
     { summary: 'Trade a refresh token for new tokens', ...countingFailures, body: refreshRequest },
     async ({ ctx, body, request, reply }) => {
-      const token = isFromBrowser(request) ? refreshCookie(request) : body.refreshToken;
+      const token = isFromBrowser(request) ? refreshCookie(ctx, request) : body.refreshToken;
       return handOver(ctx, reply, await refreshSignIn(ctx, token ?? ''));
     },
   ),
@@ -57,7 +57,7 @@ export const authRoutes = [
     async ({ ctx, body, request, reply }) => {
       await signOut(ctx, {
         accessToken: request.headers.authorization?.split(' ')[1],
-        refreshTokens: [body.refreshToken, refreshCookie(request)].flatMap((token) => token ?? []),
+        refreshTokens: [body.refreshToken, refreshCookie(ctx, request)].flatMap((token) => token ?? []),
       });
       dropRefreshCookie(ctx, reply);
     },

@@ -5,6 +5,7 @@ import { storage } from '@/device/storage';
 import { useSession } from '@/session/store';
 import { refusalOf } from './failures';
 
+export const OFFLINE_CACHE_KEY = 'REACT_QUERY_OFFLINE_CACHE';
 const KEPT_TOPICS: unknown[] = ['feed', 'events', 'bookings', 'feedback'];
 
 export function offlineCacheOf(userId: string): Omit<PersistQueryClientOptions, 'queryClient'> {
@@ -13,7 +14,11 @@ export function offlineCacheOf(userId: string): Omit<PersistQueryClientOptions, 
     if (useSession.getState().me?.id === userId) storage.setItem(key, value);
   };
   return {
-    persister: createAsyncStoragePersister({ storage: { ...storage, setItem }, throttleTime: 250 }),
+    persister: createAsyncStoragePersister({
+      key: OFFLINE_CACHE_KEY,
+      storage: { ...storage, setItem },
+      throttleTime: 250,
+    }),
     buster: userId,
     maxAge: 30 * DAY_MS,
     // By default a failed refetch would drop the last good copy, just when it is needed.

@@ -1,6 +1,7 @@
 import axios, { AxiosError, type AxiosRequestConfig } from 'axios';
 import { credentials } from '@/device/credentials';
 import { SERVER_URL } from '@/device/server';
+import { noteContact } from '@/session/store';
 import { isUnreachable } from './failures';
 import { useReachability } from './reachability';
 
@@ -13,6 +14,7 @@ export async function send<Answer>(request: AxiosRequestConfig): Promise<Answer>
   try {
     const { data } = await axios.request<Answer>({ baseURL: API_URL, timeout: TIMEOUT_MS, ...request });
     useReachability.setState({ answering: true });
+    noteContact();
     return data;
   } catch (error) {
     useReachability.setState({ answering: !isUnreachable(error) });

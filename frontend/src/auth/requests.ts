@@ -1,9 +1,12 @@
 import type { SignedIn } from '@academy/contract/auth';
 import type { TwoStepChallenge } from '@academy/contract/security';
 import { useEffect, useState } from 'react';
+import { refusalOf } from '@/api/failures';
 import { postSignedOut, send } from '@/api/transport';
 import { credentials } from '@/device/credentials';
-import { beginSession } from '@/session/store';
+import { storage } from '@/device/storage';
+import { beginSession, DRAFTS_KEY } from '@/session/store';
+import { tellSignOuts } from '@/session/tellSignOuts';
 
 export function requestCode(email: string): Promise<unknown> {
   return postSignedOut('/auth/request-code', { email });
@@ -11,8 +14,13 @@ export function requestCode(email: string): Promise<unknown> {
 
 /** Answers with a ticket when a second step is still to come. */
 export async function signInAt(url: string, answer: object, keep: boolean): Promise<string | undefined> {
+  await tellSignOuts();
   credentials.setKept(keep);
-  const outcome = await postSignedOut<SignedIn | TwoStepChallenge>(url, answer);
+  const outcome = await postSignedOut<SignedIn | TwoStepChallenge>(url, answer).catch((error: unknown) => {
+    // Drafts kept from an expired sign-in.
+    if (refusalOf(error)?.code === 'suspended') storage.removeItem(DRAFTS_KEY);
+    throw error;
+  });
   if ('ticket' in outcome) return outcome.ticket;
   beginSession(outcome);
   return undefined;

@@ -1,5 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+import { wipeIfOutOfTouch } from '@/session/retention';
 import { reportCrash } from './crashReports';
 
 /** The shortest that Android allows. Both systems choose the real time. */
@@ -8,10 +9,13 @@ const INTERVAL_MIN = 15;
 /** Call it as the app loads: the system may launch the app for the task alone. */
 export function repeatInBackground(name: string, work: () => Promise<void>): void {
   defineTask(name, () =>
-    work().then(
-      () => BackgroundTaskResult.Success,
-      () => BackgroundTaskResult.Failed,
-    ),
+    Promise.resolve()
+      .then(wipeIfOutOfTouch)
+      .then(work)
+      .then(
+        () => BackgroundTaskResult.Success,
+        () => BackgroundTaskResult.Failed,
+      ),
   );
   registerTaskAsync(name, { minimumInterval: INTERVAL_MIN }).catch(reportCrash);
 }

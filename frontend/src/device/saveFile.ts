@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { onSignOut } from '@/session/store';
+import { onWipe } from '@/session/store';
 
 let shared: File | null = null;
 
@@ -9,7 +9,7 @@ function discard(): void {
   shared = null;
 }
 
-onSignOut(discard);
+onWipe(discard);
 
 /** Opens the share sheet. The copy stays until the next one or sign-out, as the chosen app may read it later. */
 export async function saveFile(name: string, mimeType: string, content: Uint8Array | string): Promise<void> {

@@ -21,5 +21,9 @@ export const storage = {
   getItem: (key: string): string | null => open().getString(key) ?? null,
   setItem: (key: string, value: string): void => open().set(key, value),
   removeItem: (key: string): void => void open().remove(key),
-  clear: (): void => open().clearAll(),
+  clear(except: string[] = []): void {
+    const kept = except.map((key) => [key, open().getString(key)] as const);
+    open().clearAll();
+    for (const [key, value] of kept) if (value !== undefined) open().set(key, value);
+  },
 };

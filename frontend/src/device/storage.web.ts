@@ -1,4 +1,5 @@
 const KEEP = 'keep-signed-in';
+export const OWED_SIGN_OUT = 'owed-sign-out';
 
 export function isKept(): boolean {
   return localStorage.getItem(KEEP) !== null;
@@ -16,8 +17,10 @@ export const storage = {
   getItem: (key: string): string | null => area().getItem(key),
   setItem: (key: string, value: string): void => area().setItem(key, value),
   removeItem: (key: string): void => area().removeItem(key),
-  clear(): void {
-    localStorage.clear();
-    sessionStorage.clear();
+  clear(except: string[] = []): void {
+    const kept = [OWED_SIGN_OUT, ...except, ...(except.length > 0 ? [KEEP] : [])];
+    for (const each of [localStorage, sessionStorage]) {
+      for (const key of Object.keys(each)) if (!kept.includes(key)) each.removeItem(key);
+    }
   },
 };

@@ -60,10 +60,10 @@ export function useFeedbackEditor(player: Player, note: Feedback | undefined): F
     const typing = form.watch((_values, { type }) => {
       if (type !== 'change') return;
       const values = form.getValues();
-      keepDraft(subject, JSON.stringify(values) === onServer ? null : values);
+      keepDraft(subject, JSON.stringify(values) === onServer ? null : values, player.id);
     });
     return typing.unsubscribe;
-  }, [form, subject, onServer, saved]);
+  }, [form, subject, onServer, saved, player.id]);
 
   async function submit(): Promise<void> {
     const shares = !isCorrection && form.getValues('visibility') === 'shared';

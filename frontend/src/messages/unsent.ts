@@ -1,7 +1,7 @@
 import type { Message, NewMessage } from '@academy/contract/messages';
 import { create } from 'zustand';
 import { storage } from '@/device/storage';
-import { onSignOut } from '@/session/store';
+import { onWipe } from '@/session/store';
 
 /** A failed message can be tried again as it is. A refused one cannot, and says why. */
 export interface Unsent extends NewMessage {
@@ -39,4 +39,4 @@ export function forgetUnsent(messages: Pick<Message, 'clientId'>[]): void {
   change((all) => all.filter((each) => !messages.some(({ clientId }) => clientId === each.clientId)));
 }
 
-onSignOut(() => useUnsent.setState({ all: [] }));
+onWipe(() => useUnsent.setState({ all: [] }));

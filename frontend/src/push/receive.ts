@@ -2,7 +2,7 @@ import type { Push } from '@academy/contract/pushes';
 import { queryClient, refreshTopics } from '@/api/cache';
 import { reportCrash } from '@/device/crashReports';
 import { notices } from '@/device/notices';
-import { onSignOut } from '@/session/store';
+import { onWipe } from '@/session/store';
 import { pushGateway } from './gateway';
 
 /** The query key of the Notifications list, which every topic adds to. */
@@ -28,7 +28,7 @@ pushGateway.onReceive((push) => {
   handling = handling.then(handleArrived);
 });
 
-onSignOut(() => {
+onWipe(() => {
   arrived = [];
   handling = handling.then(() => notices.dismissAll()).catch(reportCrash);
 });

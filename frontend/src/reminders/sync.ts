@@ -10,7 +10,7 @@ import { reportCrash } from '@/device/crashReports';
 import type { ScheduledReminder } from '@/device/notificationTypes';
 import { reminderScheduler } from '@/device/reminderScheduler';
 import { storage } from '@/device/storage';
-import { onSignOut, useSession } from '@/session/store';
+import { onWipe, useSession } from '@/session/store';
 import { createReconciler, type Wording } from './reconciler';
 import { reminderText } from './text';
 
@@ -90,7 +90,7 @@ onTopicRefreshed((topic) => {
   if (SOURCE_TOPICS.includes(topic)) void syncReminders();
 });
 
-onSignOut(() => {
+onWipe(() => {
   signOuts += 1;
   isWaiting = false;
   latest = reconciler.clear();

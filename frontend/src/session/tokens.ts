@@ -2,7 +2,9 @@ import type { SignedIn } from '@academy/contract/auth';
 import { CanceledError, isAxiosError } from 'axios';
 import { postSignedOut } from '@/api/transport';
 import { credentials } from '@/device/credentials';
-import { endSession, onSignOut, updateMe, useSession } from './store';
+import { owedSignOuts } from '@/device/owedSignOuts';
+import { endRefusedSession, endSession, onSignOut, updateMe, useSession } from './store';
+import { tellSignOuts } from './tellSignOuts';
 
 let renewal: Promise<string> | null = null;
 let signOuts = 0;
@@ -28,7 +30,8 @@ async function refresh(): Promise<string> {
     return tokens.accessToken;
   } catch (error) {
     // Only the server's refusal ends a sign-in: never a timeout or a dead network.
-    if (startedAt === signOuts && isAxiosError(error) && [401, 403].includes(error.response?.status ?? 0)) endSession();
+    if (startedAt === signOuts && isAxiosError(error) && [401, 403].includes(error.response?.status ?? 0))
+      endRefusedSession();
     throw error;
   }
 }
@@ -45,9 +48,9 @@ export function accessToken(): Promise<string> {
   return renewAccessToken();
 }
 
-/** Wipes the device at once, offline too, and tells the server if it can be reached. */
+/** Wipes the device at once, offline too, and tells the server as soon as it can be reached. */
 export async function signOut(): Promise<void> {
-  const told = postSignedOut('/auth/logout', { refreshToken: credentials.read().refreshToken });
+  owedSignOuts.write([...owedSignOuts.read(), credentials.read().refreshToken ?? '']);
   endSession();
-  await told.catch(() => undefined);
+  await tellSignOuts().catch(() => undefined);
 }

@@ -10,6 +10,8 @@ import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { useIsWide } from '@/components/useIsWide';
 import { Words } from '@/components/Words';
+import { countKeptDrafts } from '@/feedback/keptDrafts';
+import { LockToggle } from '@/lock/LockToggle';
 import { RenameButton } from '@/people/Rename';
 import { DeleteMyAccount, RulesRow } from '@/privacy/settingsRows';
 import { RemindersOffBanner } from '@/reminders/RemindersOffBanner';
@@ -67,7 +69,9 @@ export function SettingsScreen(): ReactElement {
   const me = useMe();
 
   async function leave(): Promise<void> {
-    const question = { title: t('signOutQuestion'), message: t('signOutEffect'), confirmLabel: t('signOut') };
+    const count = countKeptDrafts();
+    const message = [...(count > 0 ? [t('signOutDrafts', { count })] : []), t('signOutEffect')].join('\n\n');
+    const question = { title: t('signOutQuestion'), message, confirmLabel: t('signOut') };
     if (await askFirst(question)) await signOut();
   }
 
@@ -88,6 +92,7 @@ export function SettingsScreen(): ReactElement {
       <Words kind="heading">{t('account')}</Words>
       <LinkRow testID="settings-password" icon="lock" path="/settings/password" title={t('password')} />
       <LinkRow testID="settings-security" icon="shield" path="/settings/security" title={t('security')} />
+      <LockToggle />
       <RulesRow />
       <Button testID="sign-out" look="danger" icon="log-out" label={t('signOut')} onPress={() => void leave()} />
       <DeleteMyAccount />

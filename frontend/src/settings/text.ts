@@ -27,5 +27,7 @@ export const { useText: useSettingsText } = defineText('settings', {
   password: 'Password',
   signOut: 'Sign out',
   signOutQuestion: 'Sign out?',
+  signOutDrafts_one: 'You have {{count}} unsaved feedback draft. Signing out deletes it.',
+  signOutDrafts_other: 'You have {{count}} unsaved feedback drafts. Signing out deletes them.',
   signOutEffect: 'Reminders, unsent drafts and everything else saved on this device will be removed.',
 });

@@ -8,10 +8,13 @@ import { ToastHost } from '@/components/toast';
 import { Words } from '@/components/Words';
 import { AppRoot } from '@/device/AppRoot';
 import { reportCrash } from '@/device/crashReports';
+import { LockScreen } from '@/lock/LockScreen';
 import { useSession } from '@/session/store';
+import { useDeviceCare } from '@/session/useDeviceCare';
 import { useCommonText } from '@/text/common';
 
 export function RootLayout(): ReactElement {
+  useDeviceCare();
   const signedIn = useSession((state) => state.me !== null);
   return (
     <AppRoot>
@@ -25,6 +28,7 @@ export function RootLayout(): ReactElement {
         </Stack.Protected>
       </Stack>
       <ToastHost />
+      <LockScreen />
     </AppRoot>
   );
 }

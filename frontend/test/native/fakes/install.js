@@ -16,3 +16,7 @@ jest.mock('expo-background-task', () => ({
   unregisterTaskAsync: jest.fn(async () => undefined),
   BackgroundTaskResult: { Success: 1, Failed: 2 },
 }));
+jest.mock('expo-local-authentication', () => ({
+  isEnrolledAsync: async () => true,
+  authenticateAsync: jest.fn(async () => ({ success: true })),
+}));

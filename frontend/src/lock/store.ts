@@ -1,0 +1,38 @@
+import { create } from 'zustand';
+import { biometrics } from '@/device/biometrics';
+import { storage } from '@/device/storage';
+import { LOCK_KEY, onSignOut } from '@/session/store';
+import { lockText } from './text';
+
+export const useLock = create(() => {
+  const enabled = storage.getItem(LOCK_KEY) !== null;
+  return { enabled, locked: enabled };
+});
+
+onSignOut(() => useLock.setState({ enabled: false, locked: false }));
+
+let asking = false;
+
+async function confirmOwner(): Promise<boolean> {
+  if (asking) return false;
+  asking = true;
+  const confirmed = await biometrics.confirm(lockText('prompt')).catch(() => false);
+  asking = false;
+  return confirmed;
+}
+
+export function lock(): void {
+  // Android's passcode screen sends the app to the background.
+  if (!asking) useLock.setState(({ enabled }) => ({ locked: enabled }));
+}
+
+export async function unlock(): Promise<void> {
+  if (useLock.getState().locked && (await confirmOwner())) useLock.setState({ locked: false });
+}
+
+export async function setLockEnabled(enabled: boolean): Promise<void> {
+  if (!(await confirmOwner())) return;
+  if (enabled) storage.setItem(LOCK_KEY, 'on');
+  else storage.removeItem(LOCK_KEY);
+  useLock.setState({ enabled });
+}

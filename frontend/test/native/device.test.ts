@@ -1,0 +1,79 @@
+import { actAs, onServer, phone } from './support';
+
+const DAY = 86_400_000;
+const store = () => require('@/session/store');
+const drafts = () => require('@/feedback/keptDrafts');
+const storage = () => require('@/device/storage').storage;
+
+async function signIn(user) {
+  require('@/session/retention');
+  const me = await actAs(user, 'get', '/users/me');
+  store().beginSession({ user: me, accessToken: user.accessToken, refreshToken: user.refreshToken });
+  return me;
+}
+
+async function beRefused() {
+  require('@/device/credentials').credentials.write({ refreshToken: 'ended.token' });
+  await expect(require('@/session/tokens').accessToken()).rejects.toThrow();
+}
+
+test('an offline sign-out is told later and leaves the next sign-in alone', async () => {
+  const { parent, coach } = await onServer('cast');
+  await signIn(parent);
+  phone.setAirplaneMode(true);
+  await require('@/session/tokens').signOut();
+  await signIn(coach);
+  phone.setAirplaneMode(false);
+  await require('@/session/tellSignOuts').tellSignOuts();
+  expect((await onServer('call', parent.accessToken, 'get', '/users/me')).status).toBe(401);
+  await actAs(coach, 'get', '/users/me');
+});
+
+test("an account that has lost a child loses the cache and that child's drafts", async () => {
+  const { parent, maya } = await onServer('cast');
+  const me = await signIn(parent);
+  const { queryClient } = require('@/api/cache');
+  queryClient.setQueryData(['feedback', 'note', 'n'], { childId: maya.id });
+  drafts().keepDraft('n', { body: 'a' }, maya.id);
+  drafts().keepDraft('other', { body: 'b' });
+  store().updateMe({ ...me, children: [] });
+  expect(queryClient.getQueryData(['feedback', 'note', 'n'])).toBeUndefined();
+  expect([drafts().readKeptDraft('n'), drafts().countKeptDrafts()]).toEqual([null, 1]);
+});
+
+test.each([
+  [29, 1],
+  [30, 0],
+])('after %i days without contact, %i draft and reminder are left', async (days, left) => {
+  await signIn((await onServer('cast')).coach);
+  const { syncReminders } = require('@/reminders/sync');
+  await syncReminders();
+  phone.setAirplaneMode(true);
+  await require('@/device/reminderScheduler').reminderScheduler.schedule(
+    'e',
+    'c',
+    new Date(Date.now() + DAY).toISOString(),
+    {},
+  );
+  drafts().keepDraft('c', { body: 'a' });
+  storage().setItem('last-contact', String(Date.now() - days * DAY));
+  require('@/session/retention').wipeIfOutOfTouch();
+  if (left === 0) await syncReminders();
+  expect([drafts().countKeptDrafts(), phone.pending.size]).toEqual([left, left]);
+  expect(store().useSession.getState().me).not.toBeNull();
+});
+
+test.each([
+  [30, 'coach', 1],
+  [30, 'admin', 0],
+  [2, 'coach', 0],
+])('a coach refused after %i days leaves the %s %i draft', async (days, next, left) => {
+  const cast = await onServer('cast');
+  await signIn(cast.coach);
+  drafts().keepDraft('c', { body: 'a' });
+  storage().setItem('signed-in-at', String(Date.now() - days * DAY));
+  await beRefused();
+  expect(store().useSession.getState().me).toBeNull();
+  await signIn(cast[next]);
+  expect(drafts().countKeptDrafts()).toBe(left);
+});

@@ -1,0 +1,23 @@
+import { act, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
+import { onServer, openApp, press } from './support';
+
+const become = (state) =>
+  act(async () => {
+    for (const [event, listener] of AppState.addEventListener.mock.calls) if (event === 'change') listener(state);
+  });
+
+test('with the lock on, coming back shows nothing until the owner is confirmed', async () => {
+  const { coach } = await onServer('cast');
+  await openApp(coach, '/settings');
+  await press('app-lock');
+  await become('background');
+  require('expo-local-authentication').authenticateAsync.mockResolvedValueOnce({ success: false });
+  await become('active');
+  await press('unlock');
+  expect(screen.queryByTestId('unlock')).toBeNull();
+
+  require('@/feedback/keptDrafts').keepDraft('child', { body: 'Good pressing' });
+  await press('sign-out');
+  await screen.findByText(/You have 1 unsaved feedback draft\./);
+});

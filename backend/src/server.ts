@@ -15,6 +15,7 @@ import { tidyOutboxJob } from './outbox/tidy';
 import type { Config } from './platform/config';
 import type { Context } from './platform/context';
 import { createJobRunner, type JobRunner } from './platform/jobRunner';
+import { reminderCoverJob } from './reminders/cover';
 import { routes } from './routers';
 import { chatEvents } from './routers/chat';
 
@@ -41,6 +42,7 @@ export async function createClubServer(config: Config, parts: ServerParts = {}):
     ...authJobs,
     ...feedJobs,
     ...moderationJobs,
+    reminderCoverJob,
     tidyOutboxJob,
     pushDeliveryJob(parts.pushAdapter ?? socketPushAdapter),
     emailDeliveryJob(mailer),

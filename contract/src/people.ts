@@ -45,6 +45,8 @@ export interface Me extends User {
   pushTokens: string[];
   reminderLeadMin: number;
   remindersEnabled: boolean;
+  /** Whether a reminder that no phone holds comes by email. */
+  reminderEmails: boolean;
   notifyPrefs: NotifyPrefs;
   /** The children this user is a guardian of, whatever their role. */
   children: ChildProfile[];

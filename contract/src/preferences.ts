@@ -11,6 +11,7 @@ export const preferencesChange = object({
   displayName: displayName.optional(),
   reminderLeadMin: reminderLead.optional(),
   remindersEnabled: flag('Reminders').optional(),
+  reminderEmails: flag('Reminder emails').optional(),
   notifyPrefs: object({
     feed: flag('Feed alerts').optional(),
     events: flag('Event alerts').optional(),

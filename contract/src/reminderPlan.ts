@@ -12,6 +12,7 @@ export interface Attendance {
   title: string;
   startAt: Instant;
   venueName: string;
+  revision: number;
   cancelled: boolean;
   reminderLeadMin: number | null;
   answer: RsvpAnswer | null;

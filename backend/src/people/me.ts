@@ -35,6 +35,7 @@ export async function readMe(ctx: Context, viewer: Viewer): Promise<Me> {
     pushTokens: devices.flatMap((device) => device.pushToken ?? []),
     reminderLeadMin: user.reminderLeadMin,
     remindersEnabled: user.remindersEnabled === 1,
+    reminderEmails: user.reminderEmails === 1,
     notifyPrefs: {
       feed: user.notifyFeed === 1,
       events: user.notifyEvents === 1,
@@ -61,6 +62,7 @@ export async function changePreferences(tx: Context, viewer: Viewer, change: Pre
     displayName: change.displayName,
     reminderLeadMin: change.reminderLeadMin,
     remindersEnabled: bitIfGiven(change.remindersEnabled),
+    reminderEmails: bitIfGiven(change.reminderEmails),
     notifyFeed: bitIfGiven(change.notifyPrefs?.feed),
     notifyEvents: bitIfGiven(change.notifyPrefs?.events),
     notifyFeedback: bitIfGiven(change.notifyPrefs?.feedback),

@@ -13,6 +13,7 @@ const ACCOUNT_COLUMNS = [
   'deletionRequestedAt',
   'reminderLeadMin',
   'remindersEnabled',
+  'reminderEmails',
   'notifyFeed',
   'notifyEvents',
   'notifyFeedback',

@@ -7,7 +7,7 @@ import { stamp, type Context } from '../platform/context';
 /** Of each kind, soonest first. Far more than a phone holds, as a later event with a long lead can ring earlier. */
 const MAX_ATTENDANCES = 500;
 
-async function eventAttendances(ctx: Context, childIds: string[]): Promise<Attendance[]> {
+async function eventAttendances(ctx: Context, childIds: string[], ids?: string[]): Promise<Attendance[]> {
   const rows = await ctx.db
     .selectFrom('children')
     .innerJoin('eventSquads', 'eventSquads.squadId', 'children.squadId')
@@ -16,9 +16,9 @@ async function eventAttendances(ctx: Context, childIds: string[]): Promise<Atten
       rsvp.onRef('rsvps.eventId', '=', 'events.id').onRef('rsvps.childId', '=', 'children.id'),
     )
     .select(['events.id as eventId', 'children.id as childId', 'firstName', 'answer'])
-    .select(['kind', 'title', 'startAt', 'venueName', 'reminderLeadMin', 'status'])
+    .select(['kind', 'title', 'startAt', 'venueName', 'reminderLeadMin', 'revision', 'status'])
     .where(among('children.id', childIds))
-    .where('startAt', '>', stamp(ctx))
+    .where((eb) => (ids ? among('events.id', ids) : eb('startAt', '>', stamp(ctx))))
     .orderBy('startAt')
     .orderBy('firstName')
     .limit(MAX_ATTENDANCES)
@@ -26,15 +26,16 @@ async function eventAttendances(ctx: Context, childIds: string[]): Promise<Atten
   return rows.map(({ status, ...row }) => ({ ...row, cancelled: status === 'cancelled' }));
 }
 
-async function bookedAttendances(ctx: Context, childIds: string[]): Promise<Attendance[]> {
+async function bookedAttendances(ctx: Context, childIds: string[], ids?: string[]): Promise<Attendance[]> {
   const rows = await ctx.db
     .selectFrom('bookings')
     .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
     .innerJoin('children', 'children.id', 'bookings.childId')
     .select(['sessionId as eventId', 'childId', 'firstName', 'title', 'startAt', 'venueName', 'sessions.status'])
+    .select('revision')
     .where(among('childId', childIds))
     .where('bookings.status', '=', 'confirmed')
-    .where('startAt', '>', stamp(ctx))
+    .where((eb) => (ids ? among('sessions.id', ids) : eb('startAt', '>', stamp(ctx))))
     .orderBy('startAt')
     .orderBy('firstName')
     .limit(MAX_ATTENDANCES)
@@ -48,6 +49,11 @@ async function bookedAttendances(ctx: Context, childIds: string[]): Promise<Atte
   }));
 }
 
+/** At every coming event and session, or else at those with these `ids`. */
+export async function readAttendances(ctx: Context, childIds: string[], ids?: string[]): Promise<Attendance[]> {
+  return [...(await eventAttendances(ctx, childIds, ids)), ...(await bookedAttendances(ctx, childIds, ids))];
+}
+
 export async function readReminderSources(ctx: Context, viewer: Viewer): Promise<ReminderSources> {
   const childIds = ownChildIds(viewer);
   const user = await ctx.db
@@ -58,6 +64,6 @@ export async function readReminderSources(ctx: Context, viewer: Viewer): Promise
   return {
     remindersEnabled: user.remindersEnabled === 1,
     reminderLeadMin: user.reminderLeadMin,
-    attendances: [...(await eventAttendances(ctx, childIds)), ...(await bookedAttendances(ctx, childIds))],
+    attendances: await readAttendances(ctx, childIds),
   };
 }

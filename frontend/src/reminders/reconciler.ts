@@ -21,7 +21,7 @@ export interface Reconciler {
   clear(): Promise<void>;
 }
 
-function isSame(held: ScheduledReminder | undefined, reminder: PlannedReminder, notice: Notice): boolean {
+export function isSame(held: ScheduledReminder | undefined, reminder: PlannedReminder, notice: Notice): boolean {
   return held?.fireAt === reminder.fireAt && held.notice.title === notice.title && held.notice.body === notice.body;
 }
 

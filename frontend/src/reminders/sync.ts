@@ -12,6 +12,7 @@ import { reminderScheduler } from '@/device/reminderScheduler';
 import { storage } from '@/device/storage';
 import { onSignOut, useSession } from '@/session/store';
 import { createReconciler, type Wording } from './reconciler';
+import { describeHeld } from './report';
 import { reminderText } from './text';
 
 const STORAGE_KEY = 'reminder-sources';
@@ -62,10 +63,17 @@ async function syncOnce(isCurrent: () => boolean): Promise<void> {
   const stored = JSON.parse(storage.getItem(STORAGE_KEY) ?? 'null') as StoredAnswer | null;
   if (!stored) return useReminderSync.setState({ error });
 
-  await reconciler.sync(stored.sources, wordingFor(me.club.zone));
+  const word = wordingFor(me.club.zone);
+  await reconciler.sync(stored.sources, word);
   const [held, allowed] = await Promise.all([reminderScheduler.list(), reminderScheduler.isAllowed()]);
   held.sort((a, b) => a.fireAt.localeCompare(b.fireAt));
-  if (isCurrent()) useReminderSync.setState({ held, allowed, error, fetchedAt: stored.fetchedAt });
+  if (!isCurrent()) return;
+  useReminderSync.setState({ held, allowed, error, fetchedAt: stored.fetchedAt });
+
+  if (Platform.OS === 'web' || error) return;
+  const reminders = allowed ? describeHeld(held, stored.sources, word) : [];
+  // Each report is whole, so the next sync makes up for one that is lost.
+  await api.put('/reminders/held', { reminders }).catch(() => undefined);
 }
 
 let signOuts = 0;

@@ -29,7 +29,7 @@ function usePreferences(): [Me, (change: PreferencesChange) => void] {
 
 export function ReminderPreferences(): ReactElement {
   const t = useSettingsText();
-  const [{ remindersEnabled, reminderLeadMin }, change] = usePreferences();
+  const [{ remindersEnabled, reminderLeadMin, reminderEmails }, change] = usePreferences();
   const leads = [...new Set([...LEADS, reminderLeadMin])].sort((a, b) => a - b);
 
   function leadWords(minutes: number): string {
@@ -59,6 +59,15 @@ export function ReminderPreferences(): ReactElement {
               onChoose={(minutes) => change({ reminderLeadMin: minutes })}
             />
           </Labelled>
+        )}
+        {remindersEnabled && (
+          <Toggle
+            testID="reminder-emails"
+            label={t('reminderEmails')}
+            hint={t('reminderEmailsHint')}
+            value={reminderEmails}
+            onChange={(on) => change({ reminderEmails: on })}
+          />
         )}
       </Card>
     </>

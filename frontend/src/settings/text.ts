@@ -8,6 +8,8 @@ export const { useText: useSettingsText } = defineText('settings', {
   reminders: 'Reminders',
   remindMe: 'Remind me before every session',
   remindersOff: 'You will get no reminders, on any device or by email.',
+  reminderEmails: 'Email as a backup',
+  reminderEmailsHint: 'Only when none of your phones has the reminder.',
   lead: 'Default lead time',
   leadHint: 'Used unless the event sets its own.',
   atStart: 'At the start',

@@ -19,6 +19,7 @@ function training(eventId: string, startAt: string, extra: Partial<Attendance> =
     firstName: 'Maya',
     reminderLeadMin: null,
     answer: null,
+    revision: 1,
     ...extra,
   };
 }

@@ -6,6 +6,7 @@ import * as messages from './messages';
 import * as outbox from './outbox';
 import * as people from './people';
 import * as privacy from './privacy';
+import * as reminders from './reminders';
 import * as schedule from './schedule';
 import * as signIns from './signIns';
 import * as twoStep from './twoStep';
@@ -22,4 +23,5 @@ export const migrations: Record<string, Migration> = {
   '008-messages': messages,
   '009-two-step': twoStep,
   '010-privacy': privacy,
+  '011-reminders': reminders,
 };

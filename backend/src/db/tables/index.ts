@@ -5,6 +5,7 @@ import type { MessageTables } from './messages';
 import type { OutboxTables } from './outbox';
 import type { PeopleTables } from './people';
 import type { PrivacyTables } from './privacy';
+import type { ReminderTables } from './reminders';
 import type { ScheduleTables } from './schedule';
 import type { SignInTables } from './signIns';
 import type { TwoStepTables } from './twoStep';
@@ -17,6 +18,7 @@ export interface Tables
     TwoStepTables,
     OutboxTables,
     ScheduleTables,
+    ReminderTables,
     BookingTables,
     FeedTables,
     FeedbackTables,

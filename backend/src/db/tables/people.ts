@@ -29,6 +29,7 @@ export interface PeopleTables {
     deletionRequestedAt: Instant | null;
     reminderLeadMin: Generated<number>;
     remindersEnabled: Generated<Bit>;
+    reminderEmails: Generated<Bit>;
     notifyFeed: Generated<Bit>;
     notifyEvents: Generated<Bit>;
     notifyFeedback: Generated<Bit>;

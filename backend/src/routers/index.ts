@@ -11,7 +11,6 @@ import { feedbackRoutes } from './feedback';
 import { healthRoutes } from './health';
 import { imageRoutes } from './images';
 import { meRoutes } from './me';
-import { phraseRoutes } from './phrases';
 import { playerRoutes } from './players';
 import { postRoutes } from './posts';
 import { privacyRoutes } from './privacy';
@@ -40,7 +39,6 @@ export const routes: Route[] = [
   ...healthRoutes,
   ...imageRoutes,
   ...meRoutes,
-  ...phraseRoutes,
   ...playerRoutes,
   ...postRoutes,
   ...privacyRoutes,

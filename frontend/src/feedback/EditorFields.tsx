@@ -1,5 +1,6 @@
 import { STAGE_GUIDES, type AgeStage } from '@academy/contract/ageStage';
 import type { Feedback, FeedbackForm } from '@academy/contract/feedback';
+import type { PointKind } from '@academy/contract/phrases';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -11,6 +12,7 @@ import { Column, Row } from '@/components/Stack';
 import { corner, palette, space } from '@/components/theme';
 import { Words } from '@/components/Words';
 import { useClubTime } from '@/session/useClubTime';
+import { PhrasePicker } from './PhrasePicker';
 import { useLinkableEvents } from './queries';
 import { useStageText } from './stageText';
 import { useFeedbackText } from './text';
@@ -19,7 +21,10 @@ interface InForm {
   control: Control<FeedbackForm>;
 }
 
-type PointKind = 'strengths' | 'focusAreas';
+interface PointsProps extends InForm {
+  kind: PointKind;
+  stage: AgeStage;
+}
 
 const EVENTS_AT_FIRST = 2;
 
@@ -93,7 +98,13 @@ export function BodyField({ control, stage, name }: InForm & { stage: AgeStage; 
   );
 }
 
-function PointBox({ control, kind, index }: InForm & { kind: PointKind; index: number }): ReactElement {
+function PointBox({
+  control,
+  kind,
+  stage,
+  index,
+  points,
+}: PointsProps & { index: number; points: string[] }): ReactElement {
   const t = useFeedbackText();
   const {
     field: { ref, name, value, onChange, onBlur },
@@ -116,19 +127,20 @@ function PointBox({ control, kind, index }: InForm & { kind: PointKind; index: n
           {error.message}
         </Words>
       )}
+      {index === points.indexOf('') && <PhrasePicker kind={kind} stage={stage} taken={points} onPick={onChange} />}
     </>
   );
 }
 
 /** Offers one empty box after the last filled one, up to the limit. */
-export function PointsField({ control, kind, hint }: InForm & { kind: PointKind; hint: string }): ReactElement {
+export function PointsField({ control, kind, stage, hint }: PointsProps & { hint: string }): ReactElement {
   const t = useFeedbackText();
   const points = useWatch({ control, name: kind });
   const filled = Math.max(0, ...points.map((point, index) => (point ? index + 1 : 0)));
   return (
     <Labelled label={t(kind)} hint={hint}>
       {points.slice(0, filled + 1).map((_point, index) => (
-        <PointBox key={index} control={control} kind={kind} index={index} />
+        <PointBox key={index} control={control} kind={kind} stage={stage} index={index} points={points} />
       ))}
     </Labelled>
   );

@@ -11,8 +11,8 @@ import { useSharing } from './useSharing';
 
 export function NoteActions({ note }: { note: Feedback }): ReactElement {
   const t = useFeedbackText();
-  const sharing = useSharing(note.child.firstName);
   const isDraft = note.visibility === 'draft';
+  const sharing = useSharing({ id: note.childId, firstName: note.child.firstName }, note.stage, isDraft);
   // With newer typing on the device, sharing from here would send the older words.
   const hasKept = useHasKeptDraft(note.id);
   const share = useAction(['feedback'], async () => {
@@ -26,7 +26,7 @@ export function NoteActions({ note }: { note: Feedback }): ReactElement {
   });
 
   async function askToShare(): Promise<void> {
-    if (await sharing.confirm()) share.mutate();
+    if (await sharing.confirm(note)) share.mutate();
   }
 
   async function askToDelete(): Promise<void> {

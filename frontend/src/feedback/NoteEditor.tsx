@@ -66,8 +66,8 @@ export function NoteEditor({ player, note }: { player: Player; note?: Feedback }
       <EventField control={control} squadId={player.squadId} note={note} />
       <TextField control={control} name="title" label={t('title')} />
       <BodyField control={control} stage={stage} name={player.firstName} />
-      <PointsField control={control} kind="strengths" hint={t('strengthsHint')} />
-      <PointsField control={control} kind="focusAreas" hint={stageText(`${stage}_focus`)} />
+      <PointsField control={control} kind="strengths" stage={stage} hint={t('strengthsHint')} />
+      <PointsField control={control} kind="focusAreas" stage={stage} hint={stageText(`${stage}_focus`)} />
       {!isCorrection && (
         <ChoiceField
           control={control}

@@ -9,6 +9,7 @@ import { Words } from '@/components/Words';
 import { useClubTime } from '@/session/useClubTime';
 import { useHasKeptDraft } from './keptDrafts';
 import { useFeedbackText } from './text';
+import { TryAtHome } from './TryAtHome';
 
 const TYPE_LOOKS: Record<FeedbackType, { icon: Glyph; tone: Tone }> = {
   reflection: { icon: 'message-square', tone: 'action' },
@@ -52,7 +53,10 @@ export function NotePoints({ content }: { content: FeedbackContent }): ReactElem
             <View style={styles.firstLine}>
               <Icon name={POINT_LOOKS[kind].icon} color={POINT_LOOKS[kind].color} />
             </View>
-            <Words>{point}</Words>
+            <Column gap="xs" grow>
+              <Words>{point}</Words>
+              {kind === 'focusAreas' && <TryAtHome focusArea={point} />}
+            </Column>
           </Row>
         ))}
       </Column>

@@ -32,9 +32,9 @@ function formOf(note: Feedback | undefined): FeedbackForm {
 
 export function useFeedbackEditor(player: Player, note: Feedback | undefined): FeedbackEditor {
   const t = useFeedbackText();
-  const sharing = useSharing(player.firstName);
   const subject = note?.id ?? player.id;
   const isCorrection = note?.visibility === 'shared';
+  const sharing = useSharing(player, note?.stage ?? player.stage, !isCorrection);
   const [initial] = useState(() => readKeptDraft(subject) ?? formOf(note));
 
   async function save(values: FeedbackForm): Promise<void> {
@@ -67,7 +67,7 @@ export function useFeedbackEditor(player: Player, note: Feedback | undefined): F
 
   async function submit(): Promise<void> {
     const shares = !isCorrection && form.getValues('visibility') === 'shared';
-    if (shares && feedbackForm.isValidSync(form.getValues()) && !(await sharing.confirm())) return;
+    if (shares && feedbackForm.isValidSync(form.getValues()) && !(await sharing.confirm(form.getValues()))) return;
     editor.submit();
   }
 

@@ -1,3 +1,0 @@
-import type { Route } from '../http/route';
-
-export const phraseRoutes: Route[] = [];

@@ -12,7 +12,6 @@ import { healthRoutes } from './health';
 import { imageRoutes } from './images';
 import { meRoutes } from './me';
 import { membershipRoutes } from './membership';
-import { phraseRoutes } from './phrases';
 import { playerRoutes } from './players';
 import { postRoutes } from './posts';
 import { privacyRoutes } from './privacy';
@@ -42,7 +41,6 @@ export const routes: Route[] = [
   ...imageRoutes,
   ...meRoutes,
   ...membershipRoutes,
-  ...phraseRoutes,
   ...playerRoutes,
   ...postRoutes,
   ...privacyRoutes,

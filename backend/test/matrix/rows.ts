@@ -154,6 +154,7 @@ export const ROWS: Row[] = [
   ['PATCH /bookings/:id', BOOKING, { id: 'booking', body: { status: 'cancelled' } }],
 
   ['GET /reminders/sources', MEMBERS],
+  ['PUT /reminders/held', MEMBERS, { body: { reminders: [] } }],
   ['GET /pushes', MEMBERS],
   ['PUT /pushes/token', MEMBERS, { body: { token: 'a-push-token' } }],
   ['DELETE /pushes/token', MEMBERS],

@@ -155,3 +155,13 @@ test('a malformed report is refused', async () => {
     expect((await parent.put('/reminders/held', { reminders })).status).toBe(400);
   }
 });
+
+test('ruling 6: a reminder email that is still waiting is dropped for a guardian who is unlinked meanwhile', async () => {
+  const { club, addEvent, jumpTo, mailAt, maya, squadParent } = await scene();
+  await addEvent();
+  jumpTo(FIRE);
+  await reminderCoverJob.run(club.ctx);
+  await club.ctx.db.deleteFrom('guardianships').where('childId', '=', maya.id).execute();
+  expect(await mailAt('2027-10-24T07:00:20Z')).toEqual([]);
+  expect(await mailAt('2027-10-24T07:00:30Z', squadParent)).toHaveLength(1);
+});

@@ -1,6 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@academy/contract/time';
 import type { Selectable } from 'kysely';
+import { guardianIdsOf } from '../access/recipients';
 import { readClub } from '../club/profile';
 import type { Tables } from '../db/tables';
 import { stamp, write, type Context } from '../platform/context';
@@ -40,7 +41,8 @@ async function sendIfStillWanted(ctx: Context, mailer: Mailer, email: QueuedEmai
   const user = await ctx.db.selectFrom('users').selectAll().where('id', '=', email.userId).executeTakeFirst();
   if (!user || user.status === 'suspended' || (email.needsProof && !user.emailProvenAt)) return;
   if (email.expiresAt <= stamp(ctx)) return ctx.log.warn({ userId: user.id }, 'email expired unsent');
-  const letter = JSON.parse(ctx.keys.unseal(email.sealed)) as Letter;
+  const { childIds = [], ...letter } = JSON.parse(ctx.keys.unseal(email.sealed)) as Letter;
+  for (const childId of childIds) if (!(await guardianIdsOf(ctx, childId)).includes(user.id)) return;
   await mailer.send({ ...letter, to: user.email, fromName: (await readClub(ctx)).name });
 }
 

@@ -89,7 +89,11 @@ async function settle(tx: Context): Promise<void> {
     if (reminders.length === 0) continue;
     const firstStart = Math.min(...reminders.map((reminder) => Date.parse(reminder.startAt)));
     const expiresAt = new Date(firstStart + GRACE_MS).toISOString();
-    await queueEmail(tx, userId, { ...reminderLetter(reminders, zone, siteUrl(tx.config)), expiresAt });
+    await queueEmail(tx, userId, {
+      ...reminderLetter(reminders, zone, siteUrl(tx.config)),
+      expiresAt,
+      childIds: reminders.map((reminder) => reminder.childId),
+    });
   }
   await tx.db
     .updateTable('reminderCover')

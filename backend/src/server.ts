@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
 import { authJobs } from './auth/jobs';
 import { feedJobs } from './feed/jobs';
+import { hostingJobs } from './hosting/jobs';
 import { buildHttpApp } from './http/app';
 import { attachSockets } from './live/attach';
 import { liveOver, serveSockets } from './live/sockets';
@@ -16,7 +17,7 @@ import { tidyOutboxJob } from './outbox/tidy';
 import type { Config } from './platform/config';
 import type { Context } from './platform/context';
 import { createJobRunner, type JobRunner } from './platform/jobRunner';
-import { reminderCoverJob } from './reminders/cover';
+import { reminderJobs } from './reminders/jobs';
 import { routes } from './routers';
 import { chatEvents } from './routers/chat';
 
@@ -44,7 +45,8 @@ export async function createClubServer(config: Config, parts: ServerParts = {}):
     ...feedJobs,
     ...moderationJobs,
     socketSweepJob(io),
-    reminderCoverJob,
+    ...reminderJobs,
+    ...hostingJobs,
     tidyOutboxJob,
     pushDeliveryJob(parts.pushAdapter ?? socketPushAdapter),
     emailDeliveryJob(mailer),

@@ -3,7 +3,8 @@ import { newId } from '../src/platform/context';
 import { routes } from '../src/routers';
 import { chatEvents } from '../src/routers/chat';
 import { attempt } from './matrix/attempt';
-import { ROWS, type Row } from './matrix/rows';
+import type { Row } from './matrix/answers';
+import { ROWS } from './matrix/rows';
 import { CALLERS, setScene } from './matrix/scene';
 import { PRIVATE_FIELD, secretsOf } from './matrix/secrets';
 import { heard, send } from './support/chat';
@@ -27,7 +28,7 @@ function leaksTo(caller, text) {
     .map((what) => `${caller} was given ${what}`);
 }
 
-test('every route and socket event has a row in matrix/rows.ts, and no row is left over', () => {
+test('every route and socket event has a row in matrix/rows, and no row is left over', () => {
   const served = [
     ...routes.map(({ method, path }) => `${method} ${path}`),
     ...chatEvents.map(({ name }) => `SOCKET ${name}`),

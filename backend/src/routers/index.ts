@@ -4,6 +4,7 @@ import { authRoutes } from './auth';
 import { bookingRoutes } from './bookings';
 import { childRoutes } from './children';
 import { clubRoutes } from './club';
+import { coachingRoutes } from './coaching';
 import { conversationRoutes } from './conversations';
 import { deviceRoutes } from './devices';
 import { eventRoutes } from './events';
@@ -12,10 +13,13 @@ import { healthRoutes } from './health';
 import { imageRoutes } from './images';
 import { meRoutes } from './me';
 import { membershipRoutes } from './membership';
+import { phraseRoutes } from './phrases';
 import { playerRoutes } from './players';
+import { playerStoryRoutes } from './playerStory';
 import { postRoutes } from './posts';
 import { privacyRoutes } from './privacy';
 import { pushRoutes } from './pushes';
+import { reachRoutes } from './reach';
 import { reminderRoutes } from './reminders';
 import { reportRoutes } from './reports';
 import { rosterRoutes } from './roster';
@@ -25,6 +29,7 @@ import { sessionRoutes } from './sessions';
 import { setupRoutes } from './setup';
 import { squadRoutes } from './squads';
 import { twoStepRoutes } from './twoStep';
+import { unsubscribeRoutes } from './unsubscribe';
 import { userRoutes } from './users';
 
 export const routes: Route[] = [
@@ -33,18 +38,22 @@ export const routes: Route[] = [
   ...bookingRoutes,
   ...childRoutes,
   ...clubRoutes,
+  ...coachingRoutes,
   ...conversationRoutes,
   ...deviceRoutes,
   ...eventRoutes,
   ...feedbackRoutes,
   ...healthRoutes,
   ...imageRoutes,
-  ...meRoutes,
   ...membershipRoutes,
+  ...meRoutes,
+  ...phraseRoutes,
   ...playerRoutes,
+  ...playerStoryRoutes,
   ...postRoutes,
   ...privacyRoutes,
   ...pushRoutes,
+  ...reachRoutes,
   ...reminderRoutes,
   ...reportRoutes,
   ...rosterRoutes,
@@ -54,5 +63,6 @@ export const routes: Route[] = [
   ...setupRoutes,
   ...squadRoutes,
   ...twoStepRoutes,
+  ...unsubscribeRoutes,
   ...userRoutes,
 ];

@@ -1,4 +1,4 @@
-import type { Row } from './rows';
+import type { Row } from './answers';
 
 const SOCKET_STATUSES = { unauthenticated: 401, forbidden: 403, not_found: 404 };
 

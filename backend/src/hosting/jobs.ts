@@ -1,0 +1,3 @@
+import type { Job } from '../platform/jobRunner';
+
+export const hostingJobs: Job[] = [];

@@ -1,0 +1,4 @@
+import type { Job } from '../platform/jobRunner';
+import { reminderCoverJob } from './cover';
+
+export const reminderJobs: Job[] = [reminderCoverJob];

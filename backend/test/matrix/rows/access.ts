@@ -1,0 +1,93 @@
+import {
+  ACCOUNT_ADMIN,
+  ADMIN,
+  ANYONE,
+  CHILD,
+  CHILD_ADMIN,
+  CLOSED,
+  MEMBERS,
+  SIGNS_IN,
+  SQUAD,
+  SQUAD_ADMIN,
+  type Row,
+} from '../answers';
+import { appCode, askedCode, knownPassword, newPassword, recoveryCode, roster, secondStep } from '../steps';
+
+const setup = { token: 'spent', clubName: 'Rovers', timeZone: 'UTC', displayName: 'Jo', email: 'jo@example.org' };
+const child = (s) => ({ firstName: 'Noor', lastInitial: 'A', birthYear: 2017, squadId: s.u10.id });
+const archiveChild = (s) => s.admin.post(`/children/${s.maya.id}/archive`, { endAccess: false });
+const refreshToken = (_s, me) => ({ refreshToken: me.refreshToken });
+
+export const accessRows: Row[] = [
+  ['GET /setup', CLOSED, { query: { token: 'spent' } }],
+  ['POST /setup', CLOSED, { body: setup }],
+
+  ['GET /auth/club', ANYONE],
+  ['POST /auth/request-code', SIGNS_IN, { body: (_s, me) => ({ email: me.email }) }],
+  ['POST /auth/verify-code', SIGNS_IN, { body: askedCode }],
+  ['POST /auth/login', SIGNS_IN, { body: knownPassword }],
+  ['POST /auth/two-step', `400 400 ${MEMBERS}`, { body: secondStep }],
+  ['POST /auth/refresh', MEMBERS, { body: refreshToken }],
+  ['POST /auth/logout', ANYONE, { body: refreshToken }],
+  ['GET /auth/password', MEMBERS],
+  ['PUT /auth/password', MEMBERS, { body: newPassword }],
+
+  ['GET /two-step', MEMBERS],
+  ['POST /two-step/offer', MEMBERS],
+  ['POST /two-step/confirm', MEMBERS, { body: appCode }],
+  ['POST /two-step/recovery-codes', MEMBERS, { body: recoveryCode }],
+  ['POST /two-step/turn-off', MEMBERS, { body: recoveryCode }],
+  ['GET /club/two-step', ADMIN],
+  ['PUT /club/two-step', ADMIN, { body: { requiredOfCoaches: true } }],
+  ['DELETE /users/:id/two-step', ADMIN, { id: 'guardian', given: (s) => recoveryCode(s, s.guardian) }],
+  ['GET /devices', MEMBERS],
+  ['DELETE /devices', MEMBERS],
+  ['DELETE /devices/:id', 'ok 404 404 404 404 404 404', { id: 'device' }],
+  ['GET /users/:id/security', ADMIN, { id: 'guardian' }],
+  ['DELETE /users/:id/sign-ins', ADMIN, { id: 'guardian' }],
+
+  ['GET /club', MEMBERS],
+  ['GET /club/time-zones', ADMIN],
+  ['PATCH /club', ADMIN, { body: { name: 'Rovers' } }],
+  ['GET /users/me', MEMBERS],
+  ['PATCH /users/me', MEMBERS, { body: { reminderLeadMin: 30 } }],
+  ['GET /users', ADMIN],
+  ['POST /users', ADMIN, { body: { email: 'new@example.org', role: 'admin' } }],
+  ['GET /users/:id', 'ok 404 404 404 404 404 ok', { id: 'guardian' }],
+  ['PATCH /users/:id', ACCOUNT_ADMIN, { id: 'guardian', body: { role: 'admin' } }],
+  ['GET /children', MEMBERS],
+  ['POST /children', ADMIN, { body: child }],
+  ['GET /children/:id', CHILD, { id: 'maya' }],
+  ['PATCH /children/:id', CHILD_ADMIN, { id: 'maya', body: (_s, me) => ({ guardianIds: [me.id] }) }],
+  ['GET /squads', MEMBERS],
+  ['POST /squads', ADMIN, { body: { name: 'U9', ageGroup: 'U9' } }],
+  ['GET /squads/:id', SQUAD, { id: 'u10' }],
+  ['PATCH /squads/:id', SQUAD_ADMIN, { id: 'u10', body: (_s, me) => ({ coachIds: [me.id] }) }],
+  ['DELETE /squads/:id', '404 404 404 404 404 404 ok', { id: 'emptySquad' }],
+  ['DELETE /squads/:id', '403 403 404 403 404 403 409', { id: 'u10' }],
+
+  ['POST /users/:id/invitation', ADMIN, { id: 'invited' }],
+  ['DELETE /users/:id/invitation', ADMIN, { id: 'invited' }],
+  ['PUT /users/:id/email', ADMIN, { id: 'guardian', body: { email: 'corrected@example.org' } }],
+  ['POST /children/:id/archive', ADMIN, { id: 'maya', body: {} }],
+  ['POST /children/:id/restore', ADMIN, { id: 'maya', given: archiveChild }],
+  ['POST /children/move', ADMIN, { body: (s) => ({ childIds: [s.maya.id], squadId: s.u14.id }) }],
+  ['GET /audit', ADMIN],
+
+  ['GET /club/rules', MEMBERS],
+  ['PUT /club/rules', ADMIN, { body: { rules: 'Be kind.', welfareContact: '' } }],
+  ['POST /club/rules/acceptance', MEMBERS, { body: { version: 1 } }],
+  ['GET /users/me/deletion-request', MEMBERS],
+  ['PUT /users/me/deletion-request', 'ok ok ok ok ok ok 409'],
+  ['DELETE /users/me/deletion-request', MEMBERS],
+  ['GET /deletion-requests', ADMIN],
+  ['GET /families/:id', ADMIN, { id: 'guardian' }],
+  ['POST /families/:id/export', ADMIN, { id: 'guardian' }],
+  ['DELETE /families/:id', ADMIN, { id: 'guardian' }],
+
+  ['GET /roster/template', ADMIN],
+  ['POST /roster/preview', ADMIN, { body: roster }],
+  ['POST /roster/import', ADMIN, { body: roster }],
+  ['GET /roster/invitations', ADMIN],
+  ['POST /roster/invitations', ADMIN],
+];

@@ -1,0 +1,3 @@
+import { ANYONE, type Row } from '../answers';
+
+export const hostingRows: Row[] = [['GET /health', ANYONE]];

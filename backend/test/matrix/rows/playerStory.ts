@@ -1,0 +1,3 @@
+import { type Row } from '../answers';
+
+export const playerStoryRows: Row[] = [];

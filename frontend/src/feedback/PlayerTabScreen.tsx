@@ -4,7 +4,7 @@ import { Chips } from '@/components/Chips';
 import { Page } from '@/components/Page';
 import { Blank } from '@/components/states';
 import { useMe } from '@/session/useMe';
-import { PlayerNotes } from './PlayerNotes';
+import { PlayerNotes } from '@/story/PlayerNotes';
 import { SquadPlayers } from './SquadPlayers';
 import { useFeedbackText } from './text';
 

@@ -1,1 +1,1 @@
-export { PlayerScreen as default } from '@/feedback/PlayerScreen';
+export { PlayerScreen as default } from '@/story/PlayerScreen';

@@ -7,11 +7,11 @@ import { Chips } from '@/components/Chips';
 import { PagedList } from '@/components/PagedList';
 import { Column } from '@/components/Stack';
 import { Words } from '@/components/Words';
-import { useHasKeptDraft } from './keptDrafts';
+import { useHasKeptDraft } from '@/feedback/keptDrafts';
 import { NoteByline, NotePills } from './NoteParts';
 import { PlayerCard } from './PlayerCard';
-import { usePlayerNotes } from './queries';
-import { useFeedbackText } from './text';
+import { usePlayerNotes } from '@/feedback/queries';
+import { useFeedbackText } from '@/feedback/text';
 
 function NoteCard({ note }: { note: Feedback }): ReactElement {
   return (

@@ -1,7 +1,7 @@
 import { tryAtHome } from '@academy/contract/phrases';
 import type { ReactElement } from 'react';
 import { Words } from '@/components/Words';
-import { usePhraseText } from './phraseText';
+import { usePhraseText } from '@/feedback/phraseText';
 
 export function TryAtHome({ focusArea }: { focusArea: string }): ReactElement | null {
   const t = usePhraseText();

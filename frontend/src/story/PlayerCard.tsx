@@ -7,8 +7,8 @@ import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { palette, space, typeScale } from '@/components/theme';
 import { Words } from '@/components/Words';
-import { useFeedbackText } from './text';
-import { usePlayerName } from './usePlayerName';
+import { useFeedbackText } from '@/feedback/text';
+import { usePlayerName } from '@/feedback/usePlayerName';
 
 export function PlayerCard({ player }: { player: Player }): ReactElement {
   const t = useFeedbackText();

@@ -9,7 +9,7 @@ import { Words } from '@/components/Words';
 import { useClubTime } from '@/session/useClubTime';
 import { useCommonText } from '@/text/common';
 import { NotePoints } from './NoteParts';
-import { useFeedbackText } from './text';
+import { useFeedbackText } from '@/feedback/text';
 
 export function EarlierVersions({ noteId }: { noteId: string }): ReactElement {
   const t = useFeedbackText();

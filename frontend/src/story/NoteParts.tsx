@@ -7,8 +7,8 @@ import { Column, Row } from '@/components/Stack';
 import { palette, typeScale, type Tone } from '@/components/theme';
 import { Words } from '@/components/Words';
 import { useClubTime } from '@/session/useClubTime';
-import { useHasKeptDraft } from './keptDrafts';
-import { useFeedbackText } from './text';
+import { useHasKeptDraft } from '@/feedback/keptDrafts';
+import { useFeedbackText } from '@/feedback/text';
 import { TryAtHome } from './TryAtHome';
 
 const TYPE_LOOKS: Record<FeedbackType, { icon: Glyph; tone: Tone }> = {

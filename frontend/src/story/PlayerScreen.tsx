@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Page } from '@/components/Page';
 import { PlayerNotes } from './PlayerNotes';
-import { useFeedbackText } from './text';
+import { useFeedbackText } from '@/feedback/text';
 
 export function PlayerScreen(): ReactElement {
   const t = useFeedbackText();

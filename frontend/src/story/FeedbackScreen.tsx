@@ -15,11 +15,11 @@ import { Words } from '@/components/Words';
 import { useClubTime } from '@/session/useClubTime';
 import { useMe } from '@/session/useMe';
 import { EarlierVersions } from './EarlierVersions';
-import { NoteActions } from './NoteActions';
+import { NoteActions } from '@/feedback/NoteActions';
 import { NoteByline, NotePills, NotePoints } from './NoteParts';
-import { useNote } from './queries';
-import { useStageText } from './stageText';
-import { useFeedbackText } from './text';
+import { useNote } from '@/feedback/queries';
+import { useStageText } from '@/feedback/stageText';
+import { useFeedbackText } from '@/feedback/text';
 
 function WholeNote({ note }: { note: Feedback }): ReactElement {
   const t = useFeedbackText();

@@ -30,8 +30,7 @@ test('acceptance 5: Going holds a reminder 2 hours before the start, and Not goi
   await held.click();
   await answer('going');
   await expect(page.getByTestId('reminder-line')).toContainText('Reminder Sun 24 Oct, 08:00');
-  await expect(held).toContainText('Maya: Training');
-  await expect(held).toContainText('Sun 24 Oct, 10:00 at Pitch 1');
+  await expect(held).toContainText('Maya · Training, Sun 10:00, Pitch 1');
   await expect(held).toContainText('Reminder Sun 24 Oct, 08:00');
 
   await answer('not-going');
@@ -61,7 +60,7 @@ test('a reminder rings once in the open tab', async ({ club, cast, open }) => {
   await expect(page.getByTestId('held-reminder')).toHaveCount(1);
 
   await page.clock.fastForward('07:00');
-  await expect(page.getByTestId('push-banner')).toContainText('Maya: Training');
+  await expect(page.getByTestId('push-banner')).toContainText('Maya · Training');
   await page.getByTestId('dismiss-push').click();
   await page.reload();
   await expect(shown(page, 'No reminders coming up')).toBeVisible();
@@ -79,7 +78,7 @@ test('held reminders stay when the request for them fails', async ({ cast, open 
   await expect(page.getByTestId('held-reminder')).toHaveCount(1);
 });
 
-test('rulings 10 and 17: a silenced change still moves the reminder, and off removes it', async ({ cast, open }) => {
+test('a silenced change still moves the reminder, and off removes it', async ({ cast, open }) => {
   const event = await addTraining(cast.coach, cast.u10, TEN_O_CLOCK);
   await cast.parent.patch('/users/me', { notifyPrefs: { events: false } });
   const page = await open(cast.parent, '/settings/reminders');
@@ -116,7 +115,7 @@ test('a push sent while the device was offline arrives afterwards, and is listed
 
 test('the push token follows the permission, and a refusal leaves the banner', async ({ cast, open }) => {
   const tokens = async () => (await cast.parent.get('/users/me')).body.pushTokens;
-  const page = await open(cast.parent, '/settings/reminders');
+  const page = await open(cast.parent, '/settings');
   await withPermission(page, 'granted');
   await expect.poll(tokens).toHaveLength(1);
   await expect(page.getByTestId('reminders-off-banner')).toHaveCount(0);
@@ -124,4 +123,24 @@ test('the push token follows the permission, and a refusal leaves the banner', a
   await withPermission(page, 'denied');
   await expect(shown(page, 'Reminders are off — enable in Settings')).toBeVisible();
   await expect.poll(tokens).toHaveLength(0);
+});
+
+test('the Reminders screen owns up to a browser’s limits, sets the lead and rings a test', async ({ cast, open }) => {
+  await addTraining(cast.coach, cast.u10, TEN_O_CLOCK, { notes: 'Shin pads' });
+  const page = await open(cast.parent, '/settings/reminders');
+  await expect(page.getByTestId('ring-verdict')).toContainText(/Only an open tab.*also comes by email/);
+  await expect(page.getByTestId('held-reminder')).toContainText('Shin pads');
+
+  await page.getByTestId('default-lead').getByText('1 day').click();
+  await expect(page.getByTestId('held-reminder')).toContainText('Reminder Sat 23 Oct, 10:00');
+  await page.getByTestId('reminder-emails').click();
+  await expect(page.getByTestId('ring-verdict')).toContainText('Email as a backup is off');
+
+  await page.clock.install();
+  await page.getByTestId('test-reminder').click();
+  await page.clock.fastForward(10_000);
+  await expect(page.getByTestId('push-banner')).toContainText('Test reminder');
+
+  await page.getByTestId('reminders-enabled').click();
+  await expect(shown(page, 'Reminders are switched off')).toBeVisible();
 });

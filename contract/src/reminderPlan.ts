@@ -12,6 +12,9 @@ export interface Attendance {
   title: string;
   startAt: Instant;
   venueName: string;
+  /** The kit note. Empty for a booking. */
+  notes: string;
+  rsvpDeadline: Instant | null;
   revision: number;
   cancelled: boolean;
   reminderLeadMin: number | null;

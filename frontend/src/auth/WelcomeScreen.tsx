@@ -1,44 +1,55 @@
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { refreshTopics } from '@/api/cache';
 import { Medallion } from '@/components/Badges';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
+import { reportCrash } from '@/device/crashReports';
 import { notificationPermission } from '@/device/notificationPermission';
+import { ringSettings } from '@/device/ringSettings';
 import { useFirstRunRules } from '@/privacy/useFirstRunRules';
+import { ExactAlarmsStep } from '@/reminders/ExactAlarmsStep';
 import { finishFirstRun, useFirstRun } from '@/session/firstRun';
 import { useMe } from '@/session/useMe';
 import { Entrance } from './Entrance';
 import { useAuthText } from './text';
-
-async function askPermission(): Promise<void> {
-  try {
-    // Reminders re-sync on a refresh, and can now be held.
-    if ((await notificationPermission.request()) === 'granted') void refreshTopics('people');
-  } finally {
-    finishFirstRun();
-  }
-}
 
 export function WelcomeScreen(): ReactElement {
   const t = useAuthText();
   const me = useMe();
   const rules = useFirstRunRules();
   const done = useFirstRun((state) => state.done);
+  const [asksExactAlarms, setAsksExactAlarms] = useState(false);
   useFocusEffect(
     useCallback(() => {
       if (done) router.replace('/');
     }, [done]),
   );
 
+  async function askPermission(): Promise<void> {
+    const granted = (await notificationPermission.request().catch(reportCrash)) === 'granted';
+    // Reminders re-sync on a refresh, and can now be held.
+    if (granted) void refreshTopics('people');
+    if (granted && ringSettings.asksForExactAlarms()) setAsksExactAlarms(true);
+    else finishFirstRun();
+  }
+
   function continueBy(step: () => unknown): void {
     rules.accept();
     step();
   }
 
+  const heading = { overline: me.club.name, headline: t('welcome', { name: me.displayName }) };
+  if (asksExactAlarms) {
+    return (
+      <Entrance key="exact-alarms" {...heading}>
+        <ExactAlarmsStep onDone={finishFirstRun} />
+      </Entrance>
+    );
+  }
   return (
-    <Entrance overline={me.club.name} headline={t('welcome', { name: me.displayName })}>
+    <Entrance {...heading}>
       {rules.text}
       <Row gap="md">
         <Medallion icon="bell" tone="action" />

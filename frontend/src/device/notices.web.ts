@@ -1,9 +1,9 @@
 import { createListeners } from './listeners';
 import { notificationPermission } from './notificationPermission';
-import type { Notice, Notices } from './notificationTypes';
+import type { Notice, Notices, Opening } from './notificationTypes';
 
 const inApp = createListeners<Notice>();
-const opened = createListeners<string>();
+const opened = createListeners<Opening>();
 const shown = new Map<string, Notification>();
 
 function showInBrowser(id: string, { title, body, path }: Notice): boolean {
@@ -13,7 +13,7 @@ function showInBrowser(id: string, { title, body, path }: Notice): boolean {
     notification.onclick = () => {
       window.focus();
       notification.close();
-      if (path) opened.tell(path);
+      if (path) opened.tell({ path });
     };
     shown.set(id, notification);
     return true;
@@ -27,6 +27,11 @@ export const notices: Notices = {
   async show(id, notice) {
     const outOfSight = document.hidden && (await notificationPermission.read()) === 'granted';
     if (!outOfSight || !showInBrowser(id, notice)) inApp.tell(notice);
+  },
+  canAlert: async () => true,
+  async dismiss(id) {
+    shown.get(id)?.close();
+    shown.delete(id);
   },
   async dismissAll() {
     shown.forEach((notification) => notification.close());

@@ -1,11 +1,12 @@
 import { getPermissionsAsync, requestPermissionsAsync, type NotificationPermissionsStatus } from 'expo-notifications';
 import { Linking } from 'react-native';
-import { ensureChannel } from './notificationChannels';
+import { ensureChannel, readChannel, type ChannelId } from './notificationChannels';
 import type { NotificationPermission, PermissionState } from './notificationTypes';
 
-function toState({ granted, status }: NotificationPermissionsStatus): PermissionState {
-  if (granted) return 'granted';
-  return status === 'undetermined' ? 'undetermined' : 'denied';
+// From Android 13, `granted` can be true with notifications switched off, and `status` is "denied" before any prompt.
+function toState({ granted, status, canAskAgain }: NotificationPermissionsStatus): PermissionState {
+  if (status === 'granted') return 'granted';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
 export const notificationPermission: NotificationPermission = {
@@ -16,3 +17,7 @@ export const notificationPermission: NotificationPermission = {
   },
   openSettings: () => Linking.openSettings(),
 };
+
+export async function isChannelOpen(id: ChannelId): Promise<boolean> {
+  return (await notificationPermission.read()) === 'granted' && (await readChannel(id)) !== 'blocked';
+}

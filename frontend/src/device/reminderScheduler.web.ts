@@ -9,6 +9,7 @@ const LONGEST_WAIT_MS = MINUTE_MS;
 const LATEST_MS = 30 * MINUTE_MS;
 
 const held = new Map<string, ScheduledReminder>();
+const shown = new Map<string, ScheduledReminder>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 function wakeForNext(): void {
@@ -19,11 +20,13 @@ function wakeForNext(): void {
 }
 
 function showDue(): void {
-  for (const [id, { fireAt, notice }] of held) {
-    const lateMs = Date.now() - Date.parse(fireAt);
+  for (const [id, reminder] of held) {
+    const lateMs = Date.now() - Date.parse(reminder.fireAt);
     if (lateMs < 0) continue;
     held.delete(id);
-    if (lateMs <= LATEST_MS) void notices.show(id, notice);
+    if (lateMs > LATEST_MS) continue;
+    shown.set(id, reminder);
+    void notices.show(id, reminder.notice);
   }
   wakeForNext();
 }
@@ -42,4 +45,9 @@ export const reminderScheduler: ReminderScheduler = {
     wakeForNext();
   },
   list: async () => [...held.values()],
+  listShown: async () => [...shown.values()],
+  async dismiss(id) {
+    shown.delete(id);
+    await notices.dismiss(id);
+  },
 };

@@ -2,12 +2,11 @@ import { useEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { useIsOffline } from '@/api/reachability';
 import { socket } from '@/api/socket';
-import { notices } from '@/device/notices';
+import { NotificationTaps } from '@/reminders/NotificationTaps';
 import { syncReminders, useReminderSync } from '@/reminders/sync';
 import { usePermission } from '@/reminders/usePermission';
 import { useMe } from '@/session/useMe';
 import { pushGateway } from './gateway';
-import { openPath } from './openPath';
 import { PushBanner } from './PushBanner';
 import { catchUpOnPushes } from './receive';
 
@@ -40,7 +39,6 @@ export function ClubSync(): ReactElement {
   const zoneName = useMe().club.zone.name;
 
   useEffect(() => keepUp(), []);
-  useEffect(() => notices.onOpen(openPath), []);
   useEffect(() => {
     if (permission) void syncReminders();
   }, [permission, zoneName]);
@@ -49,5 +47,10 @@ export function ClubSync(): ReactElement {
     (permission === 'granted' ? pushGateway.registerToken() : pushGateway.clearToken()).catch(tryLater);
   }, [permission, offline]);
 
-  return <PushBanner />;
+  return (
+    <>
+      <PushBanner />
+      <NotificationTaps />
+    </>
+  );
 }

@@ -1,7 +1,8 @@
 import type { Push, Topic } from '@academy/contract/pushes';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { usePaged } from '@/api/usePaged';
-import { Medallion } from '@/components/Badges';
+import { Medallion, Pill } from '@/components/Badges';
 import { RowCard } from '@/components/Card';
 import type { Glyph } from '@/components/Icon';
 import { Page } from '@/components/Page';
@@ -39,8 +40,13 @@ export function NotificationsScreen(): ReactElement {
           testID="notification"
           title={title}
           detail={body}
-          leading={<Medallion icon={ICONS[push.topic]} />}
-          trailing={<Words kind="tag">{time.show(createdAt, 'time')}</Words>}
+          leading={<Medallion icon={push.sentBy === 'phone' ? 'bell' : ICONS[push.topic]} />}
+          trailing={
+            <Column gap="xs" style={styles.aside}>
+              <Words kind="tag">{time.show(createdAt, 'time')}</Words>
+              {push.sentBy === 'email' && <Pill label={t('emailed')} />}
+            </Column>
+          }
           onPress={path ? () => openPath(path) : undefined}
         />
       </Column>
@@ -58,3 +64,7 @@ export function NotificationsScreen(): ReactElement {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  aside: { alignItems: 'flex-end' },
+});

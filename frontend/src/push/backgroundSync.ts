@@ -1,6 +1,10 @@
 import { repeatInBackground } from '@/device/backgroundTask';
+import { recordBackgroundRun } from '@/reminders/backgroundRuns';
 import { syncReminders } from '@/reminders/sync';
 import { catchUpOnPushes } from './receive';
 
-// Reminders sync even when catching up fails: with no network they still top up from the stored answer.
-repeatInBackground('club-sync', () => catchUpOnPushes().finally(syncReminders));
+repeatInBackground('club-sync', () => {
+  recordBackgroundRun();
+  // Reminders sync even when catching up fails: with no server they still top up from the stored answer.
+  return catchUpOnPushes().finally(syncReminders);
+});

@@ -1,76 +1,39 @@
-import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { planReminders } from '@academy/contract/reminderPlan';
+import { useMemo, type ReactElement } from 'react';
 import type { PagedQuery } from '@/api/usePaged';
-import { Pill } from '@/components/Badges';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
-import { Column, Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
-import { exactAlarms } from '@/device/exactAlarms';
-import type { ScheduledReminder } from '@/device/notificationTypes';
-import { openPath } from '@/push/openPath';
-import { useClubTime } from '@/session/useClubTime';
 import { useMe } from '@/session/useMe';
-import { MAX_HELD_REMINDERS } from './reconciler';
-import { RemindersOffBanner } from './RemindersOffBanner';
+import { ReminderChoices } from '@/settings/Preferences';
+import { PhoneCheck } from './PhoneCheck';
+import { matcherFor, MAX_HELD_REMINDERS } from './reconciler';
+import { ReminderCard, type ComingReminder } from './ReminderCard';
 import { syncReminders, useReminderSync } from './sync';
 import { useReminderText } from './text';
 import { useNow } from './useNow';
 
-function ReminderCard({ reminder: { notice, fireAt } }: { reminder: ScheduledReminder }): ReactElement {
-  const t = useReminderText();
-  const when = t('comesAt', { time: useClubTime().show(fireAt, 'dayTime') });
-  return (
-    <Card
-      testID="held-reminder"
-      aria-label={[notice.title, notice.body, when].join('. ')}
-      onPress={() => openPath(notice.path ?? '/schedule')}
-    >
-      <Column gap="xs">
-        <Words kind="strong">{notice.title}</Words>
-        <Words kind="small">{notice.body}</Words>
-      </Column>
-      <Row>
-        <Pill icon="bell" tone="action" label={when} />
-      </Row>
-    </Card>
-  );
-}
-
-function DeviceAdvice({ isFull }: { isFull: boolean }): ReactElement {
-  const t = useReminderText();
-  return (
-    <>
-      <RemindersOffBanner />
-      {Platform.OS === 'web' && <Notice message={t('browserLimit')} />}
-      {exactAlarms.needAllowing && (
-        <Card>
-          <Words kind="small">{t('exactAlarms')}</Words>
-          <Button
-            testID="open-exact-alarms"
-            look="secondary"
-            label={t('openExactAlarms')}
-            onPress={() => void exactAlarms.openSettings()}
-          />
-        </Card>
-      )}
-      {isFull && <Notice message={t('capped', { count: MAX_HELD_REMINDERS })} />}
-    </>
-  );
+function useComingReminders(): ComingReminder[] | undefined {
+  const { zone } = useMe().club;
+  const { sources, held, allowed, syncedAt } = useReminderSync();
+  const now = Math.max(useNow(), syncedAt);
+  return useMemo(() => {
+    if (!sources) return undefined;
+    const isHeld = matcherFor(allowed ? held : [], zone);
+    const isFull = allowed && held.length >= MAX_HELD_REMINDERS;
+    const otherwise = isFull ? 'later' : 'missing';
+    return planReminders(sources, now).map((one) => ({ ...one, standing: isHeld(one) ? 'held' : otherwise }));
+  }, [sources, held, allowed, zone, now]);
 }
 
 export function RemindersScreen(): ReactElement {
   const t = useReminderText();
   const { remindersEnabled } = useMe();
-  const { held, error, fetchedAt } = useReminderSync();
-  const now = useNow();
-  const query: PagedQuery<ScheduledReminder & { id: string }> = {
-    data: held
-      ?.filter((reminder) => Date.parse(reminder.fireAt) > now)
-      .map((reminder) => ({ ...reminder, id: reminder.localNotificationId })),
+  const { allowed, error, fetchedAt } = useReminderSync();
+  const coming = useComingReminders();
+  const hasGaps = allowed && !!coming?.some((reminder) => reminder.standing === 'missing');
+  const query: PagedQuery<ComingReminder> = {
+    data: coming,
     error,
     dataUpdatedAt: fetchedAt,
     hasMore: false,
@@ -82,7 +45,13 @@ export function RemindersScreen(): ReactElement {
       <PagedList
         testID="reminder-list"
         query={query}
-        header={<DeviceAdvice isFull={held?.length === MAX_HELD_REMINDERS} />}
+        header={
+          <>
+            {remindersEnabled && <PhoneCheck hasGaps={hasGaps} />}
+            <ReminderChoices />
+            {remindersEnabled && <Words kind="heading">{t('comingUp')}</Words>}
+          </>
+        }
         renderItem={(reminder) => <ReminderCard reminder={reminder} />}
         empty={
           remindersEnabled

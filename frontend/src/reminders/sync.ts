@@ -1,97 +1,45 @@
-import { showClubTime } from '@academy/contract/clubTime';
 import type { Topic } from '@academy/contract/pushes';
-import type { ReminderSources } from '@academy/contract/reminderPlan';
-import type { ClubZone } from '@academy/contract/time';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { onTopicRefreshed } from '@/api/cache';
 import { api } from '@/api/client';
 import { reportCrash } from '@/device/crashReports';
-import type { ScheduledReminder } from '@/device/notificationTypes';
+import { notices } from '@/device/notices';
 import { reminderScheduler } from '@/device/reminderScheduler';
 import { storage } from '@/device/storage';
+import { catchUpOnPushes } from '@/push/receive';
 import { onWipe, useSession } from '@/session/store';
-import { createReconciler, type Wording } from './reconciler';
-import { describeHeld } from './report';
-import { reminderText } from './text';
+import { createReminderSync, type SyncParts, type SyncState } from './createSync';
 
-const STORAGE_KEY = 'reminder-sources';
 const SOURCE_TOPICS: Topic[] = ['events', 'bookings', 'people', 'access'];
 
-interface SyncState {
-  /** Read back from the device, soonest first. Undefined until there is something to sync from. */
-  held: ScheduledReminder[] | undefined;
-  allowed: boolean;
-  /** Why the last sync had to work from the stored answer. */
-  error: Error | null;
-  fetchedAt: number;
-}
+export const useReminderSync = create<SyncState>(() => ({
+  sources: null,
+  held: [],
+  syncedAt: 0,
+  allowed: true,
+  error: null,
+  fetchedAt: 0,
+}));
 
-interface StoredAnswer {
-  sources: ReminderSources;
-  fetchedAt: number;
-}
-
-export const useReminderSync = create<SyncState>(() => ({ held: undefined, allowed: true, error: null, fetchedAt: 0 }));
-
-const reconciler = createReconciler({
+const reminders = createReminderSync({
+  platform: Platform.OS as SyncParts['platform'],
   scheduler: reminderScheduler,
+  storage,
+  // Not `api.put`, which would forget the retry key of the user's own unanswered write.
+  api: { get: (url) => api.get(url), put: (url, data) => api.request({ method: 'PUT', url, data }) },
   now: () => Date.now(),
-  rearmOnStart: Platform.OS === 'android',
+  zone: () => useSession.getState().me?.club.zone ?? null,
+  showAlerts: () => catchUpOnPushes().then(notices.canAlert),
+  onState: useReminderSync.setState,
   onError: reportCrash,
 });
 
-// A reminder can be shown late, so it gives the time and never "in 2 hours".
-function wordingFor(zone: ClubZone): Wording {
-  return ({ eventId, firstName, kind, title, startAt, venueName }) => ({
-    title: reminderText('noticeTitle', { child: firstName, event: title }),
-    body: reminderText('noticeBody', { time: showClubTime(startAt, zone, 'dayTime'), venue: venueName }),
-    path: kind === 'booking' ? '/bookings' : `/events/${eventId}`,
-  });
-}
+export const syncReminders = reminders.sync;
 
-async function syncOnce(isCurrent: () => boolean): Promise<void> {
-  let error: Error | null = null;
-  try {
-    const sources = await api.get<ReminderSources>('/reminders/sources');
-    if (isCurrent()) storage.setItem(STORAGE_KEY, JSON.stringify({ sources, fetchedAt: Date.now() }));
-  } catch (failure) {
-    error = failure as Error;
-  }
-  const { me } = useSession.getState();
-  if (!me || !isCurrent()) return;
-  const stored = JSON.parse(storage.getItem(STORAGE_KEY) ?? 'null') as StoredAnswer | null;
-  if (!stored) return useReminderSync.setState({ error });
-
-  const word = wordingFor(me.club.zone);
-  await reconciler.sync(stored.sources, word);
-  const [held, allowed] = await Promise.all([reminderScheduler.list(), reminderScheduler.isAllowed()]);
-  held.sort((a, b) => a.fireAt.localeCompare(b.fireAt));
-  if (!isCurrent()) return;
-  useReminderSync.setState({ held, allowed, error, fetchedAt: stored.fetchedAt });
-
-  if (Platform.OS === 'web' || error) return;
-  const reminders = allowed ? describeHeld(held, stored.sources, word) : [];
-  // Each report is whole, so the next sync makes up for one that is lost.
-  await api.put('/reminders/held', { reminders }).catch(() => undefined);
-}
-
-let signOuts = 0;
-let latest = Promise.resolve();
-let isWaiting = false;
-
-/** Brings the device's reminders up to date. Calls made during a sync share the one that follows it. */
-export function syncReminders(): Promise<void> {
-  if (isWaiting || !useSession.getState().me) return latest;
-  const askedAt = signOuts;
-  const isCurrent = (): boolean => askedAt === signOuts;
-  isWaiting = true;
-  latest = latest.then(async () => {
-    if (!isCurrent()) return;
-    isWaiting = false;
-    await syncOnce(isCurrent).catch(reportCrash);
-  });
-  return latest;
+export function rearmReminders(): Promise<void> {
+  reminders.rearm();
+  return reminders.sync();
 }
 
 onTopicRefreshed((topic) => {
@@ -99,8 +47,6 @@ onTopicRefreshed((topic) => {
 });
 
 onWipe(() => {
-  signOuts += 1;
-  isWaiting = false;
-  latest = reconciler.clear();
+  void reminders.clear();
   useReminderSync.setState(useReminderSync.getInitialState());
 });

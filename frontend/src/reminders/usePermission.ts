@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { create } from 'zustand';
+import { toast } from '@/components/toast';
 import { reportCrash } from '@/device/crashReports';
 import { notificationPermission } from '@/device/notificationPermission';
 import type { PermissionState } from '@/device/notificationTypes';
 import { useFirstRun } from '@/session/firstRun';
+import { reminderText } from './text';
 
 const usePermissionStore = create<{ state: PermissionState | null }>(() => ({ state: null }));
 
@@ -23,8 +25,12 @@ export function usePermission(): PermissionState | null {
   return usePermissionStore(({ state }) => state);
 }
 
-export async function askForPermission(): Promise<PermissionState> {
+/** Asks, or leads to where a refusal is undone. */
+export async function allowNotifications(): Promise<void> {
+  const before = await notificationPermission.read();
   const state = await notificationPermission.request();
   usePermissionStore.setState({ state });
-  return state;
+  if (state === 'granted') return;
+  if (Platform.OS === 'web') toast(reminderText('allowInBrowser'));
+  else if (before === 'denied') await notificationPermission.openSettings();
 }

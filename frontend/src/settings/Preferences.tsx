@@ -27,7 +27,7 @@ function usePreferences(): [Me, (change: PreferencesChange) => void] {
   return [{ ...me, ...pending, notifyPrefs: { ...me.notifyPrefs, ...pending?.notifyPrefs } }, mutate];
 }
 
-export function ReminderPreferences(): ReactElement {
+export function ReminderChoices(): ReactElement {
   const t = useSettingsText();
   const [{ remindersEnabled, reminderLeadMin, reminderEmails }, change] = usePreferences();
   const leads = [...new Set([...LEADS, reminderLeadMin])].sort((a, b) => a - b);
@@ -39,37 +39,42 @@ export function ReminderPreferences(): ReactElement {
   }
 
   return (
+    <Card>
+      <Toggle
+        testID="reminders-enabled"
+        label={t('remindMe')}
+        hint={remindersEnabled ? undefined : t('remindersOff')}
+        value={remindersEnabled}
+        onChange={(on) => change({ remindersEnabled: on })}
+      />
+      {remindersEnabled && (
+        <Labelled label={t('lead')} hint={t('leadHint')}>
+          <Chips
+            testID="default-lead"
+            label={t('lead')}
+            choices={leads.map((value) => ({ value, label: leadWords(value) }))}
+            value={reminderLeadMin}
+            onChoose={(minutes) => change({ reminderLeadMin: minutes })}
+          />
+        </Labelled>
+      )}
+      <Toggle
+        testID="reminder-emails"
+        label={t('reminderEmails')}
+        hint={t('reminderEmailsHint')}
+        value={reminderEmails}
+        onChange={(on) => change({ reminderEmails: on })}
+      />
+    </Card>
+  );
+}
+
+export function ReminderPreferences(): ReactElement {
+  const t = useSettingsText();
+  return (
     <>
       <Words kind="heading">{t('reminders')}</Words>
-      <Card>
-        <Toggle
-          testID="reminders-enabled"
-          label={t('remindMe')}
-          hint={remindersEnabled ? undefined : t('remindersOff')}
-          value={remindersEnabled}
-          onChange={(on) => change({ remindersEnabled: on })}
-        />
-        {remindersEnabled && (
-          <Labelled label={t('lead')} hint={t('leadHint')}>
-            <Chips
-              testID="default-lead"
-              label={t('lead')}
-              choices={leads.map((value) => ({ value, label: leadWords(value) }))}
-              value={reminderLeadMin}
-              onChoose={(minutes) => change({ reminderLeadMin: minutes })}
-            />
-          </Labelled>
-        )}
-        {remindersEnabled && (
-          <Toggle
-            testID="reminder-emails"
-            label={t('reminderEmails')}
-            hint={t('reminderEmailsHint')}
-            value={reminderEmails}
-            onChange={(on) => change({ reminderEmails: on })}
-          />
-        )}
-      </Card>
+      <ReminderChoices />
     </>
   );
 }

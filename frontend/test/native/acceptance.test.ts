@@ -1,25 +1,9 @@
 import { act, screen, waitFor, within } from 'expo-router/testing-library';
 import { router } from 'expo-router';
-import { actAs, onServer, openApp, phone, press } from './support';
+import { actAs, clubWithTraining, inHours, onServer, openApp, phone, press } from './support';
 
 const HOUR = 3_600_000;
-const inHours = (hours) => new Date(Date.now() + hours * HOUR).toISOString();
 const reminderTimes = () => [...phone.pending.values()].map((request) => request.trigger.date.getTime());
-
-async function clubWithTraining() {
-  const cast = await onServer('cast');
-  const event = await actAs(cast.coach, 'post', '/events', {
-    kind: 'training',
-    title: 'Saturday training',
-    squadIds: [cast.u10.id],
-    startAt: inHours(48),
-    endAt: inHours(49),
-    venueName: 'Riverside Park',
-    venueAddress: '1 Mill Lane',
-    notes: 'Shin pads',
-  });
-  return { ...cast, event, reminderAt: Date.parse(event.startAt) - 2 * HOUR };
-}
 
 async function untilConnected() {
   await waitFor(() => expect(require('@/api/socket').socket.connected).toBe(true));

@@ -5,6 +5,13 @@ const club = await startClub({ backgroundJobs: true });
 const actions = {
   url: () => club.url,
   cast: () => club.cast(),
+  heldBy: (userId) =>
+    club.ctx.db
+      .selectFrom('heldReminders')
+      .innerJoin('signIns', 'signIns.id', 'heldReminders.signInId')
+      .select(['reminderId', 'revision', 'fireAt'])
+      .where('userId', '=', userId)
+      .execute(),
   call: (token, method, path, body) => club.client(token)[method](path, body ?? undefined),
 };
 process.on('message', async ({ id, action, args }) => process.send({ id, result: await actions[action](...args) }));

@@ -34,11 +34,39 @@ export async function press(testID) {
   await act(async () => fireEvent.press(control));
 }
 
-/** Opens the app at `path`, signed in and past first-run. */
-export async function openApp(user, path = '/') {
+export async function signIn(user) {
   const me = await actAs(user, 'get', '/users/me');
   require('@/session/store').beginSession({ user: me, accessToken: user.accessToken, refreshToken: user.refreshToken });
+}
+
+export const inHours = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
+
+/** A club whose U10s train in two days. */
+export async function clubWithTraining(extra = {}) {
+  const cast = await onServer('cast');
+  const event = await actAs(cast.coach, 'post', '/events', {
+    kind: 'training',
+    title: 'Saturday training',
+    squadIds: [cast.u10.id],
+    startAt: inHours(48),
+    endAt: inHours(49),
+    venueName: 'Riverside Park',
+    venueAddress: '1 Mill Lane',
+    notes: 'Shin pads',
+    ...extra,
+  });
+  const reminderId = `reminder:${event.id}:${cast.maya.id}`;
+  return { ...cast, event, reminderId, reminderAt: Date.parse(event.startAt) - 2 * 3_600_000 };
+}
+
+/** Opens the app at `path`, signed in and past first-run. */
+export async function openApp(user, path = '/') {
+  await signIn(user);
   require('@/session/firstRun').finishFirstRun();
+  launch(path);
+}
+
+export function launch(path = '/') {
   renderRouter(join(__dirname, '../../app'), { initialUrl: path });
 }
 
@@ -52,6 +80,7 @@ afterEach(async () => {
     phone.setAirplaneMode(false);
     require('@/session/store').endSession();
   });
+  phone.reset();
 });
 
 afterAll(() => void server.kill());

@@ -4,6 +4,7 @@ import type { ReminderScheduler, ScheduledReminder } from '../../src/device/noti
 /** A `ReminderScheduler` with a clock of its own. Like iOS, it refuses a time in the past. */
 export function memoryScheduler(startAt: string) {
   const held = new Map<string, ScheduledReminder>();
+  const shown = new Map<string, ScheduledReminder>();
   const device = {
     now: Date.parse(startAt),
     allowed: true,
@@ -26,14 +27,17 @@ export function memoryScheduler(startAt: string) {
       held.delete(id);
     },
     list: async () => [...held.values()],
+    listShown: async () => [...shown.values()],
+    dismiss: async (id) => void shown.delete(id),
   };
   function runUntil(time: string): void {
     device.now = Date.parse(time);
-    for (const [id, { fireAt, notice }] of held) {
-      if (Date.parse(fireAt) > device.now || !device.armed.has(id)) continue;
+    for (const [id, reminder] of held) {
+      if (Date.parse(reminder.fireAt) > device.now || !device.armed.has(id)) continue;
       held.delete(id);
-      device.rung.push(notice.title);
+      shown.set(id, reminder);
+      device.rung.push(reminder.notice.title);
     }
   }
-  return { scheduler, device, runUntil, held: () => [...held.values()] };
+  return { scheduler, device, runUntil, held: () => [...held.values()], shown: () => [...shown.values()] };
 }

@@ -1,32 +1,8 @@
 import type { Attendance, ReminderSources } from '@academy/contract/reminderPlan';
-import { expect, test, vi } from 'vitest';
-import { createReconciler, type Wording } from '../../src/reminders/reconciler';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { createReconciler } from '../../src/reminders/reconciler';
+import { EMEKA, LONDON, NEXT_SUNDAY, SUNDAY, training } from '../support/attendances';
 import { memoryScheduler } from '../support/memoryScheduler';
-
-const word: Wording = ({ firstName, title, venueName }) => ({
-  title: `${firstName}: ${title}`,
-  body: venueName,
-  path: null,
-});
-
-function training(eventId: string, startAt: string, extra: Partial<Attendance> = {}): Attendance {
-  const known = { kind: 'training', title: 'Training', venueName: 'Pitch 1', cancelled: false } as const;
-  return {
-    ...known,
-    eventId,
-    startAt,
-    childId: 'maya',
-    firstName: 'Maya',
-    reminderLeadMin: null,
-    answer: null,
-    revision: 1,
-    ...extra,
-  };
-}
-
-const SUNDAY = training('a', '2027-10-24T09:00:00.000Z');
-const NEXT_SUNDAY = training('b', '2027-10-31T10:00:00.000Z');
-const EMEKA = { childId: 'emeka', firstName: 'Emeka' };
 
 function setUp(phone = memoryScheduler('2027-10-20T09:00:00Z'), rearmOnStart = false) {
   const onError = vi.fn();
@@ -37,15 +13,28 @@ function setUp(phone = memoryScheduler('2027-10-20T09:00:00Z'), rearmOnStart = f
     onError,
   });
   const sync = (attendances: Attendance[], settings: Partial<ReminderSources> = {}) =>
-    reconciler.sync({ remindersEnabled: true, reminderLeadMin: 120, attendances, ...settings }, word);
+    reconciler.sync({ remindersEnabled: true, reminderLeadMin: 120, attendances, ...settings }, LONDON);
   return { ...phone, phone, reconciler, sync, onError, times: () => phone.held().map((held) => held.fireAt) };
 }
 
-test('training at 10:00 either side of the clock change is reminded at 07:00Z and 08:00Z', async () => {
-  const { sync, times } = setUp();
-  await sync([NEXT_SUNDAY, SUNDAY]);
-  expect(times()).toEqual(['2027-10-24T07:00:00.000Z', '2027-10-31T08:00:00.000Z']);
-});
+test.each(['UTC', 'America/Los_Angeles', 'Pacific/Auckland'])(
+  'training at 10:00 either side of the clock change is reminded at 07:00Z and 08:00Z on a phone in %s with no Intl zones',
+  async (deviceZone) => {
+    vi.stubEnv('TZ', deviceZone);
+    vi.stubGlobal('Intl', undefined);
+    const locale = ['toLocaleString', 'toLocaleDateString', 'toLocaleTimeString'].map((name) =>
+      vi.spyOn(Date.prototype, name).mockReturnValue('no zone data'),
+    );
+    onTestFinished(() => {
+      vi.unstubAllEnvs().unstubAllGlobals();
+      for (const spy of locale) spy.mockRestore();
+    });
+    const { sync, times, held } = setUp();
+    await sync([NEXT_SUNDAY, SUNDAY]);
+    expect(times()).toEqual(['2027-10-24T07:00:00.000Z', '2027-10-31T08:00:00.000Z']);
+    expect(held().map(({ notice }) => notice.title)).toEqual(Array(2).fill('Maya · Training, Sun 10:00, Pitch 1'));
+  },
+);
 
 test('six syncs at once schedule one reminder per child per event', async () => {
   const { sync, device } = setUp();
@@ -59,16 +48,16 @@ test('a sync touches only what changed', async () => {
   device.calls.length = 0;
   await sync([SUNDAY, { ...NEXT_SUNDAY, venueName: 'Sports hall' }]);
   expect(device.calls).toEqual(['cancel b', 'schedule b']);
-  expect(held().map(({ notice }) => notice.body)).toEqual(['Pitch 1', 'Sports hall']);
+  expect(held().map(({ notice }) => notice.title.split(', ').at(-1))).toEqual(['Pitch 1', 'Sports hall']);
 });
 
-test('ruling 16: a reminder that has fired does not fire again', async () => {
+test('a reminder that has fired does not fire again', async () => {
   const { sync, runUntil, device, onError } = setUp();
   await sync([SUNDAY]);
   runUntil('2027-10-24T07:01:00Z');
   await sync([SUNDAY]);
   runUntil('2027-10-25T00:00:00Z');
-  expect(device.rung).toEqual(['Maya: Training']);
+  expect(device.rung).toEqual(['Maya · Training, Sun 10:00, Pitch 1']);
   expect(onError).not.toHaveBeenCalled();
 });
 
@@ -119,7 +108,7 @@ test('a cold start on Android re-arms, once, the reminders that a force-stop dis
   await sync([SUNDAY]);
   await sync([SUNDAY]);
   runUntil('2027-10-24T07:00:00Z');
-  expect([device.calls, device.rung]).toEqual([['schedule a'], ['Maya: Training']]);
+  expect([device.calls, device.rung]).toEqual([['schedule a'], ['Maya · Training, Sun 10:00, Pitch 1']]);
 });
 
 test('a reminder that the phone is late with stays until its event starts or changes', async () => {
@@ -136,7 +125,7 @@ test('a reminder that the phone is late with stays until its event starts or cha
   }
 });
 
-test('ruling 15: of two siblings at one event, only the one who is going is named and reminded', async () => {
+test('of two siblings at one event, only the one who is going is named and reminded', async () => {
   const { sync, runUntil, device } = setUp();
   await sync([SUNDAY, { ...SUNDAY, ...EMEKA }]);
   await sync([
@@ -144,18 +133,21 @@ test('ruling 15: of two siblings at one event, only the one who is going is name
     { ...SUNDAY, ...EMEKA },
   ]);
   runUntil('2027-10-25T00:00:00Z');
-  expect(device.rung).toEqual(['Emeka: Training']);
+  expect(device.rung).toEqual(['Emeka · Training, Sun 10:00, Pitch 1']);
 });
 
-test('a synced phone stays silent for a cancelled training', async () => {
-  const { sync, runUntil, device } = setUp();
-  await sync([SUNDAY]);
-  await sync([{ ...SUNDAY, cancelled: true }]);
+test('an 18:00 training is cancelled at noon: a synced phone stays silent at 16:00', async () => {
+  const { sync, runUntil, device, times } = setUp();
+  const evening = training('a', '2027-10-24T17:00:00.000Z');
+  await sync([evening]);
+  expect(times()).toEqual(['2027-10-24T15:00:00.000Z']);
+  runUntil('2027-10-24T11:00:00Z');
+  await sync([{ ...evening, cancelled: true }]);
   runUntil('2027-10-25T00:00:00Z');
   expect(device.rung).toEqual([]);
 });
 
-test('ruling 17: turning reminders off cancels them all', async () => {
+test('turning reminders off cancels them all', async () => {
   const { sync, held } = setUp();
   await sync([SUNDAY, NEXT_SUNDAY]);
   await sync([SUNDAY, NEXT_SUNDAY], { remindersEnabled: false });
@@ -180,4 +172,35 @@ test('A signs out in mid-sync and B signs in: none of A’s reminders is left', 
   expect(held()).toEqual([]);
   await sync([{ ...SUNDAY, ...EMEKA }]);
   expect(held().map((reminder) => reminder.childId)).toEqual(['emeka']);
+});
+
+test.each([
+  ['stays while it is right', '07:05', [SUNDAY], 1],
+  ['stays after an answer of Going', '07:05', [{ ...SUNDAY, answer: 'going' }], 1],
+  ['stays once its event has begun', '09:10', [], 1],
+  ['goes an hour into its event', '10:01', [], 0],
+  ['goes when its event is cancelled', '07:05', [{ ...SUNDAY, cancelled: true }], 0],
+  ['goes when the venue changes', '07:05', [{ ...SUNDAY, venueName: 'Sports hall' }], 0],
+  ['goes when the event moves by exactly a week', '07:05', [{ ...SUNDAY, startAt: NEXT_SUNDAY.startAt }], 0],
+  ['goes after an answer of Not going', '07:05', [{ ...SUNDAY, answer: 'not_going' }], 0],
+  ['goes when the child has left the squad', '07:05', [], 0],
+])('a reminder on display %s', async (_title, time, attendances, count) => {
+  const { sync, runUntil, shown } = setUp();
+  await sync([SUNDAY]);
+  runUntil(`2027-10-24T${time}:00Z`);
+  await sync(attendances);
+  expect(shown()).toHaveLength(count);
+});
+
+test('a reminder asks for an answer only if answers are open when it rings', async () => {
+  const { sync, held } = setUp();
+  const asks = async (extra) => {
+    await sync([{ ...SUNDAY, ...extra }]);
+    return held()[0].notice.asksAnswer;
+  };
+  expect(await asks({})).toBe(true);
+  expect(await asks({ rsvpDeadline: '2027-10-24T07:00:00.000Z' })).toBe(false);
+  expect(await asks({ rsvpDeadline: '2027-10-24T08:00:00.000Z' })).toBe(true);
+  expect(await asks({ reminderLeadMin: 0 })).toBe(false);
+  expect(await asks({ kind: 'booking' })).toBe(false);
 });

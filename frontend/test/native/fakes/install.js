@@ -20,3 +20,5 @@ jest.mock('expo-local-authentication', () => ({
   isEnrolledAsync: async () => true,
   authenticateAsync: jest.fn(async () => ({ success: true })),
 }));
+jest.mock('expo-battery', () => require('./phone').battery);
+jest.mock('expo-intent-launcher', () => require('./phone').intentLauncher);

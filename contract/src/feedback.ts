@@ -3,6 +3,8 @@ import type { AgeStage } from './ageStage';
 import { oneOf, optionalText, recordId, requiredText, type Instant } from './fields';
 import { pageQuery, type Paged } from './http';
 import type { ChildProfile } from './people';
+import { MAX_POINT_LENGTH, type PointGuide } from './phrases';
+import { targetReviews, type TargetReview } from './targets';
 
 export const FEEDBACK_TYPES = ['reflection', 'match_review', 'one_to_one'] as const;
 export type FeedbackType = (typeof FEEDBACK_TYPES)[number];
@@ -11,7 +13,6 @@ export const FEEDBACK_VISIBILITIES = ['draft', 'shared'] as const;
 export type FeedbackVisibility = (typeof FEEDBACK_VISIBILITIES)[number];
 
 export const MAX_POINTS = 3;
-const MAX_POINT_LENGTH = 80;
 
 function points(label: string, each: string): ArraySchema<string[] | undefined, object> {
   return array(requiredText(each, MAX_POINT_LENGTH)).label(label).max(MAX_POINTS);
@@ -33,6 +34,7 @@ export const newFeedback = object({
   body,
   strengths: strengths.default([]),
   focusAreas: focusAreas.default([]),
+  targetReviews: targetReviews.default([]),
   visibility: visibility.default('draft'),
 });
 export type NewFeedback = InferType<typeof newFeedback>;
@@ -44,6 +46,7 @@ export const feedbackChange = object({
   body: body.optional().min(1, '${path} is required.'),
   strengths,
   focusAreas,
+  targetReviews,
   visibility: visibility.optional(),
 });
 export type FeedbackChange = InferType<typeof feedbackChange>;
@@ -75,6 +78,7 @@ export interface FeedbackContent {
   body: string;
   strengths: string[];
   focusAreas: string[];
+  targetReviews: TargetReview[];
 }
 
 export interface Feedback extends FeedbackContent {
@@ -87,6 +91,11 @@ export interface Feedback extends FeedbackContent {
   event: { title: string; startAt: Instant } | null;
   /** The stage it was written for, which stays when the child moves up. */
   stage: AgeStage;
+  pointGuides: PointGuide[];
+  /** Counts its changes, so that a device can tell when another has changed it. */
+  revision: number;
+  /** With the child, names the note to its author's devices, even before the server has it. */
+  draftKey: string;
   visibility: FeedbackVisibility;
   sharedAt: Instant | null;
   /** When it was last corrected after being shared. */

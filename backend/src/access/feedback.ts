@@ -1,7 +1,9 @@
 import type { FeedbackVisibility } from '@academy/contract/feedback';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { among } from '../db/queries';
-import { ownChildIds } from './standing';
+import { forbidden, notFound } from '../platform/refusals';
+import { seesSquad } from './people';
+import { managesSquad, ownChildIds } from './standing';
 import type { Viewer } from './viewer';
 
 interface Placed {
@@ -49,4 +51,18 @@ export function deletesFeedback(viewer: Viewer, note: Authored): boolean {
 
 export function readsEarlierVersions(viewer: Viewer): boolean {
   return viewer.role === 'admin';
+}
+
+/** The sheet names every player of the squad, so being a parent in it is not enough. */
+export function checkSeesSquadSheet(viewer: Viewer, squadId: string): void {
+  if (!seesSquad(viewer, squadId)) throw notFound('squad');
+  if (!managesSquad(viewer, squadId)) throw forbidden('Only this squad’s coaches and club admins can see that.');
+}
+
+export function keepsClubPhrases(viewer: Viewer): boolean {
+  return viewer.role === 'admin';
+}
+
+export function checkChangesPhrase(viewer: Viewer, phrase: { isOwn: boolean }): void {
+  if (!phrase.isOwn && !keepsClubPhrases(viewer)) throw forbidden('Only a club admin can change the club’s phrases.');
 }

@@ -6,8 +6,10 @@ import { managesSquad } from '../access/standing';
 import type { Viewer } from '../access/viewer';
 import { among, groupBy, pastCursor, toPage } from '../db/queries';
 import type { Context } from '../platform/context';
-import { found } from '../platform/refusals';
+import { forbidden, found } from '../platform/refusals';
 import { listFeedback } from './reading';
+
+const MAX_SQUAD_SIZE = 1000;
 
 type Tally = Pick<Player, 'sharedCounts' | 'lastSharedAt'>;
 
@@ -58,8 +60,9 @@ async function findPlayers(ctx: Context, viewer: Viewer, filter: PlayersQuery & 
   let query = ctx.db
     .selectFrom('children')
     .innerJoin('squads', 'squads.id', 'children.squadId')
+    .leftJoin('stageOverrides', 'stageOverrides.childId', 'children.id')
     .select(['children.id', 'firstName', 'lastInitial', 'birthYear', 'squadId', 'archivedAt'])
-    .select(['squads.name as squadName', 'ageGroup'])
+    .select(['squads.name as squadName', 'ageGroup', 'stage', 'insteadOf'])
     .where(readablePlayers(viewer))
     .where(pastCursor(filter.cursor, 'asc', { firstName: 'text', 'children.id': 'text' }))
     .orderBy('firstName')
@@ -77,10 +80,10 @@ async function findPlayers(ctx: Context, viewer: Viewer, filter: PlayersQuery & 
     ctx,
     rows.filter((row) => managesSquad(viewer, row.squadId)).map((row) => row.id),
   );
-  return rows.map(({ archivedAt, ...child }) => ({
+  return rows.map(({ archivedAt, stage, insteadOf, ...child }) => ({
     ...child,
     ...(tallies.get(child.id) ?? emptyTally()),
-    stage: ageStage(child, ctx.now()),
+    stage: stage && insteadOf === ageStage(child, ctx.now()) ? stage : ageStage(child, ctx.now()),
     guardianHint: guardians.get(child.id)?.[0]?.displayName ?? null,
     canWrite: writesFeedbackFor(viewer, { squadId: child.squadId, archivedAt }),
   }));
@@ -89,6 +92,16 @@ async function findPlayers(ctx: Context, viewer: Viewer, filter: PlayersQuery & 
 export async function listPlayers(ctx: Context, viewer: Viewer, query: PlayersQuery): Promise<Paged<Player>> {
   const players = await findPlayers(ctx, viewer, { ...query, limit: query.limit + 1 });
   return toPage(players, query.limit, (player) => [player.firstName, player.id]);
+}
+
+export function squadPlayers(ctx: Context, viewer: Viewer, squadId: string): Promise<Player[]> {
+  return findPlayers(ctx, viewer, { squadId, limit: MAX_SQUAD_SIZE });
+}
+
+export async function writablePlayer(ctx: Context, viewer: Viewer, id: string): Promise<Player> {
+  const player = await readPlayer(ctx, viewer, id);
+  if (!player.canWrite) throw forbidden('Only a coach of this player’s squad can write their feedback.');
+  return player;
 }
 
 export async function readPlayer(ctx: Context, viewer: Viewer, id: string): Promise<Player> {

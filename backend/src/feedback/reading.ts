@@ -1,14 +1,19 @@
 import type { Feedback, FeedbackQuery, FeedbackVersion } from '@academy/contract/feedback';
 import type { Paged, PageQuery } from '@academy/contract/http';
+import type { PointGuide } from '@academy/contract/phrases';
 import { deletesFeedback, editsFeedback, readableFeedback, readsEarlierVersions } from '../access/feedback';
 import type { Viewer } from '../access/viewer';
-import { pastCursor, toPage } from '../db/queries';
+import { among, pastCursor, toPage } from '../db/queries';
 import type { Context } from '../platform/context';
 import { forbidden, found } from '../platform/refusals';
 import { toContent } from './content';
 
 /** Every read of a note comes through here, so none can skip the access rule. */
-async function findNotes(ctx: Context, viewer: Viewer, filter: FeedbackQuery & { id?: string }): Promise<Feedback[]> {
+async function findNotes(
+  ctx: Context,
+  viewer: Viewer,
+  filter: FeedbackQuery & { ids?: string[] },
+): Promise<Feedback[]> {
   let query = ctx.db
     .selectFrom('feedback')
     .innerJoin('children', 'children.id', 'feedback.childId')
@@ -22,7 +27,7 @@ async function findNotes(ctx: Context, viewer: Viewer, filter: FeedbackQuery & {
     .orderBy('feedback.datedAt', 'desc')
     .orderBy('feedback.id', 'desc')
     .limit(filter.limit);
-  if (filter.id !== undefined) query = query.where('feedback.id', '=', filter.id);
+  if (filter.ids) query = query.where(among('feedback.id', filter.ids));
   if (filter.childId) query = query.where('feedback.childId', '=', filter.childId);
   if (filter.type) query = query.where('feedback.type', '=', filter.type);
 
@@ -35,6 +40,10 @@ async function findNotes(ctx: Context, viewer: Viewer, filter: FeedbackQuery & {
     ...toContent(row),
     event: row.eventTitle && row.eventStartAt ? { title: row.eventTitle, startAt: row.eventStartAt } : null,
     stage: row.stage,
+    pointGuides: JSON.parse(row.pointGuides) as PointGuide[],
+    // A family learns nothing of the drafting, not even how often it was saved.
+    revision: row.coachId === viewer.id ? row.revision : 0,
+    draftKey: (row.coachId === viewer.id && row.draftKey) || row.id,
     visibility: row.visibility,
     sharedAt: row.visibility === 'shared' ? row.datedAt : null,
     editedAt: row.editedAt,
@@ -49,8 +58,13 @@ export async function listFeedback(ctx: Context, viewer: Viewer, query: Feedback
   return toPage(notes, query.limit, (note) => [note.datedAt, note.id]);
 }
 
+/** Those of the notes that the viewer may read, newest first. */
+export function readNotes(ctx: Context, viewer: Viewer, ids: string[]): Promise<Feedback[]> {
+  return findNotes(ctx, viewer, { ids, limit: ids.length });
+}
+
 export async function readFeedback(ctx: Context, viewer: Viewer, id: string): Promise<Feedback> {
-  const [note] = await findNotes(ctx, viewer, { id, limit: 1 });
+  const [note] = await readNotes(ctx, viewer, [id]);
   return found(note, 'feedback');
 }
 

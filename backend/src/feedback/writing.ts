@@ -1,14 +1,15 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { Feedback, FeedbackChange, NewFeedback } from '@academy/contract/feedback';
 import { visibleEvent } from '../access/events';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
 import { withdrawPushes } from '../outbox/pushes';
+import { guidePoints } from '../phrases/bank';
 import { newId, stamp, type Context } from '../platform/context';
 import { conflict, forbidden, invalid } from '../platform/refusals';
+import { rebuildStory } from '../story/rebuild';
 import { announceShared, resyncReaders } from './announce';
-import { toColumns } from './content';
-import { readPlayer } from './players';
+import { sameContent, toColumns } from './content';
+import { writablePlayer } from './players';
 import { readFeedback } from './reading';
 
 /** The family reads the event's title on the note, so it has to be one of their own squad's. */
@@ -37,15 +38,20 @@ function audit(tx: Context, viewer: Viewer, verb: 'shared' | 'edited' | 'deleted
 async function finishUnseen(tx: Context, viewer: Viewer, id: string): Promise<Feedback> {
   const note = await readFeedback(tx, viewer, id);
   if (note.visibility === 'shared') {
+    await rebuildStory(tx, note.childId);
     await announceShared(tx, note);
     await audit(tx, viewer, 'shared', note);
   }
   return note;
 }
 
-export async function createFeedback(tx: Context, viewer: Viewer, input: NewFeedback): Promise<Feedback> {
-  const player = await readPlayer(tx, viewer, input.childId);
-  if (!player.canWrite) throw forbidden('Only a coach of this player’s squad can write their feedback.');
+export async function createFeedback(
+  tx: Context,
+  viewer: Viewer,
+  input: NewFeedback,
+  origin?: { draftKey: string; copyId: string },
+): Promise<Feedback> {
+  const player = await writablePlayer(tx, viewer, input.childId);
   const eventId = input.eventId || null;
   if (eventId) await checkLinkedEvent(tx, viewer, eventId, player.id);
   const id = newId();
@@ -58,6 +64,8 @@ export async function createFeedback(tx: Context, viewer: Viewer, input: NewFeed
       stage: player.stage,
       visibility: input.visibility,
       datedAt: stamp(tx),
+      ...origin,
+      pointGuides: JSON.stringify(await guidePoints(tx, viewer.id, { ...input, stage: player.stage })),
       ...toColumns({ ...input, eventId }),
     })
     .execute();
@@ -69,13 +77,18 @@ export async function changeFeedback(
   viewer: Viewer,
   id: string,
   change: FeedbackChange,
+  copyId: string | null = null,
 ): Promise<Feedback> {
   const note = await readFeedback(tx, viewer, id);
   if (!note.canEdit) throw forbidden('Only the coach who wrote this feedback can change it.');
   const eventId = change.eventId === undefined ? note.eventId : change.eventId || null;
   if (eventId && eventId !== note.eventId) await checkLinkedEvent(tx, viewer, eventId, note.childId);
-  const content = toColumns({ ...note, ...change, eventId });
-  const update = tx.db.updateTable('feedback').where('id', '=', id).set(content);
+  const changed = { ...note, ...change, eventId };
+  const pointGuides = JSON.stringify(await guidePoints(tx, viewer.id, changed, note.pointGuides));
+  const update = tx.db
+    .updateTable('feedback')
+    .where('id', '=', id)
+    .set({ ...toColumns(changed), pointGuides, revision: note.revision + 1, copyId });
 
   if (note.visibility === 'draft') {
     await update.set({ visibility: change.visibility ?? 'draft', datedAt: stamp(tx) }).execute();
@@ -84,15 +97,15 @@ export async function changeFeedback(
   if (change.visibility === 'draft') {
     throw conflict('already_shared', 'This feedback has been shared, so it cannot go back to being a draft.');
   }
-  const earlier = toColumns(note);
-  if (isDeepStrictEqual(content, earlier)) return note;
+  if (sameContent(changed, note)) return note;
 
   const now = stamp(tx);
   await tx.db
     .insertInto('feedbackVersions')
-    .values({ id: newId(), feedbackId: id, replacedAt: now, ...earlier })
+    .values({ id: newId(), feedbackId: id, replacedAt: now, ...toColumns(note) })
     .execute();
   await update.set({ editedAt: now }).execute();
+  await rebuildStory(tx, note.childId);
   await resyncReaders(tx, note.childId);
   await audit(tx, viewer, 'edited', note);
   return readFeedback(tx, viewer, id);
@@ -103,6 +116,7 @@ export async function deleteFeedback(tx: Context, viewer: Viewer, id: string): P
   if (!note.canDelete) throw forbidden('Only a club admin can delete shared feedback.');
   await tx.db.deleteFrom('feedback').where('id', '=', id).execute();
   if (note.visibility === 'draft') return;
+  await rebuildStory(tx, note.childId);
   await withdrawPushes(tx, id);
   await resyncReaders(tx, note.childId);
   await audit(tx, viewer, 'deleted', note);

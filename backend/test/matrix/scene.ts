@@ -160,6 +160,7 @@ export async function setScene(parts = {}) {
     emptySquad,
     invited,
     device,
+    phrase: { id: 'early-tech-s1' },
     stored,
     reset: () => writeTables(club.ctx.db, original),
   };

@@ -1,6 +1,7 @@
 import type { AgeStage } from '@academy/contract/ageStage';
 import type { FeedbackType, FeedbackVisibility } from '@academy/contract/feedback';
 import type { Instant } from '@academy/contract/fields';
+import type { Generated } from 'kysely';
 
 export interface ContentColumns {
   type: FeedbackType;
@@ -10,6 +11,8 @@ export interface ContentColumns {
   /** A JSON list of text, as is `focusAreas`. */
   strengths: string;
   focusAreas: string;
+  /** A JSON list of `TargetReview`. */
+  targetReviews: string;
 }
 
 export interface FeedbackTables {
@@ -19,6 +22,13 @@ export interface FeedbackTables {
     coachId: string | null;
     stage: AgeStage;
     visibility: FeedbackVisibility;
+    /** A JSON list of `PointGuide`. */
+    pointGuides: Generated<string>;
+    revision: Generated<number>;
+    /** Null when its id serves. */
+    draftKey: string | null;
+    /** Which device's copy wrote it last. */
+    copyId: string | null;
     /** When it was shared, or for a draft last saved. Lists sort by it. */
     datedAt: Instant;
     editedAt: Instant | null;

@@ -1,6 +1,8 @@
-import { AUTHOR, CHILD, CHILD_ADMIN, CHILD_COACH, MEMBERS, type Row } from '../answers';
+import { ADMIN, AUTHOR, CHILD, CHILD_ADMIN, CHILD_COACH, MEMBERS, SQUAD_STAFF, STAFF, type Row } from '../answers';
 
 const ofChild = (s) => ({ childId: s.maya.id });
+const copyOfNote = (s) => ({ ...s.drafts.note, draftKey: 'note:1', copyId: 'phone', baseRevision: 0 });
+const phrase = { stage: 'early', kind: 'strengths', corner: 'social', text: 'Shared the ball' };
 
 export const coachingRows: Row[] = [
   ['GET /players', MEMBERS],
@@ -16,4 +18,13 @@ export const coachingRows: Row[] = [
   ['DELETE /feedback/:id', CHILD_ADMIN, { id: 'note' }],
   ['DELETE /feedback/:id', AUTHOR, { id: 'draft' }],
   ['GET /feedback/:id/versions', CHILD_ADMIN, { id: 'note' }],
+  ['GET /squads/:id/sheet', SQUAD_STAFF, { id: 'u10' }],
+  ['PUT /feedback/drafts', CHILD_COACH, { body: copyOfNote }],
+  ['POST /feedback/rounds', CHILD_COACH, { body: (s) => ({ notes: [copyOfNote(s)] }) }],
+  ['PUT /players/:id/stage', CHILD_COACH, { id: 'maya', body: { stage: 'early' } }],
+  ['GET /coverage', ADMIN],
+  ['GET /phrases', STAFF],
+  ['POST /phrases', STAFF, { body: phrase }],
+  ['PUT /phrases/:id', ADMIN, { id: 'phrase', body: phrase }],
+  ['DELETE /phrases/:id', ADMIN, { id: 'phrase' }],
 ];

@@ -83,7 +83,8 @@ exports.secureStore = {
 exports.battery = { isBatteryOptimizationEnabledAsync: async () => isAndroid() && phone.batteryLimited };
 
 exports.intentLauncher = {
-  ...jest.requireActual('expo-intent-launcher'),
+  ActivityAction: new Proxy({}, { get: (_actions, name) => `android.settings.${name}` }),
+  ResultCode: { Success: -1, Canceled: 0 },
   startActivityAsync: jest.fn(async (action, params) => {
     if (!isAndroid()) throw new Error('IntentLauncher is not available');
     phone.onSettingsPage();

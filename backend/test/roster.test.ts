@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { unzipSync, zipSync } from 'fflate';
+import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { emptyClub } from './support';
@@ -53,12 +54,45 @@ describe('reading a file', () => {
       Buffer.from(`\uFEFF${CLEAN.replaceAll(',', '\t')}`, 'utf16le'),
       `sep=|\r${CELLS.map((row) => row.join('|')).join('\r')}`,
       CLEAN.toUpperCase(),
+      `\`\`\`csv\n${CLEAN}\n\`\`\`\n`,
       CLEAN.replace('Sam,Tan', 'Ｓａｍ,Tan').replace('Sam,Turner,2016,U10', 'Sam.,Turner,2016,U 10.'),
       CLEAN.toLowerCase().normalize('NFD'),
       `Riverside, 2026, all squads\n\n${CLEAN}\n,,,\nTotal,5\n`,
     ]) {
       expect((await preview(content)).children).toEqual(EXPECTED);
     }
+  });
+
+  test('a file from Excel for Mac is never misread: the admin is asked which spelling is right', async () => {
+    const { preview, importFile } = await office();
+    const named = (name, encoding) => iconv.encode(roster(`${name},Lee,2017,U10,,a@example.org`), encoding);
+    for (const name of ['Zoë', 'Théo', 'Oisín', 'Áine', 'Émile', 'Björn', 'Søren', 'Siân', 'D’Arcy', 'Íde']) {
+      const file = named(name, 'macintosh');
+      const asked = await preview(file);
+      expect(asked, name).toMatchObject({ question: 'encoding', children: [] });
+      const { encoding } = asked.spellings.find(({ example }) => example === name);
+      expect((await preview(file, { encoding })).children[0].firstName).toBe(name);
+      expect((await preview(named(name, 'windows-1252'))).children[0]?.firstName, `${name} on Windows`).toBe(name);
+    }
+    expect((await importFile(named('Zoë', 'macintosh'))).body.message).toContain('not saved as UTF-8');
+  });
+
+  test('a long file is read whole, on a thread of its own', async () => {
+    const { importFile, rows } = await office();
+    const file = roster(...Array.from({ length: 1000 }, (_, n) => `Ada,Lee,2017,U10,,${n}@example.org`));
+    expect((await importFile(file)).body).toMatchObject({ childrenAdded: 1000, guardiansAdded: 1000 });
+    expect(await rows('guardianships')).toHaveLength(1000);
+  });
+
+  test('a workbook cannot make the reader open another file', async () => {
+    const { preview } = await office();
+    const book = unzipSync(await writeWorkbook(CELLS.map((row) => row.map((cell) => cell || null))).toBuffer());
+    const part = 'xl/sharedStrings.xml';
+    const entity = `<!DOCTYPE sst [<!ENTITY x SYSTEM "${new URL('fixtures/rosters/expected.json', import.meta.url)}">]>`;
+    const xml = Buffer.from(book[part]).toString().replace('<sst', `${entity}<sst`).replace('>Niamh<', '>&x;<');
+    expect(xml).toContain('>&x;<');
+    const answer = await preview(zipSync({ ...book, [part]: Buffer.from(xml) }));
+    expect(JSON.stringify(answer)).not.toContain('Niamh');
   });
 
   test('a workbook is read from the sheet that holds the roster, with real dates', async () => {
@@ -118,6 +152,7 @@ describe('reading a file', () => {
       [zipSync({ 'notes.txt': Buffer.from('hello') }), 'could not be read'],
       [Buffer.from('d0cf11e0a1b11ae1', 'hex'), '.xls'],
       [roster('"Ada,Lee,2017,U10,,a@example.org'), 'Row 2'],
+      [CLEAN.replace('Min Tan', 'Min Tan\0'), 'Line 4 holds a null character'],
       ['Ada,Lee,2017,U10,,a@example.org', 'no header'],
     ]) {
       expect((await preview(content)).message).toContain(cause);

@@ -73,6 +73,26 @@ test('enrolling needs a right code, ends other sign-ins and stores no secret in 
   expect(JSON.stringify(await club.ctx.db.selectFrom('authenticators').selectAll().execute())).not.toContain(secret);
 });
 
+test('a sign-in older than 15 minutes needs an emailed code to enrol', async () => {
+  const { club, parent } = await codedClub();
+  club.advance(15 * 60_000);
+  const { body } = await club.nobody.post('/auth/refresh', { refreshToken: parent.refreshToken });
+  const offer = (code?) => club.client(body.accessToken).post('/two-step/offer', { code });
+  expect((await offer()).body.code).toBe('code_required');
+  await club.nobody.post('/auth/request-code', { email: parent.email });
+  expect((await offer('654321')).status).toBe(400);
+  expect((await offer('123456')).body.secret).toBeDefined();
+});
+
+test('a short recovery code from the first release still works', async () => {
+  const { club, parent } = await codedClub();
+  const { recoveryCodes } = await enrol(club, parent);
+  expect(recoveryCodes[0]).toMatch(/^(\w{6}-){3}\w{6}$/);
+  const hash = club.ctx.keys.sign('recovery', `${parent.id}\nabcdefghjkmn`);
+  await club.ctx.db.insertInto('recoveryCodes').values({ userId: parent.id, hash }).execute();
+  expect((await (await firstStep(club, parent)).finish('abcd-efgh-jkmn')).status).toBe(200);
+});
+
 test('new recovery codes replace the old, and turning off needs a code', async () => {
   const { club, parent } = await codedClub();
   const { appCode, recoveryCodes } = await enrol(club, parent);

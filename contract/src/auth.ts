@@ -7,7 +7,7 @@ export const CODE_LIFE_MIN = 10;
 export const MIN_PASSWORD_LENGTH = 15;
 export const MAX_PASSWORD_LENGTH = 128;
 
-const emailedCode = string()
+export const emailedCode = string()
   .label('Code')
   .transform((value: unknown) => (typeof value === 'string' ? value.replace(/[\s-]/g, '') : value))
   .matches(/^\d{6}$/, 'Code must be the six digits from the email.');
@@ -36,13 +36,15 @@ export const passwordChange = object({
     `Password must be at least ${MIN_PASSWORD_LENGTH} characters.`,
     (value) => !value || [...value].length >= MIN_PASSWORD_LENGTH,
   ),
+  /** One of these two shows that it is the owner. */
+  currentPassword: password.label('Current password').optional(),
   code: emailedCode,
 });
 export type PasswordChange = InferType<typeof passwordChange>;
 
 export interface PasswordStatus {
   isSet: boolean;
-  /** False only just after signing in with a code. */
+  /** Whether setting one without the current one takes a code. False only just after signing in with a code. */
   needsCode: boolean;
 }
 
@@ -51,13 +53,14 @@ export const refreshRequest = object({ refreshToken: optionalText('Refresh token
 /** The web app sends this header, as `keep` or `session`, to get its refresh token as a cookie and not in the body. */
 export const COOKIE_MODE_HEADER = 'x-refresh-cookie';
 
+/** With `session`, a random key that lives only as long as the tab. The cookie is no use without it. */
+export const TAB_KEY_HEADER = 'x-tab-key';
+
 export interface SignedIn {
   accessToken: string;
   refreshToken?: string;
   user: Me;
 }
-
-export const setupLink = object({ token: requiredText('Setup link', 200) });
 
 export const clubSetup = object({
   clubName: requiredText('Club name', 80),
@@ -67,7 +70,7 @@ export const clubSetup = object({
 });
 export type ClubSetup = InferType<typeof clubSetup>;
 
-export const setupRequest = clubSetup.concat(setupLink);
+export const setupRequest = clubSetup.shape({ token: requiredText('Setup link', 200) });
 
 export interface SetupChoices {
   timeZones: string[];

@@ -17,6 +17,9 @@ import { displayName } from './preferences';
 export const MAX_GUARDIANS = 6;
 const MAX_COACHES = 20;
 
+/** A search may be for a child or an email, so the app sends it here, percent-encoded, and not in the address. */
+export const SEARCH_HEADER = 'x-search';
+
 const role = oneOf('Role', ROLES);
 const search = optionalText('Search', 254);
 

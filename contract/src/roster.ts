@@ -21,12 +21,17 @@ export const COLUMN_MEANINGS = [
 ] as const;
 export type ColumnMeaning = (typeof COLUMN_MEANINGS)[number];
 
+/** For a CSV file that is not Unicode. `detected` is the likeliest by its bytes. */
+export const ROSTER_ENCODINGS = ['detected', 'windows-1252', 'macintosh', 'windows-1250'] as const;
+export type RosterEncoding = (typeof ROSTER_ENCODINGS)[number];
+
 /** The admin's answers, sent beside the file as JSON in a form field named `choices`. */
 export const rosterChoices = object({
   sheet: optionalText('Sheet', 100),
   columns: array(oneOf('Column', COLUMN_MEANINGS)).label('Columns').max(MAX_ROSTER_COLUMNS),
   headerRow: wholeNumber('Header row', 1, MAX_ROSTER_ROWS).optional(),
   shortYear: oneOf('Place of the year', ['first', 'last'] as const).optional(),
+  encoding: oneOf('Encoding', ROSTER_ENCODINGS).optional(),
   ticked: array(requiredText('Change', 400)).label('Ticked changes'),
   /** From the preview. With it, the import is refused if it would no longer do what was shown. */
   fingerprint: optionalText('Fingerprint', 64),
@@ -55,6 +60,12 @@ export interface RosterColumn {
   meaning: ColumnMeaning;
 }
 
+/** One word of the file, as an encoding would read it. */
+export interface RosterSpelling {
+  encoding: RosterEncoding;
+  example: string;
+}
+
 export type RosterChangeKind = 'add' | 'addNamesake' | 'move' | 'link' | 'unlink' | 'unarchive' | 'unsuspend';
 
 export interface RosterChange {
@@ -76,7 +87,9 @@ export interface RosterPreview {
   headerRow: number;
   columns: RosterColumn[];
   /** What must be answered before the file can be read. */
-  question: 'columns' | 'shortYear' | null;
+  question: 'columns' | 'encoding' | 'shortYear' | null;
+  /** Empty unless the file's accents could be read in more than one way. */
+  spellings: RosterSpelling[];
   changes: RosterChange[];
   newSquads: string[];
   unchanged: number;

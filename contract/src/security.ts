@@ -1,4 +1,5 @@
 import { boolean, object, string, type InferType } from 'yup';
+import { emailedCode } from './auth';
 import { emailAddress, requiredText, type Instant } from './fields';
 
 const typedCode = string()
@@ -8,8 +9,14 @@ const typedCode = string()
 
 export const appCode = object({ code: typedCode.matches(/^\d{6}$/, 'Code must be the six digits from your app.') });
 
+/** The code is needed unless the sign-in began in the last 15 minutes. */
+export const enrolmentStart = object({ code: emailedCode });
+
 export const twoStepProof = object({
-  code: typedCode.matches(/^(\d{6}|[a-z\d]{12})$/, 'Code must be the six digits from your app, or a recovery code.'),
+  code: typedCode.matches(
+    /^(\d{6}|[a-z\d]{12}|[a-z\d]{24})$/,
+    'Code must be the six digits from your app, or a recovery code.',
+  ),
 });
 
 export const twoStepAnswer = twoStepProof.shape({ email: emailAddress(), ticket: requiredText('Ticket', 200) });

@@ -24,8 +24,10 @@ function ofKind(kind: AuditKind | undefined): Expression<SqlBool> {
 
 function involving(userId: string | undefined): Expression<SqlBool> {
   if (!userId) return sql`1 = 1`;
+  const threads = sql`select id from conversations where "guardianId" = ${userId} or "staffId" = ${userId}`;
   // A link's target is the child or squad, and its adult is all of the detail.
-  return sql`("actorId" = ${userId} or "targetId" = ${userId} or detail = ${JSON.stringify({ userId })})`;
+  return sql`("actorId" = ${userId} or "targetId" = ${userId} or "targetId" in (${threads})
+    or detail = ${JSON.stringify({ userId })})`;
 }
 
 function idsIn(act: Act): string[] {
@@ -41,6 +43,18 @@ async function namesOf({ db }: Context, ids: string[]): Promise<Map<string, stri
   return new Map(named.map(({ id, name }) => [id, name]));
 }
 
+/** Says whose conversation was read. It is looked up like a name, so that it goes when they are erased. */
+async function withMembers({ db }: Context, acts: Act[]): Promise<Act[]> {
+  const ids = acts.flatMap(({ targetType, targetId }) => (targetType === 'conversation' && targetId) || []);
+  const threads = await db
+    .selectFrom('conversations')
+    .select(['id', 'guardianId', 'staffId', 'childId'])
+    .where(among('id', ids))
+    .execute();
+  const membersOf = new Map<string | null, Act['detail']>(threads.map(({ id, ...members }) => [id, members]));
+  return acts.map((act) => ({ ...act, detail: { ...act.detail, ...membersOf.get(act.targetId) } }));
+}
+
 export async function listAudit(ctx: Context, viewer: Viewer, query: AuditQuery): Promise<Paged<AuditEntry>> {
   const rows = await ctx.db
     .selectFrom('audit')
@@ -53,7 +67,8 @@ export async function listAudit(ctx: Context, viewer: Viewer, query: AuditQuery)
     .limit(query.limit + 1)
     .execute();
   const page = toPage(rows, query.limit, (row) => [row.id]);
-  const acts = page.items.map((row) => ({ ...row, detail: JSON.parse(row.detail) as Act['detail'] }));
+  const recorded = page.items.map((row) => ({ ...row, detail: JSON.parse(row.detail) as Act['detail'] }));
+  const acts = await withMembers(ctx, recorded);
   const names = await namesOf(ctx, [...new Set(acts.flatMap(idsIn))]);
   const items = acts.map((act) => {
     const ids = idsIn(act);

@@ -1,3 +1,4 @@
+import { insertAll } from '../db/queries';
 import { stamp, type Context } from '../platform/context';
 
 export interface AuditedAct {
@@ -13,16 +14,19 @@ export interface AuditedAct {
   detail?: Record<string, string | number | boolean | null>;
 }
 
-export async function recordAct(tx: Context, { action, actorId, target, detail = {} }: AuditedAct): Promise<void> {
-  await tx.db
-    .insertInto('audit')
-    .values({
-      at: stamp(tx),
-      action,
-      actorId,
-      targetType: target?.type,
-      targetId: target?.id,
-      detail: JSON.stringify(detail),
-    })
-    .execute();
+export function recordActs(tx: Context, acts: AuditedAct[]): Promise<void> {
+  const at = stamp(tx);
+  const rows = acts.map(({ action, actorId, target, detail = {} }) => ({
+    at,
+    action,
+    actorId,
+    targetType: target?.type ?? null,
+    targetId: target?.id ?? null,
+    detail: JSON.stringify(detail),
+  }));
+  return insertAll(tx.db, 'audit', rows);
+}
+
+export function recordAct(tx: Context, act: AuditedAct): Promise<void> {
+  return recordActs(tx, [act]);
 }

@@ -1,4 +1,6 @@
-/** Only what reaches 15 characters matters, which is mostly a stock phrase, a keyboard run or a word said again. */
+import { passwordDigest, squeeze } from './passwordDigest';
+
+/** What someone who is asked for a long password, by a football club, thinks of first. */
 const STOCK_PHRASES = new Set(
   `password passw0rd mypassword newpassword mynewpassword thisismypassword thisisapassword passwordisnotsafe
   mypasswordispassword secretpassword mysecretpassword supersecretpassword verylongpassword averylongpassword
@@ -23,16 +25,22 @@ const KEY_RUNS = [
   'qazwsxedcrfvtgbyhnujmikolp',
 ].flatMap((run) => [run, [...run].reverse().join('')]);
 
-const squeeze = (text: string): string => text.toLowerCase().replace(/[\s\p{P}]/gu, '');
+/** Few members ever set a password, so the lists are not loaded until one does. */
+async function isListed(password: string, stem: string): Promise<boolean> {
+  const { digests } = (await import('./leakedPasswords.json')).default;
+  const { dictionary } = await import('@zxcvbn-ts/language-common');
+  return digests.includes(passwordDigest(password)) || dictionary['passwords-common'].includes(stem);
+}
 
 /** `ownWords` are what anyone who knows the user would try: their email, their name and the club's. */
-export function isCommonPassword(password: string, ownWords: string[]): boolean {
-  const plain = squeeze(password) || password;
+export async function isCommonPassword(password: string, ownWords: string[]): Promise<boolean> {
+  const plain = squeeze(password);
   const stem = plain.replace(/^\d+|\d+$/g, '');
   return (
     STOCK_PHRASES.has(stem) ||
     KEY_RUNS.some((run) => run.includes(plain)) ||
     [plain, stem].some((text) => /^(.{1,10})\1+$/u.test(text)) ||
-    ownWords.some((word) => [plain, stem].includes(squeeze(word)))
+    ownWords.some((word) => [plain, stem].includes(squeeze(word))) ||
+    isListed(password, stem)
   );
 }

@@ -116,7 +116,7 @@ export async function enterWithPassword(ctx: Context, entrant: Entrant, password
   return decide(ctx, async (tx) => {
     const member = await findMember(tx, entrant);
     if (member instanceof Refusal) return member;
-    if (member && matches && stored === (await storedPassword(tx, member)))
+    if (member && matches && stored?.hash === (await storedPassword(tx, member))?.hash)
       return passFirstStep(tx, member, entrant, 'password');
     if (member) await recordFailure(tx, member, 'wrong_password');
     return invalid('password', 'That password is not right. If you have forgotten it or never set one, use a code.');

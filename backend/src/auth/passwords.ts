@@ -1,43 +1,43 @@
 import type { PasswordChange, PasswordStatus } from '@academy/contract/auth';
-import { MINUTE_MS } from '@academy/contract/time';
 import { hash, verify } from '@node-rs/argon2';
 import { sql } from 'kysely';
 import { viewerOfSignIn, type Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
 import { readClub } from '../club/profile';
+import type { Bit } from '../db/columns';
 import { among } from '../db/queries';
 import { queueEmail } from '../outbox/emails';
 import { stamp, write, type Context } from '../platform/context';
 import { invalid } from '../platform/refusals';
-import { redeemCode, wrongCode } from './codes';
+import { confirmByCode } from './codes';
 import { isCommonPassword } from './commonPasswords';
-import { endSignInsWhere } from './signIns';
+import { endSignInsWhere, FRESH_MS } from './signIns';
 import { forgiveAttempt, spendAttempt, type Caller } from './throttles';
 
 // The library's algorithm is Argon2id unless told otherwise.
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
-const CODE_VOUCHES_MS = 15 * MINUTE_MS;
 
-/** Keyboards spell one accented letter in different ways. */
-const hashOf = (password: string): Promise<string> => hash(password.normalize('NFKC'), COST);
+interface StoredPassword {
+  hash: string;
+  normalised: Bit;
+}
 
 /** Takes as long with no password on record, so that the time tells nothing. */
-export async function passwordMatches(stored: string | undefined, password: string): Promise<boolean> {
-  if (stored) return verify(stored, password.normalize('NFKC'));
-  await hashOf(password);
+export async function passwordMatches(stored: StoredPassword | undefined, password: string): Promise<boolean> {
+  if (stored) return verify(stored.hash, stored.normalised ? password.normalize('NFKC') : password);
+  await hash(password, COST);
   return false;
 }
 
 /** A password does not count while the address is unproven: whoever set it may have held the wrong one. */
-export async function storedPassword(ctx: Context, userId: string): Promise<string | undefined> {
-  const row = await ctx.db
+export function storedPassword(ctx: Context, userId: string): Promise<StoredPassword | undefined> {
+  return ctx.db
     .selectFrom('passwords')
     .innerJoin('users', 'users.id', 'passwords.userId')
-    .select('hash')
+    .select(['hash', 'normalised'])
     .where('userId', '=', userId)
     .where('emailProvenAt', 'is not', null)
     .executeTakeFirst();
-  return row?.hash;
 }
 
 export async function readPasswordStatus(ctx: Context, viewer: Viewer): Promise<PasswordStatus> {
@@ -45,20 +45,26 @@ export async function readPasswordStatus(ctx: Context, viewer: Viewer): Promise<
     .selectFrom('signIns')
     .select('id')
     .where('id', '=', viewer.signInId)
-    .where('codeUsedAt', '>', stamp(ctx, -CODE_VOUCHES_MS))
+    .where('codeUsedAt', '>', stamp(ctx, -FRESH_MS))
     .executeTakeFirst();
   return { isSet: (await storedPassword(ctx, viewer.id)) !== undefined, needsCode: !vouchedFor };
 }
 
-async function confirmByCode(ctx: Context, userId: string, caller: Caller, code: string | undefined): Promise<void> {
-  if (!code) throw invalid('code', 'Code is required. Ask for one by email to confirm that it is you.');
-  const confirmed = await write(ctx, async (tx) => {
-    await spendAttempt(tx, 'codeGuess', caller);
-    if (!(await redeemCode(tx, userId, caller, code))) return false;
-    await forgiveAttempt(tx, 'codeGuess', caller);
-    return true;
-  });
-  if (!confirmed) throw wrongCode();
+async function confirmByPassword(ctx: Context, userId: string, caller: Caller, password: string): Promise<void> {
+  await write(ctx, (tx) => spendAttempt(tx, 'passwordGuess', caller));
+  if (!(await passwordMatches(await storedPassword(ctx, userId), password))) {
+    throw invalid('currentPassword', 'That is not your current password.');
+  }
+  await write(ctx, (tx) => forgiveAttempt(tx, 'passwordGuess', caller));
+}
+
+/** Changing a password takes the current one. An emailed code sets a first one, or resets a forgotten one. */
+async function confirmOwner(ctx: Context, viewer: Viewer, caller: Caller, change: PasswordChange): Promise<void> {
+  if (change.currentPassword) return confirmByPassword(ctx, viewer.id, caller, change.currentPassword);
+  const { isSet, needsCode } = await readPasswordStatus(ctx, viewer);
+  if (!needsCode) return;
+  if (isSet && !change.code) throw invalid('currentPassword', 'Current password is required.');
+  return confirmByCode(ctx, viewer.id, caller, change.code);
 }
 
 export async function setPassword(
@@ -74,21 +80,22 @@ export async function setPassword(
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   const club = await readClub(ctx);
-  if (isCommonPassword(change.password, [email, displayName, club.name])) {
+  if (await isCommonPassword(change.password, [email, displayName, club.name])) {
     throw invalid('password', 'Password is too easy to guess. Try a few unrelated words.');
   }
-  const { needsCode } = await readPasswordStatus(ctx, viewer);
-  if (needsCode) await confirmByCode(ctx, userId, { email, network }, change.code);
+  await confirmOwner(ctx, viewer, { email, network }, change);
 
-  const row = { userId, hash: await hashOf(change.password) };
+  const row = { userId, hash: await hash(change.password, COST), normalised: 0 as const };
   await write(ctx, async (tx) => {
     // The sign-in may have ended during the hashing.
     await viewerOfSignIn(tx, signInId);
     await tx.db
       .insertInto('passwords')
       .values(row)
-      .onConflict((held) => held.column('userId').doUpdateSet({ hash: row.hash }))
+      .onConflict((held) => held.column('userId').doUpdateSet(row))
       .execute();
+    // A code resets a password once.
+    await tx.db.updateTable('signIns').set({ codeUsedAt: null }).where('id', '=', signInId).execute();
     await endSignInsWhere(tx, among('userId', [userId]), sql`id <> ${signInId}`);
     await tx.db.deleteFrom('twoStepTickets').where('userId', '=', userId).execute();
     await recordAct(tx, { action: 'password.set', actorId: userId, target: { type: 'user', id: userId } });

@@ -13,22 +13,26 @@ async function setupToken(ctx: Context): Promise<string | null> {
   return anyone ? null : ctx.keys.sign('setup', 'first admin');
 }
 
-/** Call it once the server listens, so that the link has the right port. */
+/** Call it once the server listens, so that the link has the right port. Browsers send no fragment, so no proxy logs it. */
 export async function setupLinkIfEmpty(ctx: Context): Promise<string | null> {
   const token = await setupToken(ctx);
-  return token && `${siteUrl(ctx.config)}/setup?token=${token}`;
+  return token && `${siteUrl(ctx.config)}/setup#token=${token}`;
+}
+
+async function openToken(ctx: Context): Promise<string> {
+  const token = await setupToken(ctx);
+  if (!token) throw new Refusal(403, 'setup_closed', 'This club is already set up. Sign in instead.');
+  return token;
 }
 
 async function checkLink(ctx: Context, token: string): Promise<void> {
-  const expected = await setupToken(ctx);
-  if (!expected) throw new Refusal(403, 'setup_closed', 'This club is already set up. Sign in instead.');
-  if (tokenHash(token) !== tokenHash(expected)) {
+  if (tokenHash(token) !== tokenHash(await openToken(ctx))) {
     throw new Refusal(403, 'setup_closed', 'This setup link is not right. Copy all of it from the server’s terminal.');
   }
 }
 
-export async function readSetupChoices(ctx: Context, token: string): Promise<SetupChoices> {
-  await checkLink(ctx, token);
+export async function readSetupChoices(ctx: Context): Promise<SetupChoices> {
+  await openToken(ctx);
   return { timeZones: timeZoneNames() };
 }
 

@@ -20,6 +20,8 @@ const ACCESS_LIFE_MS = 15 * MINUTE_MS;
 const STAFF_LIFE_MS = 30 * DAY_MS;
 const PARENT_IDLE_MS = 90 * DAY_MS;
 export const PARENT_LIFE_MS = 365 * DAY_MS;
+/** For this long, having just signed in is proof enough to change how one signs in. */
+export const FRESH_MS = 15 * MINUTE_MS;
 
 const randomPart = (): string => randomBytes(32).toString('base64url');
 

@@ -1,4 +1,13 @@
+import type { Expression, SqlBool } from 'kysely';
 import { stamp, type Context } from '../platform/context';
+import { conflict } from '../platform/refusals';
+
+const WITHDRAWN = '';
+
+/** Drops kept replies that may show what their users can no longer see. Their writes still cannot happen twice. */
+export async function withdrawAnswers(tx: Context, whose: Expression<SqlBool>): Promise<void> {
+  await tx.db.updateTable('answeredWrites').set({ sealed: WITHDRAWN }).where(whose).execute();
+}
 
 /** Runs a write the first time a user sends it, and gives the same reply when they send it again. */
 export async function answerOnce(
@@ -14,6 +23,7 @@ export async function answerOnce(
     .where('userId', '=', userId)
     .where('key', '=', key)
     .executeTakeFirst();
+  if (earlier?.sealed === WITHDRAWN) throw conflict('already_done', 'That was already saved. Go back to see it.');
   if (earlier) return (JSON.parse(tx.keys.unseal(earlier.sealed)) as { result: unknown }).result;
 
   const result = await handle();

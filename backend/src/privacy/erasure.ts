@@ -1,8 +1,10 @@
+import { sql } from 'kysely';
 import { coachIdsOf, guardianLinks } from '../access/recipients';
 import { recordAct } from '../audit/record';
 import { endSignInsOf } from '../auth/signIns';
 import { releaseBookingsOf } from '../bookings/release';
 import { among } from '../db/queries';
+import { withdrawAnswers } from '../http/answerOnce';
 import { announceChange } from '../people/announce';
 import { keepAnAdminBesides } from '../people/suspension';
 import type { Context } from '../platform/context';
@@ -60,6 +62,8 @@ export async function eraseFamily(tx: Context, actorId: string, userId: string):
   await db.deleteFrom('pushes').where('subjectId', '=', userId).execute();
   await db.deleteFrom('children').where(among('id', childIds)).execute();
   await db.deleteFrom('users').where('id', '=', userId).execute();
+  // Any admin's kept reply may name the family, and an export is all of it.
+  await withdrawAnswers(tx, sql`"userId" in (select id from users where role = 'admin')`);
 
   const detail = { children: childIds.length };
   await recordAct(tx, { action: 'family.erased', actorId, target: { type: 'user', id: userId }, detail });

@@ -1,16 +1,21 @@
 import { MAX_GUARDIANS } from '@academy/contract/directory';
 import type { RosterChoices, RosterOutcome } from '@academy/contract/roster';
+import type { Insertable } from 'kysely';
 import { coachIdsOf } from '../access/recipients';
-import { recordAct } from '../audit/record';
+import { recordActs, type AuditedAct } from '../audit/record';
+import { insertAll } from '../db/queries';
+import type { Tables } from '../db/tables';
 import { newId, stamp, type Context } from '../platform/context';
 import { conflict, invalid } from '../platform/refusals';
 import { announceChange } from '../people/announce';
 import { UNNAMED } from '../people/invitations';
-import { recordLinks } from '../people/links';
+import { linkActs } from '../people/links';
 import { liftSuspension } from '../people/suspension';
 import { squadKey, type Entry } from './entries';
 import { planImport, type Step } from './plan';
 import type { Reading } from './reading';
+
+const ADDED_TO = ['users', 'children', 'guardianships'] as const;
 
 /** One import in progress. Squads and guardians are made when a step first needs them. */
 interface Run {
@@ -22,6 +27,9 @@ interface Run {
   touchedSquadIds: Set<string>;
   touchedUserIds: Set<string>;
   outcome: RosterOutcome;
+  /** Stored together at the end, because every other write waits for an import. */
+  added: { [Name in (typeof ADDED_TO)[number]]: Insertable<Tables[Name]>[] };
+  acts: AuditedAct[];
 }
 
 async function squadFor(run: Run, { squad: name, ageGroup }: Entry): Promise<string> {
@@ -29,7 +37,7 @@ async function squadFor(run: Run, { squad: name, ageGroup }: Entry): Promise<str
   if (!id) {
     id = newId();
     await run.tx.db.insertInto('squads').values({ id, name, ageGroup }).execute();
-    await recordAct(run.tx, { action: 'squad.added', actorId: run.actorId, target: { type: 'squad', id } });
+    run.acts.push({ action: 'squad.added', actorId: run.actorId, target: { type: 'squad', id } });
     run.squadIds.set(squadKey(name), id);
     run.outcome.squadsAdded++;
   }
@@ -37,7 +45,7 @@ async function squadFor(run: Run, { squad: name, ageGroup }: Entry): Promise<str
   return id;
 }
 
-async function guardianFor(run: Run, email: string): Promise<string> {
+function guardianFor(run: Run, email: string): string {
   const knownId = run.userIds.get(email);
   if (knownId) {
     run.touchedUserIds.add(knownId);
@@ -46,11 +54,16 @@ async function guardianFor(run: Run, email: string): Promise<string> {
   const { tx, actorId } = run;
   const id = newId();
   const displayName = run.names.get(email) ?? UNNAMED.parent;
-  await tx.db
-    .insertInto('users')
-    .values({ id, email, displayName, role: 'parent', status: 'invited', createdAt: stamp(tx), invitedAt: null })
-    .execute();
-  await recordAct(tx, { action: 'user.imported', actorId, target: { type: 'user', id } });
+  run.added.users.push({
+    id,
+    email,
+    displayName,
+    role: 'parent',
+    status: 'invited',
+    createdAt: stamp(tx),
+    invitedAt: null,
+  });
+  run.acts.push({ action: 'user.imported', actorId, target: { type: 'user', id } });
   run.userIds.set(email, id);
   run.outcome.guardiansAdded++;
   return id;
@@ -60,18 +73,17 @@ async function carryOut(run: Run, { kind, entry, known, emails }: Step): Promise
   const { tx, actorId } = run;
   const childId = known?.id ?? newId();
   const act = { actorId, target: { type: 'child', id: childId } } as const;
-  const userIds: string[] = [];
-  for (const email of emails) userIds.push(await guardianFor(run, email));
+  const userIds = emails.map((email) => guardianFor(run, email));
   if (known) {
     run.touchedSquadIds.add(known.squadId);
-    for (const email of known.emails) await guardianFor(run, email);
+    for (const email of known.emails) guardianFor(run, email);
   }
 
   if (kind === 'add' || kind === 'addNamesake') {
     const { firstName, lastInitial, birthYear } = entry;
     const squadId = await squadFor(run, entry);
-    await tx.db.insertInto('children').values({ id: childId, firstName, lastInitial, birthYear, squadId }).execute();
-    await recordAct(tx, { ...act, action: 'child.added', detail: { squadId } });
+    run.added.children.push({ id: childId, firstName, lastInitial, birthYear, squadId });
+    run.acts.push({ ...act, action: 'child.added', detail: { squadId } });
     run.outcome.childrenAdded++;
   } else run.outcome.otherChanges++;
 
@@ -79,16 +91,15 @@ async function carryOut(run: Run, { kind, entry, known, emails }: Step): Promise
     for (const userId of userIds) await liftSuspension(tx, actorId, userId);
   } else if (kind === 'unlink') {
     await tx.db.deleteFrom('guardianships').where('childId', '=', childId).where('userId', 'in', userIds).execute();
-    await recordLinks(tx, 'guardian', act, { added: [], removed: userIds });
+    run.acts.push(...linkActs('guardian', act, { added: [], removed: userIds }));
   } else if (known && (kind === 'move' || kind === 'unarchive')) {
     const [from, to] = [known.squadId, await squadFor(run, entry)];
     await tx.db.updateTable('children').set({ squadId: to, archivedAt: null }).where('id', '=', childId).execute();
-    if (kind === 'unarchive') await recordAct(tx, { ...act, action: 'child.unarchived' });
-    if (from !== to) await recordAct(tx, { ...act, action: 'child.moved', detail: { from, to } });
+    if (kind === 'unarchive') run.acts.push({ ...act, action: 'child.unarchived' });
+    if (from !== to) run.acts.push({ ...act, action: 'child.moved', detail: { from, to } });
   } else {
-    const links = userIds.map((userId) => ({ childId, userId }));
-    await tx.db.insertInto('guardianships').values(links).execute();
-    await recordLinks(tx, 'guardian', act, { added: userIds, removed: [] });
+    run.added.guardianships.push(...userIds.map((userId) => ({ childId, userId })));
+    run.acts.push(...linkActs('guardian', act, { added: userIds, removed: [] }));
   }
 }
 
@@ -133,10 +144,13 @@ export async function importRoster(
     touchedSquadIds: new Set(),
     touchedUserIds: new Set(),
     outcome: { childrenAdded: 0, guardiansAdded: 0, squadsAdded: 0, otherChanges: 0 },
+    added: { users: [], children: [], guardianships: [] },
+    acts: [],
   };
   if (agreed.length === 0) return run.outcome;
   for (const step of agreed) await carryOut(run, step);
-  await recordAct(tx, { action: 'roster.imported', actorId, detail: { ...run.outcome } });
+  for (const table of ADDED_TO) await insertAll(tx.db, table, run.added[table]);
+  await recordActs(tx, [...run.acts, { action: 'roster.imported', actorId, detail: { ...run.outcome } }]);
   await announceChange(tx, [...run.touchedUserIds, ...(await coachIdsOf(tx, [...run.touchedSquadIds]))]);
   return run.outcome;
 }

@@ -7,7 +7,7 @@ import { readSheets, tooManyRows, type Line } from './sheets';
 
 export interface Reading extends Pick<
   RosterPreview,
-  'problems' | 'sheets' | 'sheet' | 'headerRow' | 'columns' | 'question'
+  'problems' | 'sheets' | 'sheet' | 'headerRow' | 'columns' | 'question' | 'spellings'
 > {
   entries: Entry[];
 }
@@ -44,7 +44,7 @@ function withoutRepeats(entries: Entry[], problems: RosterProblem[]): Entry[] {
 
 /** All that can be learned from the file alone. */
 export async function readRoster(bytes: Buffer, choices: RosterChoices, thisYear: number): Promise<Reading> {
-  const sheets = (await readSheets(bytes)).filter(({ lines }) => lines.length > 0);
+  const sheets = (await readSheets(bytes, choices.encoding)).filter(({ lines }) => lines.length > 0);
   const fit = (lines: Line[]): number => findHeader(lines)?.fit ?? 0;
   const sheet = choices.sheet
     ? sheets.find(({ name }) => name.trim() === choices.sheet)
@@ -75,7 +75,13 @@ export async function readRoster(bytes: Buffer, choices: RosterChoices, thisYear
       meaning,
     })),
     question: faults.length > 0 ? 'columns' : null,
+    spellings: sheet.spellings ?? [],
   };
+  if (reading.spellings.length > 0 && !choices.encoding) {
+    const message =
+      'The file is not saved as UTF-8, so its accents can be read in more than one way. Choose the right spelling, or save it as CSV UTF-8.';
+    return { ...reading, question: 'encoding', problems: [{ row: null, blocking: true, message }] };
+  }
   if (sheets.length > 1) {
     const message = `Only the sheet “${sheet.name}” was read. The workbook has ${sheets.length}.`;
     problems.push({ row: null, blocking: false, message });

@@ -1,11 +1,15 @@
-import { MAX_ROSTER_COLUMNS, MAX_ROSTER_ROWS } from '@academy/contract/roster';
-import chardet from 'chardet';
+import {
+  MAX_ROSTER_COLUMNS,
+  MAX_ROSTER_ROWS,
+  type RosterEncoding,
+  type RosterSpelling,
+} from '@academy/contract/roster';
 import { CsvError, parse } from 'csv-parse/sync';
 import { Unzip, UnzipInflate } from 'fflate';
-import iconv from 'iconv-lite';
 import readWorkbook from 'read-excel-file/node';
 import { invalid, Refusal } from '../platform/refusals';
 import { findHeader, HEADER_SEARCH_ROWS } from './columns';
+import { decodeRoster } from './encoding';
 
 /** A row that is not empty, numbered as a spreadsheet would show it. */
 export interface Line {
@@ -16,12 +20,15 @@ export interface Line {
 export interface Sheet {
   name: string;
   lines: Line[];
+  spellings?: RosterSpelling[];
 }
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const MAX_UNPACKED_MB = 20;
 const MAX_GRID_CELLS = 2_000_000;
 const UNPACK_STEP_BYTES = 4096;
+/** What a table is wrapped in when it is copied from a chat or a wiki. */
+const CODE_FENCE = /^```[a-z]*[ \t]*$/gm;
 
 function tooLarge(message: string): Refusal {
   return new Refusal(413, 'too_large', message, { file: message });
@@ -89,10 +96,16 @@ function separatorOf(text: string): string {
   return SEPARATORS[fits.indexOf(Math.max(...fits))] ?? ',';
 }
 
-function readText(bytes: Buffer): Sheet[] {
-  const text = iconv.decode(bytes, chardet.detect(bytes) as iconv.Encoding);
-  if (text.includes('\0')) throw new Error('Not text');
-  return [{ name: '', lines: splitText(text, separatorOf(text), MAX_ROSTER_ROWS * 10) }];
+function readText(bytes: Buffer, encoding?: RosterEncoding): Sheet[] {
+  const { text: whole, spellings } = decodeRoster(bytes, encoding);
+  const text = whole.replace(CODE_FENCE, '');
+  const nullAt = text.indexOf('\0');
+  if (nullAt >= 0) {
+    const line = text.slice(0, nullAt).split(/\r\n?|\n/).length;
+    const cause = `Line ${line} holds a null character, so the file is damaged or is not a spreadsheet.`;
+    throw invalid('file', `${cause} Open it, save it as .xlsx or as CSV UTF-8, and try again.`);
+  }
+  return [{ name: '', lines: splitText(text, separatorOf(text), MAX_ROSTER_ROWS * 10), spellings }];
 }
 
 /** The reader fills in every cell up to the last one used, however few the workbook holds. */
@@ -142,13 +155,13 @@ async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
   }));
 }
 
-export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
+export async function readSheets(bytes: Buffer, encoding?: RosterEncoding): Promise<Sheet[]> {
   const signature = bytes.toString('hex', 0, 4);
   if (signature === 'd0cf11e0') {
     throw invalid('file', 'This is an old .xls workbook, or one with a password. Save it as .xlsx or CSV without one.');
   }
   try {
-    return signature === '504b0304' ? await readXlsx(bytes) : readText(bytes);
+    return signature === '504b0304' ? await readXlsx(bytes) : readText(bytes, encoding);
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw invalid('file', 'The file could not be read. Save it as .xlsx or as CSV UTF-8 and try again.');

@@ -2,15 +2,17 @@ import { CODE_LIFE_MIN, codeAnswer, codeRequest, passwordAnswer, refreshRequest 
 import { twoStepAnswer } from '@academy/contract/security';
 import type { FastifyRequest } from 'fastify';
 import { enterWithCode, enterWithPassword, enterWithSecondStep, requestCode, type Entrant } from '../auth/entry';
-import { dropRefreshCookie, handOver, isFromBrowser, refreshCookie } from '../auth/handOver';
-import { refreshSignIn, signOut } from '../auth/signIns';
+import { endCarriedSignIn, handOver, handOverNew, isFromBrowser } from '../auth/handOver';
+import { networkOf } from '../auth/network';
+import { dropRefreshCookie, tokenToRefresh } from '../auth/refreshCookie';
+import { refreshSignIn } from '../auth/signIns';
 import { readClub } from '../club/profile';
 import { route } from '../http/route';
 
 const countingFailures = { admits: 'anyone', ownTransaction: true } as const;
 
 function entrant(request: FastifyRequest, email: string): Entrant {
-  return { email, network: request.ip, inBrowser: isFromBrowser(request) };
+  return { email, network: networkOf(request), inBrowser: isFromBrowser(request) };
 }
 
 export const authRoutes = [
@@ -29,25 +31,25 @@ export const authRoutes = [
     'POST /auth/verify-code',
     { summary: 'Sign in with an emailed code', ...countingFailures, body: codeAnswer },
     async ({ ctx, body, request, reply }) =>
-      handOver(ctx, reply, await enterWithCode(ctx, entrant(request, body.email), body.code)),
+      handOverNew(ctx, reply, await enterWithCode(ctx, entrant(request, body.email), body.code)),
   ),
   route(
     'POST /auth/login',
     { summary: 'Sign in with a password', ...countingFailures, body: passwordAnswer },
     async ({ ctx, body, request, reply }) =>
-      handOver(ctx, reply, await enterWithPassword(ctx, entrant(request, body.email), body.password)),
+      handOverNew(ctx, reply, await enterWithPassword(ctx, entrant(request, body.email), body.password)),
   ),
   route(
     'POST /auth/two-step',
     { summary: 'Finish signing in with an app code or a recovery code', ...countingFailures, body: twoStepAnswer },
     async ({ ctx, body, request, reply }) =>
-      handOver(ctx, reply, await enterWithSecondStep(ctx, entrant(request, body.email), body)),
+      handOverNew(ctx, reply, await enterWithSecondStep(ctx, entrant(request, body.email), body)),
   ),
   route(
     'POST /auth/refresh',
     { summary: 'Trade a refresh token for new tokens', ...countingFailures, body: refreshRequest },
     async ({ ctx, body, request, reply }) => {
-      const token = isFromBrowser(request) ? refreshCookie(ctx, request) : body.refreshToken;
+      const token = isFromBrowser(request) ? tokenToRefresh(ctx, request) : body.refreshToken;
       return handOver(ctx, reply, await refreshSignIn(ctx, token ?? ''));
     },
   ),
@@ -55,10 +57,7 @@ export const authRoutes = [
     'POST /auth/logout',
     { summary: 'End this sign-in', admits: 'anyone', body: refreshRequest },
     async ({ ctx, body, request, reply }) => {
-      await signOut(ctx, {
-        accessToken: request.headers.authorization?.split(' ')[1],
-        refreshTokens: [body.refreshToken, refreshCookie(ctx, request)].flatMap((token) => token ?? []),
-      });
+      await endCarriedSignIn(ctx, request, body.refreshToken);
       dropRefreshCookie(ctx, reply);
     },
   ),

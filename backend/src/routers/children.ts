@@ -2,12 +2,13 @@ import { childChange, childQuery, newChild } from '@academy/contract/directory';
 import { route } from '../http/route';
 import { listChildren, readChild } from '../people/children';
 import { addChild, changeChild } from '../people/enrolment';
+import { withSearchHeader } from '../people/searchHeader';
 
 export const childRoutes = [
   route(
     'GET /children',
     { summary: 'List the children you may see', admits: 'members', query: childQuery },
-    ({ ctx, viewer, query }) => listChildren(ctx, viewer, query),
+    ({ ctx, viewer, query, request }) => listChildren(ctx, viewer, withSearchHeader(query, request)),
   ),
   route(
     'POST /children',

@@ -8,8 +8,9 @@ import { write, type Context } from '../platform/context';
 import { invalid } from '../platform/refusals';
 import { importRoster } from '../roster/importing';
 import { awaitingInvitation, inviteImported } from '../roster/invitations';
+import { readRosterAside } from '../roster/offThread';
 import { planImport } from '../roster/plan';
-import { readRoster, type Reading } from '../roster/reading';
+import type { Reading } from '../roster/reading';
 import { ROSTER_TEMPLATE } from '../roster/template';
 
 function fromJson(text: string): unknown {
@@ -23,7 +24,7 @@ function fromJson(text: string): unknown {
 async function receive(ctx: Context, request: FastifyRequest): Promise<{ reading: Reading; choices: RosterChoices }> {
   const { bytes, fields } = await readUpload(request, MAX_ROSTER_BYTES);
   const choices = parse(rosterChoices, fromJson(fields.choices ?? '{}'));
-  return { choices, reading: await readRoster(bytes, choices, new Date(ctx.now()).getUTCFullYear()) };
+  return { choices, reading: await readRosterAside(bytes, choices, new Date(ctx.now()).getUTCFullYear()) };
 }
 
 export const rosterRoutes = [

@@ -1,4 +1,5 @@
 import { passwordChange } from '@academy/contract/auth';
+import { networkOf } from '../auth/network';
 import { readPasswordStatus, setPassword } from '../auth/passwords';
 import { route } from '../http/route';
 
@@ -9,6 +10,6 @@ export const securityRoutes = [
   route(
     'PUT /auth/password',
     { summary: 'Set your password', admits: 'members', body: passwordChange, ownTransaction: true },
-    ({ ctx, viewer, body, request }) => setPassword(ctx, viewer, request.ip, body),
+    ({ ctx, viewer, body, request }) => setPassword(ctx, viewer, networkOf(request), body),
   ),
 ];

@@ -1,11 +1,11 @@
-import { setupLink, setupRequest } from '@academy/contract/auth';
+import { setupRequest } from '@academy/contract/auth';
 import { handOver, isFromBrowser } from '../auth/handOver';
 import { readSetupChoices, setUpClub } from '../auth/setup';
 import { route } from '../http/route';
 
 export const setupRoutes = [
-  route('GET /setup', { summary: 'Check a setup link', admits: 'anyone', query: setupLink }, ({ ctx, query }) =>
-    readSetupChoices(ctx, query.token),
+  route('GET /setup', { summary: 'See whether the club is yet to be set up', admits: 'anyone' }, ({ ctx }) =>
+    readSetupChoices(ctx),
   ),
   route(
     'POST /setup',

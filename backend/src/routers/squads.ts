@@ -1,12 +1,13 @@
 import { newSquad, squadChange, squadQuery } from '@academy/contract/directory';
 import { route } from '../http/route';
+import { withSearchHeader } from '../people/searchHeader';
 import { addSquad, changeSquad, deleteSquad, listSquads, readSquad } from '../people/squads';
 
 export const squadRoutes = [
   route(
     'GET /squads',
     { summary: 'List your squads', admits: 'members', query: squadQuery },
-    ({ ctx, viewer, query }) => listSquads(ctx, viewer, query),
+    ({ ctx, viewer, query, request }) => listSquads(ctx, viewer, withSearchHeader(query, request)),
   ),
   route(
     'POST /squads',

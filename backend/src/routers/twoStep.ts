@@ -1,4 +1,5 @@
-import { appCode, twoStepPolicy, twoStepProof } from '@academy/contract/security';
+import { appCode, enrolmentStart, twoStepPolicy, twoStepProof } from '@academy/contract/security';
+import { networkOf } from '../auth/network';
 import { route } from '../http/route';
 import {
   confirmTwoStep,
@@ -19,8 +20,8 @@ export const twoStepRoutes = [
   ),
   route(
     'POST /two-step/offer',
-    { summary: 'Get a key for an authenticator app', admits: 'signedIn', ownTransaction: true },
-    ({ ctx, viewer }) => offerTwoStep(ctx, viewer),
+    { summary: 'Get a key for an authenticator app', admits: 'signedIn', body: enrolmentStart, ownTransaction: true },
+    ({ ctx, viewer, body, request }) => offerTwoStep(ctx, viewer, networkOf(request), body.code),
   ),
   route(
     'POST /two-step/confirm',
@@ -30,12 +31,13 @@ export const twoStepRoutes = [
   route(
     'POST /two-step/recovery-codes',
     { summary: 'Replace your recovery codes', ...proven },
-    ({ ctx, viewer, body, request }) => renewRecoveryCodes(ctx, viewer, { code: body.code, network: request.ip }),
+    ({ ctx, viewer, body, request }) =>
+      renewRecoveryCodes(ctx, viewer, { code: body.code, network: networkOf(request) }),
   ),
   route(
     'POST /two-step/turn-off',
     { summary: 'Turn off two-step sign-in', ...proven },
-    ({ ctx, viewer, body, request }) => turnOffTwoStep(ctx, viewer, { code: body.code, network: request.ip }),
+    ({ ctx, viewer, body, request }) => turnOffTwoStep(ctx, viewer, { code: body.code, network: networkOf(request) }),
   ),
   route('GET /club/two-step', { summary: 'See whether coaches need two-step sign-in', admits: 'admins' }, ({ ctx }) =>
     readTwoStepPolicy(ctx),

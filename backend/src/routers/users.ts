@@ -2,12 +2,13 @@ import { accountChange, accountQuery, invitation } from '@academy/contract/direc
 import { route } from '../http/route';
 import { changeAccount, listAccounts, readAccount } from '../people/accounts';
 import { inviteUser } from '../people/invitations';
+import { withSearchHeader } from '../people/searchHeader';
 
 export const userRoutes = [
   route(
     'GET /users',
     { summary: 'List and search the club’s adults', admits: 'admins', query: accountQuery },
-    ({ ctx, query }) => listAccounts(ctx, query),
+    ({ ctx, query, request }) => listAccounts(ctx, withSearchHeader(query, request)),
   ),
   route(
     'POST /users',

@@ -62,8 +62,9 @@ export async function proveSecondStep(tx: Context, userId: string, caller: Calle
 
 export async function issueRecoveryCodes(tx: Context, userId: string): Promise<RecoveryCodes> {
   const character = (): string => RECOVERY_ALPHABET.charAt(randomInt(RECOVERY_ALPHABET.length));
-  const group = (): string => Array.from({ length: 4 }, character).join('');
-  const recoveryCodes = Array.from({ length: RECOVERY_CODE_COUNT }, () => `${group()}-${group()}-${group()}`);
+  const group = (): string => Array.from({ length: 6 }, character).join('');
+  // 24 characters make 118 bits, which is too many to search even with the hashes and their key.
+  const recoveryCodes = Array.from({ length: RECOVERY_CODE_COUNT }, () => Array.from({ length: 4 }, group).join('-'));
   await tx.db.deleteFrom('recoveryCodes').where('userId', '=', userId).execute();
   await tx.db
     .insertInto('recoveryCodes')

@@ -5,12 +5,13 @@ import { toDataURL } from 'qrcode';
 import { needsTwoStep } from '../access/twoStep';
 import { viewerOfSignIn, type Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
-import { endSignInsOf, endSignInsWhere } from '../auth/signIns';
+import { confirmByCode } from '../auth/codes';
+import { endSignInsOf, endSignInsWhere, FRESH_MS } from '../auth/signIns';
 import { readClub } from '../club/profile';
 import { bit } from '../db/columns';
 import { among } from '../db/queries';
 import { queueEmail } from '../outbox/emails';
-import { write, type Context } from '../platform/context';
+import { stamp, write, type Context } from '../platform/context';
 import { conflict, forbidden, found } from '../platform/refusals';
 import { hasTwoStep, issueRecoveryCodes, proveSecondStep, spendAppCode, wrongTwoStepCode } from './proofs';
 
@@ -50,9 +51,20 @@ export async function readTwoStepStatus(ctx: Context, { id, role }: Viewer): Pro
   };
 }
 
-export async function offerTwoStep(ctx: Context, { id: userId, signInId }: Viewer): Promise<TwoStepOffer> {
+/** Whoever picks up a signed-in device must not be able to pair their own app, and so lock its owner out. */
+export async function offerTwoStep(
+  ctx: Context,
+  viewer: Viewer,
+  network: string,
+  code?: string,
+): Promise<TwoStepOffer> {
+  const { id: userId, signInId } = viewer;
+  const email = await emailOf(ctx, userId);
+  const signIn = await ctx.db.selectFrom('signIns').select('createdAt').where('id', '=', signInId).executeTakeFirst();
+  if (!signIn || signIn.createdAt <= stamp(ctx, -FRESH_MS)) await confirmByCode(ctx, userId, { email, network }, code);
+
   const secret = new Secret().base32;
-  const uri = new TOTP({ secret, issuer: (await readClub(ctx)).name, label: await emailOf(ctx, userId) }).toString();
+  const uri = new TOTP({ secret, issuer: (await readClub(ctx)).name, label: email }).toString();
   const qrImage = await toDataURL(uri, { scale: 6 });
   await write(ctx, async (tx) => {
     if (await hasTwoStep(tx, userId)) throw conflict('two_step_on', 'Two-step sign-in is already on.');

@@ -1,6 +1,5 @@
 import { AUDIT_KINDS, type AuditEntry, type AuditKind } from '@academy/contract/audit';
 import type { Account } from '@academy/contract/directory';
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { usePaged, useRecord } from '@/api/usePaged';
 import { Medallion } from '@/components/Badges';
@@ -11,6 +10,7 @@ import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
 import { Column } from '@/components/Stack';
+import { useRouteIds } from '@/components/useRouteIds';
 import { Words } from '@/components/Words';
 import { useClubTime } from '@/session/useClubTime';
 import { useCommonText } from '@/text/common';
@@ -29,6 +29,9 @@ const ICONS: Record<string, Glyph> = {
   squad: 'flag',
   conversation: 'eye',
   family: 'database',
+  deletion: 'trash-2',
+  rules: 'book-open',
+  roster: 'upload',
 };
 
 function EntryRow({ entry, previous }: { entry: AuditEntry; previous?: AuditEntry }): ReactElement {
@@ -55,10 +58,10 @@ function EntryRow({ entry, previous }: { entry: AuditEntry; previous?: AuditEntr
 export function AuditScreen(): ReactElement {
   const t = useAuditText();
   const common = useCommonText();
-  const { userId } = useLocalSearchParams<{ userId?: string }>();
+  const { userId } = useRouteIds<{ userId?: string }>();
   const [kind, setKind] = useState<AuditKind | null>(null);
   const query = usePaged<AuditEntry>('people', '/audit', { kind, userId });
-  const person = useRecord<Account>('people', userId ? `/users/${encodeURIComponent(userId)}` : null).data;
+  const person = useRecord<Account>('people', userId ? `/users/${userId}` : null).data;
   const choices = [null, ...AUDIT_KINDS].map((value) => ({ value, label: t(value ?? 'all') }));
   return (
     <Page title={t('title')} overline={common('people')} scroll={false}>

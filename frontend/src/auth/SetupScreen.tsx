@@ -87,11 +87,17 @@ function LinkProblem({ error, retry }: { error: unknown; retry: () => void }): R
 
 export function SetupScreen(): ReactElement {
   const t = useAuthText();
-  const { token = '' } = useLocalSearchParams<{ token?: string }>();
-  const { data, error, retry } = usePublicRecord<SetupChoices>(`/setup?token=${encodeURIComponent(token)}`);
+  const token = useLocalSearchParams<{ '#'?: string }>()['#']?.replace('token=', '');
+  const { data, error, retry } = usePublicRecord<SetupChoices>('/setup');
   return (
     <Entrance overline={t('setupOverline')} headline={t('setupHeadline')} lede={t('setupLede')}>
-      {data ? <SetupForm token={token} {...data} /> : error ? <LinkProblem error={error} retry={retry} /> : <Waiting />}
+      {!data && (error ? <LinkProblem error={error} retry={retry} /> : <Waiting />)}
+      {data &&
+        (token ? (
+          <SetupForm token={token} {...data} />
+        ) : (
+          <Notice tone="bad" icon="alert-circle" message={t('linkCutShort')} />
+        ))}
     </Entrance>
   );
 }

@@ -39,7 +39,7 @@ export function PasswordField<Values extends FieldValues>({
           ref={ref}
           label={label}
           testID={fieldTestId(name)}
-          value={value}
+          value={value ?? ''}
           onChangeText={onChange}
           onBlur={onBlur}
           secureTextEntry={!visible}

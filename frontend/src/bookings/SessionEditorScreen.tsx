@@ -6,7 +6,7 @@ import {
   type NewSession,
   type SessionChange,
 } from '@academy/contract/bookings';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
@@ -18,6 +18,7 @@ import { TimeField } from '@/components/forms/TimeField';
 import { useEditor } from '@/components/forms/useEditor';
 import { Page } from '@/components/Page';
 import { Blank, NotLoaded, shownData } from '@/components/states';
+import { useRouteIds } from '@/components/useRouteIds';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
 import { useBookingsText } from './text';
@@ -98,7 +99,7 @@ function SessionForm({ session }: { session?: BookableSession }): ReactElement {
 
 export function SessionEditorScreen(): ReactElement {
   const t = useBookingsText();
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id } = useRouteIds<{ id?: string }>();
   const query = useRecord<BookableSession>('bookings', id ? `/sessions/${id}` : null);
   const session = shownData(query);
   if (!id) return <SessionForm />;

@@ -1,5 +1,5 @@
 import type { BookableSession, Booking } from '@academy/contract/bookings';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { api } from '@/api/client';
 import { usePaged, useRecord } from '@/api/usePaged';
@@ -11,6 +11,7 @@ import { PagedList } from '@/components/PagedList';
 import { Column, Row } from '@/components/Stack';
 import { NotLoaded, shownData } from '@/components/states';
 import { useAction } from '@/components/useAction';
+import { useRouteIds } from '@/components/useRouteIds';
 import { Words } from '@/components/Words';
 import { CancelBookingButton, Standing } from './parts';
 import { SessionFacts } from './SessionCard';
@@ -62,7 +63,7 @@ function BookedChild({ booking }: { booking: Booking }): ReactElement {
 /** An admin's view of one session and who is booked on it. */
 export function SessionScreen(): ReactElement {
   const t = useBookingsText();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteIds<{ id: string }>();
   const query = useRecord<BookableSession>('bookings', `/sessions/${id}`);
   const bookings = usePaged<Booking>('bookings', '/bookings', { sessionId: id });
   const session = shownData(query);

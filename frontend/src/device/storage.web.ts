@@ -1,5 +1,6 @@
 const KEEP = 'keep-signed-in';
 export const OWED_SIGN_OUT = 'owed-sign-out';
+export const TAB_KEY = 'tab-key';
 
 export function isKept(): boolean {
   return localStorage.getItem(KEEP) !== null;
@@ -18,7 +19,7 @@ export const storage = {
   setItem: (key: string, value: string): void => area().setItem(key, value),
   removeItem: (key: string): void => area().removeItem(key),
   clear(except: string[] = []): void {
-    const kept = [OWED_SIGN_OUT, ...except, ...(except.length > 0 ? [KEEP] : [])];
+    const kept = [OWED_SIGN_OUT, TAB_KEY, ...except, ...(except.length > 0 ? [KEEP] : [])];
     for (const each of [localStorage, sessionStorage]) {
       for (const key of Object.keys(each)) if (!kept.includes(key)) each.removeItem(key);
     }

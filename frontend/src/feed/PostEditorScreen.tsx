@@ -1,9 +1,9 @@
 import type { Post } from '@academy/contract/posts';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRecord } from '@/api/usePaged';
 import { Page } from '@/components/Page';
 import { Blank, NotLoaded, shownData } from '@/components/states';
+import { useRouteIds } from '@/components/useRouteIds';
 import { useMe } from '@/session/useMe';
 import { PostForm } from './PostForm';
 import { useFeedText } from './text';
@@ -24,7 +24,7 @@ function ExistingPost({ id }: { id: string }): ReactElement {
 export function PostEditorScreen(): ReactElement {
   const t = useFeedText();
   const me = useMe();
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id } = useRouteIds<{ id?: string }>();
   if (id) return <ExistingPost id={id} />;
   if (me.role === 'admin' || me.coachedSquadIds.length > 0) return <PostForm />;
   return (

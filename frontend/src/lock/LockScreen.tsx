@@ -1,11 +1,15 @@
-import { useEffect, type ReactElement } from 'react';
-import { AppState, Keyboard, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AppState, Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Medallion } from '@/components/Badges';
 import { Button } from '@/components/Button';
-import { Blank } from '@/components/states';
+import { Card } from '@/components/Card';
 import { palette, space } from '@/components/theme';
 import { Words } from '@/components/Words';
 import { Cover } from '@/device/Cover';
+import { signOutWarning } from '@/session/leaving';
+import { useSession } from '@/session/store';
 import { signOut } from '@/session/tokens';
+import { useCommonText } from '@/text/common';
 import { lock, unlock, useLock } from './store';
 import { useLockText } from './text';
 
@@ -28,26 +32,53 @@ function useLockWhenAway(): void {
   }, []);
 }
 
-export function LockScreen(): ReactElement | null {
+/** It asks about signing out in place, because a dialog would open under the cover. */
+function Locked(): ReactElement {
   const t = useLockText();
+  const common = useCommonText();
+  const club = useSession((state) => state.me?.club.name);
+  const [leaving, setLeaving] = useState(false);
+  return (
+    <ScrollView aria-modal style={styles.screen} contentContainerStyle={styles.centre}>
+      <Card style={styles.card}>
+        <Medallion icon={leaving ? 'log-out' : 'lock'} tone={leaving ? 'bad' : 'action'} />
+        <Words kind="small">{club}</Words>
+        <Words kind="title">{t(leaving ? 'signOutQuestion' : 'locked')}</Words>
+        <Words>{leaving ? signOutWarning() : t('lockedHint')}</Words>
+        {leaving ? (
+          <>
+            <Button testID="locked-sign-out-yes" look="danger" label={t('signOut')} onPress={() => void signOut()} />
+            <Button
+              testID="locked-sign-out-no"
+              look="secondary"
+              label={common('cancel')}
+              onPress={() => setLeaving(false)}
+            />
+          </>
+        ) : (
+          <>
+            <Button testID="unlock" icon="unlock" label={t('unlock')} onPress={() => void unlock()} />
+            <Button testID="locked-sign-out" look="plain" label={t('signOut')} onPress={() => setLeaving(true)} />
+          </>
+        )}
+      </Card>
+    </ScrollView>
+  );
+}
+
+export function LockScreen(): ReactElement | null {
   const { locked } = useLock();
   useLockWhenAway();
   if (!locked) return null;
   return (
     <Cover>
-      <View aria-modal style={styles.screen}>
-        <Blank icon="lock" title={t('locked')} />
-        <Button testID="unlock" label={t('unlock')} onPress={() => void unlock()} />
-        <Button testID="locked-sign-out" look="plain" label={t('signOut')} onPress={() => void signOut()} />
-        <Words kind="small" style={styles.note}>
-          {t('signOutEffect')}
-        </Words>
-      </View>
+      <Locked />
     </Cover>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'center', gap: space.md, padding: space.xl, backgroundColor: palette.canvas },
-  note: { textAlign: 'center' },
+  screen: { flex: 1, backgroundColor: palette.navy },
+  centre: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: space.xl },
+  card: { width: '100%', maxWidth: 440, padding: space.xl },
 });

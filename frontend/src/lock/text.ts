@@ -5,7 +5,8 @@ export const { text: lockText, useText: useLockText } = defineText('lock', {
   hint: 'Asked for each time you open the app.',
   prompt: 'Confirm it’s you',
   locked: 'The app is locked',
+  lockedHint: 'Use Face ID, your fingerprint or your passcode. Your reminders still arrive.',
   unlock: 'Unlock',
   signOut: 'Sign out',
-  signOutEffect: 'Signing out removes unsaved drafts and everything else saved on this device.',
+  signOutQuestion: 'Sign out?',
 });

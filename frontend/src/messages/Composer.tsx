@@ -1,4 +1,4 @@
-import { newMessage } from '@academy/contract/messages';
+import { newMessage, type Conversation } from '@academy/contract/messages';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ValidationError } from 'yup';
@@ -11,18 +11,23 @@ import { newClientId, sendMessage } from './send';
 import { useMessagesText } from './text';
 
 interface ComposerProps {
-  conversationId: string;
+  conversation: Conversation;
   draft: string;
   onChange: (draft: string) => void;
 }
 
-export function Composer({ conversationId, draft, onChange }: ComposerProps): ReactElement {
+export function Composer({ conversation, draft, onChange }: ComposerProps): ReactElement {
   const t = useMessagesText();
   const [problem, setProblem] = useState('');
 
   function submit(): void {
     try {
-      void sendMessage(newMessage.validateSync({ conversationId, text: draft, clientId: newClientId() }));
+      const message = newMessage.validateSync({
+        conversationId: conversation.id,
+        text: draft,
+        clientId: newClientId(),
+      });
+      void sendMessage({ ...message, childId: conversation.childId });
       onChange('');
       setProblem('');
     } catch (error) {

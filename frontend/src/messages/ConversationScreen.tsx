@@ -1,5 +1,4 @@
 import type { Conversation } from '@academy/contract/messages';
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecord } from '@/api/usePaged';
@@ -8,6 +7,7 @@ import { Notice } from '@/components/Notice';
 import { Page, pageColumn } from '@/components/Page';
 import { Blank, LastUpdated, NotLoaded, shownData } from '@/components/states';
 import { space } from '@/components/theme';
+import { useRouteIds } from '@/components/useRouteIds';
 import { Words } from '@/components/Words';
 import { useMe } from '@/session/useMe';
 import { captionsOf } from './captions';
@@ -41,7 +41,7 @@ function OpenConversation({ id }: { id: string }): ReactElement {
   }
 
   const footer = conversation?.canSend ? (
-    <Composer conversationId={id} draft={draft} onChange={setDraft} />
+    <Composer conversation={conversation} draft={draft} onChange={setDraft} />
   ) : (
     conversation && <Words kind="small">{t(conversation.memberIds.includes(me.id) ? 'closed' : 'silentReading')}</Words>
   );
@@ -67,7 +67,7 @@ function OpenConversation({ id }: { id: string }): ReactElement {
 }
 
 export function ConversationScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteIds<{ id: string }>();
   // An alert can swap the conversation in place, and a draft must not follow it to someone else.
   return <OpenConversation key={id} id={id} />;
 }

@@ -1,5 +1,5 @@
 import type { Contact, Conversation, NewConversation } from '@academy/contract/messages';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { api } from '@/api/client';
 import { usePaged } from '@/api/usePaged';
@@ -9,6 +9,7 @@ import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
 import { Waiting } from '@/components/states';
 import { useAction } from '@/components/useAction';
+import { useRouteIds } from '@/components/useRouteIds';
 import { Words } from '@/components/Words';
 import { roleAndChild } from './captions';
 import { useMessagesText } from './text';
@@ -16,7 +17,7 @@ import { useMessagesText } from './text';
 /** A link that names the person goes straight to their thread, and falls back to the list if it cannot. */
 export function NewConversationScreen(): ReactElement {
   const t = useMessagesText();
-  const { childId, withUserId } = useLocalSearchParams<{ childId?: string; withUserId?: string }>();
+  const { childId, withUserId } = useRouteIds<{ childId?: string; withUserId?: string }>();
   const {
     mutate: start,
     isPending,

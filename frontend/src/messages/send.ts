@@ -6,7 +6,7 @@ import { socket } from '@/api/socket';
 import { toast } from '@/components/toast';
 import { commonText } from '@/text/common';
 import { receiveMessage } from './threadCache';
-import { forgetUnsent, keepUnsent, markUnsent } from './unsent';
+import { forgetUnsent, keepUnsent, markUnsent, type Outgoing } from './unsent';
 
 const ACKNOWLEDGED_WITHIN_MS = 8 * SECOND_MS;
 
@@ -19,9 +19,9 @@ async function transmit(message: NewMessage): Promise<SocketReply<Message> | nul
 }
 
 /** A retry keeps its `clientId`, so the server stores it once however often it arrives. */
-export async function sendMessage({ conversationId, text, clientId }: NewMessage): Promise<void> {
+export async function sendMessage({ conversationId, text, clientId, childId }: Outgoing): Promise<void> {
   const message = { conversationId, text, clientId };
-  keepUnsent(message);
+  keepUnsent({ ...message, childId });
   const reply = await transmit(message);
   if (reply?.ok) return receiveMessage(reply.result);
   if (!reply || reply.code === 'server_error') {

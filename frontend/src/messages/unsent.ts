@@ -3,8 +3,13 @@ import { create } from 'zustand';
 import { storage } from '@/device/storage';
 import { onWipe } from '@/session/store';
 
+export interface Outgoing extends NewMessage {
+  /** The child that its conversation is about. It is missing from a message that the first release kept. */
+  childId?: string | null;
+}
+
 /** A failed message can be tried again as it is. A refused one cannot, and says why. */
-export interface Unsent extends NewMessage {
+export interface Unsent extends Outgoing {
   state: 'sending' | 'failed' | 'refused';
   reason?: string;
 }
@@ -27,7 +32,7 @@ function change(revise: (all: Unsent[]) => Unsent[]): void {
   useUnsent.setState({ all });
 }
 
-export function keepUnsent(message: NewMessage): void {
+export function keepUnsent(message: Outgoing): void {
   change((all) => [...all.filter((each) => each.clientId !== message.clientId), { ...message, state: 'sending' }]);
 }
 
@@ -37,6 +42,10 @@ export function markUnsent(clientId: string, state: Unsent['state'], reason?: st
 
 export function forgetUnsent(messages: Pick<Message, 'clientId'>[]): void {
   change((all) => all.filter((each) => !messages.some(({ clientId }) => clientId === each.clientId)));
+}
+
+export function dropUnsentAbout(childIds: string[]): void {
+  change((all) => all.filter(({ childId }) => childId === null || (childId && !childIds.includes(childId))));
 }
 
 onWipe(() => useUnsent.setState({ all: [] }));

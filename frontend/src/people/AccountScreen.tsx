@@ -1,6 +1,6 @@
 import type { Account, AccountChange } from '@academy/contract/directory';
 import { childName, ROLES, type Role } from '@academy/contract/people';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { api } from '@/api/client';
 import { useRecord } from '@/api/usePaged';
@@ -13,6 +13,7 @@ import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Loaded } from '@/components/states';
 import { useAction } from '@/components/useAction';
+import { useRouteIds } from '@/components/useRouteIds';
 import { Words } from '@/components/Words';
 import { InvitationSection } from '@/membership/InvitationSection';
 import { FamilyDataSection } from '@/privacy/FamilyDataSection';
@@ -129,7 +130,7 @@ function AccountDetails({ account }: { account: Account }): ReactElement {
 export function AccountScreen(): ReactElement {
   const t = usePeopleText();
   const common = useCommonText();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteIds<{ id: string }>();
   const query = useRecord<Account>('people', `/users/${encodeURIComponent(id)}`);
   return (
     <Page

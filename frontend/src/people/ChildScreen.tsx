@@ -1,5 +1,5 @@
 import { newChild, type Child } from '@academy/contract/directory';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
@@ -9,6 +9,7 @@ import { EditorPage } from '@/components/forms/EditorPage';
 import { TextField } from '@/components/forms/TextField';
 import { useEditor } from '@/components/forms/useEditor';
 import { Notice } from '@/components/Notice';
+import { useRouteIds } from '@/components/useRouteIds';
 import { ArchiveSection } from '@/membership/ArchiveSection';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
@@ -72,7 +73,7 @@ function ChildForm({ child }: { child?: Child }): ReactElement {
 
 export function ChildScreen(): ReactElement {
   const t = usePeopleText();
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id } = useRouteIds<{ id?: string }>();
   if (!id) return <ChildForm />;
   return (
     <FreshRecord<Child> key={id} title={t('editChild')} url={`/children/${encodeURIComponent(id)}`}>

@@ -1,5 +1,4 @@
 import { newSquad, type Squad } from '@academy/contract/directory';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
@@ -9,6 +8,7 @@ import { EditorPage } from '@/components/forms/EditorPage';
 import { TextField } from '@/components/forms/TextField';
 import { useEditor } from '@/components/forms/useEditor';
 import { useAction } from '@/components/useAction';
+import { useRouteIds } from '@/components/useRouteIds';
 import { useCommonText } from '@/text/common';
 import { AdultsField } from './AdultsField';
 import { FreshRecord } from './FreshRecord';
@@ -74,7 +74,7 @@ function SquadForm({ squad }: { squad?: Squad }): ReactElement {
 
 export function SquadScreen(): ReactElement {
   const t = usePeopleText();
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id } = useRouteIds<{ id?: string }>();
   if (!id) return <SquadForm />;
   return (
     <FreshRecord<Squad> key={id} title={t('editSquad')} url={`/squads/${encodeURIComponent(id)}`}>

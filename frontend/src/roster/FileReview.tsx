@@ -27,7 +27,7 @@ export function FileReview({ roster }: { roster: RosterImport }): ReactElement {
     <>
       <Card>
         <Words kind="heading">{attempt?.document.name}</Words>
-        {preview && !mustMatch && (
+        {preview && !mustMatch && preview.question !== 'encoding' && (
           <Row wrap>
             <Pill tone="action" label={t('read', { count: preview.children.length })} />
             {preview.unchanged > 0 && <Pill label={t('unchanged', { count: preview.unchanged })} />}
@@ -63,6 +63,18 @@ export function FileReview({ roster }: { roster: RosterImport }): ReactElement {
           )}
         </Row>
       </Card>
+      {preview && preview.spellings.length > 0 && (
+        <Card>
+          <Words kind="strong">{t('spelling')}</Words>
+          <Chips
+            testID="roster-spelling"
+            label={t('spelling')}
+            choices={preview.spellings.map(({ encoding, example }) => ({ value: encoding, label: example }))}
+            value={attempt?.choices.encoding ?? null}
+            onChoose={(encoding) => answer({ encoding: encoding ?? undefined })}
+          />
+        </Card>
+      )}
       {(preview?.question === 'shortYear' || shortYear) && (
         <Card>
           <Words kind="strong">{t('shortYear')}</Words>

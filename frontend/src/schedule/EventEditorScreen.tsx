@@ -1,8 +1,8 @@
 import { managedSquads } from '@academy/contract/people';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Page } from '@/components/Page';
 import { Blank, NotLoaded, shownData } from '@/components/states';
+import { useRouteIds } from '@/components/useRouteIds';
 import { useMe } from '@/session/useMe';
 import { mayChange } from './describe';
 import { EventForm } from './EventForm';
@@ -25,7 +25,7 @@ function ExistingEvent({ id }: { id: string }): ReactElement {
 export function EventEditorScreen(): ReactElement {
   const t = useScheduleText();
   const me = useMe();
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id } = useRouteIds<{ id?: string }>();
   if (id) return <ExistingEvent id={id} />;
   if (managedSquads(me).length > 0) return <EventForm />;
   return (

@@ -7,6 +7,7 @@ import { RowCard } from '@/components/Card';
 import { askFirst } from '@/components/dialogs';
 import { toast } from '@/components/toast';
 import { useAction } from '@/components/useAction';
+import { signOutWarning } from '@/session/leaving';
 import { signOut } from '@/session/tokens';
 import { useClubTime } from '@/session/useClubTime';
 import { useSecurityText } from './text';
@@ -23,7 +24,8 @@ export function Devices({ devices }: { devices: Device[] }): ReactElement {
   }
 
   async function askToEndAll(): Promise<void> {
-    const question = { title: t('signOutAllQuestion'), message: t('signOutAllEffect'), confirmLabel: t('signOutAll') };
+    const message = signOutWarning(t('signOutAllEffect'));
+    const question = { title: t('signOutAllQuestion'), message, confirmLabel: t('signOutAll') };
     if (await askFirst(question)) endAll.mutate();
   }
 

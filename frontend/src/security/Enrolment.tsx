@@ -1,7 +1,9 @@
-import { appCode, type RecoveryCodes, type TwoStepOffer } from '@academy/contract/security';
+import { appCode, enrolmentStart, type RecoveryCodes, type TwoStepOffer } from '@academy/contract/security';
 import { useState, type ReactElement } from 'react';
 import { Image, Linking, StyleSheet } from 'react-native';
 import { api } from '@/api/client';
+import { refusalOf } from '@/api/failures';
+import { CodeConfirmation } from '@/auth/CodeConfirmation';
 import { CodeField } from '@/auth/fields';
 import { Submit } from '@/auth/Submit';
 import { Button } from '@/components/Button';
@@ -51,15 +53,37 @@ function Pairing({ offer, onEnrolled }: EnrolmentProps & { offer: TwoStepOffer }
   );
 }
 
+const askForOffer = (proof: { code?: string } = {}): Promise<TwoStepOffer> => api.post('/two-step/offer', proof);
+
+function Confirming({ onOffer }: { onOffer: (offer: TwoStepOffer) => void }): ReactElement {
+  const t = useSecurityText();
+  const editor = useEditor({
+    schema: enrolmentStart,
+    initial: { code: '' },
+    save: (proof) => askForOffer(proof).then(onOffer),
+  });
+  return (
+    <>
+      <CodeConfirmation editor={editor} />
+      <Submit testID="confirm-owner" editor={editor} label={t('continue')} />
+    </>
+  );
+}
+
 export function Enrolment({ onEnrolled }: EnrolmentProps): ReactElement {
   const t = useSecurityText();
   const common = useCommonText();
-  const [offer, setOffer] = useState<TwoStepOffer | null>(null);
-  const start = useAction([], async () => setOffer(await api.post<TwoStepOffer>('/two-step/offer')));
-  return offer ? (
+  const [step, setStep] = useState<TwoStepOffer | 'confirming' | null>(null);
+  const start = useAction([], () =>
+    askForOffer().then(setStep, (error: unknown) => {
+      if (refusalOf(error)?.code !== 'code_required') throw error;
+      setStep('confirming');
+    }),
+  );
+  return step ? (
     <>
-      <Pairing offer={offer} onEnrolled={onEnrolled} />
-      <Button testID="cancel-two-step" look="plain" label={common('cancel')} onPress={() => setOffer(null)} />
+      {step === 'confirming' ? <Confirming onOffer={setStep} /> : <Pairing offer={step} onEnrolled={onEnrolled} />}
+      <Button testID="cancel-two-step" look="plain" label={common('cancel')} onPress={() => setStep(null)} />
     </>
   ) : (
     <>

@@ -5,9 +5,10 @@ import { api } from '@/api/client';
 import { failureWords } from '@/api/failures';
 import { Entrance } from '@/auth/Entrance';
 import { Button } from '@/components/Button';
+import { QuestionHost } from '@/components/dialogs';
 import { toast } from '@/components/toast';
+import { askToSignOut } from '@/session/leaving';
 import { updateMe } from '@/session/store';
-import { signOut } from '@/session/tokens';
 import { useMe } from '@/session/useMe';
 import { Enrolment } from './Enrolment';
 import { RecoveryCodeList } from './RecoveryCodeList';
@@ -36,9 +37,10 @@ export function OwedTwoStepScreen(): ReactElement {
       ) : (
         <>
           <Enrolment onEnrolled={setCodes} />
-          <Button testID="sign-out" look="plain" label={t('signOut')} onPress={() => void signOut()} />
+          <Button testID="sign-out" look="plain" label={t('signOut')} onPress={() => void askToSignOut()} />
         </>
       )}
+      <QuestionHost />
     </Entrance>
   );
 }

@@ -9,6 +9,7 @@ export const { useText: useSecurityText } = defineText('security', {
   required: 'Your role needs it, so it stays on.',
   codesLeft: 'Recovery codes left: {{left}}',
   setUp: 'Set up two-step sign-in',
+  continue: 'Continue',
   scan: '1. Scan this with an authenticator app',
   qr: 'QR code for your authenticator app',
   typeKey: 'Or type this key into the app:',

@@ -3,6 +3,7 @@ import { queryClient, refreshTopics } from '@/api/cache';
 import { OFFLINE_CACHE_KEY } from '@/api/offlineCache';
 import { storage } from '@/device/storage';
 import { dropDraftsAbout } from '@/feedback/keptDrafts';
+import { dropUnsentAbout } from '@/messages/unsent';
 import { LAST_CONTACT_KEY, useSession, wipeClubData } from './store';
 
 const LONGEST_SILENCE_MS = 30 * DAY_MS;
@@ -27,5 +28,6 @@ useSession.subscribe(({ me }, { me: before }) => {
   const unlinked = before.children.map(({ id }) => id).filter((id) => !me.children.some((child) => child.id === id));
   if (unlinked.length === 0) return;
   dropDraftsAbout(unlinked);
+  dropUnsentAbout(unlinked);
   dropCache();
 });

@@ -8,10 +8,13 @@ import { tellSignOuts } from './tellSignOuts';
 
 let renewal: Promise<string> | null = null;
 let signOuts = 0;
+/** The access tokens that this sign-in has lent to requests. */
+const lent = new Set<string>();
 
 onSignOut(() => {
   signOuts += 1;
   renewal = null;
+  lent.clear();
 });
 
 async function refresh(): Promise<string> {
@@ -38,10 +41,12 @@ async function refresh(): Promise<string> {
 
 /** Any number of requests that were refused with the same token share one refresh. */
 export async function renewAccessToken(refused?: string): Promise<string> {
-  const current = credentials.read().accessToken;
-  if (current && current !== refused) return current;
-  renewal ??= refresh().finally(() => (renewal = null));
-  return renewal;
+  // A request from before a sign-out must not be sent again as whoever has signed in since.
+  if (refused && !lent.has(refused)) throw new CanceledError();
+  let token = credentials.read().accessToken;
+  if (!token || token === refused) token = await (renewal ??= refresh().finally(() => (renewal = null)));
+  lent.add(token);
+  return token;
 }
 
 export function accessToken(): Promise<string> {

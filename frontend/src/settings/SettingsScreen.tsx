@@ -4,18 +4,16 @@ import type { ReactElement } from 'react';
 import { Medallion } from '@/components/Badges';
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
-import { askFirst } from '@/components/dialogs';
 import type { Glyph } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { useIsWide } from '@/components/useIsWide';
 import { Words } from '@/components/Words';
-import { countKeptDrafts } from '@/feedback/keptDrafts';
 import { LockToggle } from '@/lock/LockToggle';
 import { RenameButton } from '@/people/Rename';
 import { DeleteMyAccount, RulesRow } from '@/privacy/settingsRows';
 import { RemindersOffBanner } from '@/reminders/RemindersOffBanner';
-import { signOut } from '@/session/tokens';
+import { askToSignOut } from '@/session/leaving';
 import { useMe } from '@/session/useMe';
 import { destinationsFor } from '@/shell/destinations';
 import { useCommonText } from '@/text/common';
@@ -68,13 +66,6 @@ export function SettingsScreen(): ReactElement {
   const common = useCommonText();
   const me = useMe();
 
-  async function leave(): Promise<void> {
-    const count = countKeptDrafts();
-    const message = [...(count > 0 ? [t('signOutDrafts', { count })] : []), t('signOutEffect')].join('\n\n');
-    const question = { title: t('signOutQuestion'), message, confirmLabel: t('signOut') };
-    if (await askFirst(question)) await signOut();
-  }
-
   return (
     <Page title={common('settings')} overline={me.club.name}>
       <RemindersOffBanner />
@@ -94,7 +85,7 @@ export function SettingsScreen(): ReactElement {
       <LinkRow testID="settings-security" icon="shield" path="/settings/security" title={t('security')} />
       <LockToggle />
       <RulesRow />
-      <Button testID="sign-out" look="danger" icon="log-out" label={t('signOut')} onPress={() => void leave()} />
+      <Button testID="sign-out" look="danger" icon="log-out" label={t('signOut')} onPress={() => void askToSignOut()} />
       <DeleteMyAccount />
     </Page>
   );

@@ -22,7 +22,8 @@ export interface SignInTables {
   accessTokens: { hash: string; signInId: string; expiresAt: Instant };
   /** `networkKey` stands for the network address that asked for it. */
   signInCodes: { id: string; userId: string; networkKey: string; hash: string; triesLeft: number; expiresAt: Instant };
-  passwords: { userId: string; hash: string };
+  /** `normalised` marks an older password, which was hashed in Unicode NFKC and not as it was typed. */
+  passwords: { userId: string; hash: string; normalised: Bit };
   /** Counts that lapse. Keys are keyed hashes, so the table holds no email or network address. */
   throttles: { key: string; count: number; lapsesAt: Instant };
 }

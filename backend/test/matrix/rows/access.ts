@@ -19,7 +19,7 @@ const archiveChild = (s) => s.admin.post(`/children/${s.maya.id}/archive`, { end
 const refreshToken = (_s, me) => ({ refreshToken: me.refreshToken });
 
 export const accessRows: Row[] = [
-  ['GET /setup', CLOSED, { query: { token: 'spent' } }],
+  ['GET /setup', CLOSED],
   ['POST /setup', CLOSED, { body: setup }],
 
   ['GET /auth/club', ANYONE],

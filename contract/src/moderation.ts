@@ -17,7 +17,11 @@ export interface Report {
 export type MessageStatus = 'delivered' | 'blocked' | 'removed';
 
 /** A report as an admin sees it, with the evidence. */
-export interface QueuedReport extends Report {
+export interface QueuedReport extends Omit<Report, 'channelId'> {
+  /** Null for a child's answer, which is in no conversation. */
+  channelId: string | null;
+  /** Set when the evidence is a child's answer to a note and not a message. */
+  answer?: { childName: string; noteId: string | null; question: string };
   reporterName: string | null;
   message: { text: string; status: MessageStatus; createdAt: Instant };
   author: (Correspondent & { suspended: boolean }) | null;

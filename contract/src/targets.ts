@@ -5,7 +5,7 @@ import { pageQuery } from './http';
 export const TARGET_OUTCOMES = ['working', 'achieved', 'replaced'] as const;
 export type TargetOutcome = (typeof TARGET_OUTCOMES)[number];
 
-/** The most open targets that a page or an editor is sent, latest first. */
+/** The most open targets that the editor offers for review, latest first. */
 export const MAX_OPEN_TARGETS = 12;
 
 const targetReview = object({ targetId: recordId('Target'), outcome: oneOf('Outcome', TARGET_OUTCOMES) });
@@ -23,7 +23,6 @@ export interface Target {
   tryAtHome: string | null;
   status: TargetOutcome;
   setAt: Instant;
-  /** The latest note that set or reviewed it, and when that was shared. */
-  noteId: string;
+  /** When a note last set or reviewed it. */
   notedAt: Instant;
 }

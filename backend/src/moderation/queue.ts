@@ -9,13 +9,14 @@ import { queuePush } from '../outbox/pushes';
 import { suspendUser } from '../people/suspension';
 import type { Context } from '../platform/context';
 import { conflict, found } from '../platform/refusals';
+import { answerReports } from './answerReports';
+import { toAuthor, type QueueFilter } from './evidence';
 
-async function visibleReports(
+async function messageReports(
   ctx: Context,
   viewer: Viewer,
-  { id, status, cursor, limit }: ReportsQuery & { id?: string },
+  { id, status, cursor, limit, moderatesOwn }: QueueFilter,
 ): Promise<QueuedReport[]> {
-  const moderatesOwn = (await moderatorIdsFor(ctx, viewer.id)).includes(viewer.id);
   let query = ctx.db
     .selectFrom('reports as r')
     .innerJoin('messages as m', 'm.id', 'r.messageId')
@@ -31,8 +32,7 @@ async function visibleReports(
   if (!moderatesOwn) query = query.where((eb) => eb('m.senderId', 'is', null).or('m.senderId', '<>', viewer.id));
 
   return (await query.orderBy('r.id', 'desc').limit(limit).execute()).map((row) => {
-    const { senderId, displayName, role } = row;
-    const aboutViewer = senderId === viewer.id;
+    const aboutViewer = row.senderId === viewer.id;
     return {
       id: row.id,
       messageId: row.messageId,
@@ -43,12 +43,19 @@ async function visibleReports(
       status: row.status,
       createdAt: row.createdAt,
       message: { text: row.text, status: row.messageStatus, createdAt: row.sentAt },
-      author:
-        senderId && displayName && role
-          ? { id: senderId, displayName, role, suspended: row.authorStatus === 'suspended' }
-          : null,
+      author: toAuthor(row),
     };
   });
+}
+
+async function visibleReports(
+  ctx: Context,
+  viewer: Viewer,
+  query: Omit<QueueFilter, 'moderatesOwn'>,
+): Promise<QueuedReport[]> {
+  const filter = { ...query, moderatesOwn: (await moderatorIdsFor(ctx, viewer.id)).includes(viewer.id) };
+  const reports = [...(await messageReports(ctx, viewer, filter)), ...(await answerReports(ctx, viewer, filter))];
+  return reports.sort((first, second) => (first.id < second.id ? 1 : -1)).slice(0, query.limit);
 }
 
 export async function listReports(ctx: Context, viewer: Viewer, query: ReportsQuery): Promise<Paged<QueuedReport>> {
@@ -82,14 +89,17 @@ export async function decideReport(
   if (report.status !== 'open' && report.status !== status) {
     throw conflict('already_decided', `This report has already been ${report.status}.`);
   }
-  if (action === 'remove') await removeMessage(tx, viewer.id, report.messageId);
+  // An answer is in the queue only once it is out of everyone's sight, so there is nothing more to remove.
+  if (action === 'remove' && !report.answer) await removeMessage(tx, viewer.id, report.messageId);
   if (action === 'suspend') {
     const author = found(report.author, 'account');
     if (!author.suspended) await suspendUser(tx, viewer.id, author.id);
   }
   if (report.status === 'open') {
     const settledIds = action === 'remove' ? await openReportIdsOn(tx, report.messageId) : [id];
-    await tx.db.updateTable('reports').set({ status }).where(among('id', settledIds)).execute();
+    if (report.answer)
+      await tx.db.updateTable('childAnswers').set({ reportStatus: status }).where('id', '=', id).execute();
+    else await tx.db.updateTable('reports').set({ status }).where(among('id', settledIds)).execute();
     const target = { type: 'message', id: report.messageId } as const;
     await recordAct(tx, { action: `report.${status}`, actorId: viewer.id, target, detail: { action } });
   }

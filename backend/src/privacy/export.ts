@@ -1,6 +1,7 @@
 import { childName } from '@academy/contract/people';
 import { recordAct } from '../audit/record';
 import { stamp, type Context } from '../platform/context';
+import { ensureStories } from '../story/rebuild';
 import { idsOf, readFamily, type Family } from './family';
 
 const ACCOUNT_COLUMNS = [
@@ -20,7 +21,8 @@ const ACCOUNT_COLUMNS = [
   'notifyMessages',
 ] as const;
 
-async function childRecords({ db }: Context, child: Family['children'][number]): Promise<object> {
+async function childRecords(tx: Context, child: Family['children'][number]): Promise<object> {
+  const { db } = tx;
   const squad = await db.selectFrom('squads').select('name').where('id', '=', child.squadId).executeTakeFirstOrThrow();
   const rsvps = await db
     .selectFrom('rsvps')
@@ -39,7 +41,8 @@ async function childRecords({ db }: Context, child: Family['children'][number]):
   const notes = await db
     .selectFrom('feedback')
     .leftJoin('users', 'users.id', 'feedback.coachId')
-    .select(['type', 'title', 'body', 'strengths', 'focusAreas', 'displayName as coach', 'datedAt as sharedAt'])
+    .select(['type', 'title', 'body', 'strengths', 'focusAreas', 'stage'])
+    .select(['displayName as coach', 'datedAt as sharedAt'])
     .where('childId', '=', child.id)
     .where('visibility', '=', 'shared')
     .orderBy('datedAt')
@@ -49,8 +52,35 @@ async function childRecords({ db }: Context, child: Family['children'][number]):
     strengths: JSON.parse(note.strengths) as string[],
     focusAreas: JSON.parse(note.focusAreas) as string[],
   }));
+  await ensureStories(tx, [child.id]);
+  const targets = await db
+    .selectFrom('targets')
+    .select(['text', 'status', 'setAt', 'notedAt'])
+    .where('childId', '=', child.id)
+    .orderBy('setAt')
+    .orderBy('text')
+    .execute();
   const { birthYear, archivedAt } = child;
-  return { name: childName(child), birthYear, squad: squad.name, archivedAt, rsvps, bookings, feedback };
+  return { name: childName(child), birthYear, squad: squad.name, archivedAt, rsvps, bookings, feedback, targets };
+}
+
+/** The answers that they sent for a child, and when they read each note. */
+async function storyRecords({ db }: Context, userId: string): Promise<object> {
+  return {
+    answersSent: await db
+      .selectFrom('childAnswers')
+      .select(['question', 'text', 'status', 'createdAt as sentAt'])
+      .where('guardianId', '=', userId)
+      .orderBy('id')
+      .execute(),
+    notesRead: await db
+      .selectFrom('noteReads')
+      .innerJoin('feedback', 'feedback.id', 'noteReads.feedbackId')
+      .select(['datedAt as sharedAt', 'readAt'])
+      .where('userId', '=', userId)
+      .orderBy('readAt')
+      .execute(),
+  };
 }
 
 /** Their threads as a guardian. Of a thread about a child they are no longer linked to, only their own words. */
@@ -112,6 +142,7 @@ export async function exportFamily(tx: Context, actorId: string, userId: string)
       .orderBy('acceptedAt')
       .execute(),
     children,
+    ...(await storyRecords(tx, userId)),
     conversations: await conversationRecords(tx, actorId, family),
     reportsMade: await reportsMade(tx, actorId, userId),
   };

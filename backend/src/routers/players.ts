@@ -1,6 +1,7 @@
 import { playerFeedbackQuery, playersQuery } from '@academy/contract/feedback';
-import { listPlayers, readPlayerFeedback } from '../feedback/players';
+import { listPlayers } from '../feedback/players';
 import { route } from '../http/route';
+import { readPlayerPage } from '../story/page';
 
 export const playerRoutes = [
   route(
@@ -10,7 +11,11 @@ export const playerRoutes = [
   ),
   route(
     'GET /players/:id/feedback',
-    { summary: 'Read a player’s profile with a page of their feedback', admits: 'members', query: playerFeedbackQuery },
-    ({ ctx, viewer, params, query }) => readPlayerFeedback(ctx, viewer, params.id, query),
+    {
+      summary: 'Read a player’s profile and story, with a page of notes',
+      admits: 'members',
+      query: playerFeedbackQuery,
+    },
+    ({ ctx, viewer, params, query }) => readPlayerPage(ctx, viewer, params.id, query),
   ),
 ];

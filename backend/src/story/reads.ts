@@ -1,8 +1,23 @@
+import { readsAsFamily } from '../access/story';
+import type { Viewer } from '../access/viewer';
 import { among } from '../db/queries';
-import type { Context } from '../platform/context';
+import { readFeedback } from '../feedback/reading';
+import { stamp, type Context } from '../platform/context';
+import { forbidden } from '../platform/refusals';
 
-/** Those of the notes that any guardian has read. */
-export async function readNoteIds(ctx: Context, noteIds: string[]): Promise<Set<string>> {
-  const rows = await ctx.db.selectFrom('noteReads').select('feedbackId').where(among('feedbackId', noteIds)).execute();
+/** Those of the notes that any guardian has read, or that one guardian has. */
+export async function readNoteIds(ctx: Context, noteIds: string[], userId?: string): Promise<Set<string>> {
+  const byAnyone = ctx.db.selectFrom('noteReads').select('feedbackId').where(among('feedbackId', noteIds));
+  const rows = await (userId ? byAnyone.where('userId', '=', userId) : byAnyone).execute();
   return new Set(rows.map((row) => row.feedbackId));
+}
+
+export async function markRead(tx: Context, viewer: Viewer, noteId: string): Promise<void> {
+  const note = await readFeedback(tx, viewer, noteId);
+  if (!readsAsFamily(viewer, note)) throw forbidden('Only a guardian of this player can mark their feedback as read.');
+  await tx.db
+    .insertInto('noteReads')
+    .values({ feedbackId: note.id, userId: viewer.id, readAt: stamp(tx) })
+    .onConflict((existing) => existing.doNothing())
+    .execute();
 }

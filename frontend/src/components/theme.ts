@@ -45,6 +45,7 @@ export const lift = {
 export const typeScale = {
   title: { fontSize: 26, lineHeight: 32, fontWeight: '800', letterSpacing: -0.4, color: palette.text },
   heading: { fontSize: 18, lineHeight: 24, fontWeight: '700', color: palette.navy },
+  aloud: { fontSize: 22, lineHeight: 32, fontWeight: '500', color: palette.text },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '700', color: palette.text },
   body: { fontSize: 16, lineHeight: 23, color: palette.text },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600', color: palette.text },

@@ -27,7 +27,8 @@ export function ReportCard({ report }: { report: QueuedReport }): ReactElement {
   const t = useModerationText();
   const common = useCommonText();
   const time = useClubTime();
-  const { message, author, reporterName } = report;
+  const { message, author, reporterName, answer } = report;
+  const source = answer ? answer.noteId && `/feedback/${answer.noteId}` : `/conversations/${report.channelId}`;
   const name = author?.displayName ?? t('formerMember');
   const sentAt = time.recent(message.createdAt);
   const reportedAt = time.recent(report.createdAt);
@@ -52,13 +53,14 @@ export function ReportCard({ report }: { report: QueuedReport }): ReactElement {
       <Row wrap>
         {message.status === 'delivered' && <Pill tone="caution" icon="flag" label={t('reported')} />}
         {message.status === 'blocked' && <Pill tone="bad" icon="slash" label={t('blocked')} />}
-        {message.status === 'removed' && <Pill icon="trash-2" label={t('removed')} />}
+        {message.status === 'removed' && <Pill icon="trash-2" label={t(answer ? 'answerRemoved' : 'removed')} />}
         {author?.suspended && <Pill icon="user-x" label={t('suspended')} />}
       </Row>
+      {answer && <Words kind="small">{t('answerTo', { name: answer.childName, question: answer.question })}</Words>}
       <View style={styles.evidence}>
         <Words selectable>{message.text}</Words>
       </View>
-      {message.status !== 'blocked' && (
+      {message.status !== 'blocked' && !answer && (
         <Column gap="xs">
           <Words kind="small">
             {t(reporterName ? 'reportedBy' : 'reportedAt', { name: reporterName ?? '', time: reportedAt })}
@@ -77,12 +79,14 @@ export function ReportCard({ report }: { report: QueuedReport }): ReactElement {
             onPress={() => void decide(action)}
           />
         ))}
-        <Button
-          testID="report-thread"
-          look="plain"
-          label={t('openThread')}
-          onPress={() => router.push(`/conversations/${report.channelId}`)}
-        />
+        {!!source && (
+          <Button
+            testID="report-thread"
+            look="plain"
+            label={t(answer ? 'openNote' : 'openThread')}
+            onPress={() => router.push(source)}
+          />
+        )}
       </Row>
     </Card>
   );

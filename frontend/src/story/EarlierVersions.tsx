@@ -9,10 +9,10 @@ import { Words } from '@/components/Words';
 import { useClubTime } from '@/session/useClubTime';
 import { useCommonText } from '@/text/common';
 import { NotePoints } from './NoteParts';
-import { useFeedbackText } from '@/feedback/text';
+import { useStoryText } from './text';
 
 export function EarlierVersions({ noteId }: { noteId: string }): ReactElement {
-  const t = useFeedbackText();
+  const t = useStoryText();
   const common = useCommonText();
   const time = useClubTime();
   const versions = usePaged<FeedbackVersion>('feedback', `/feedback/${noteId}/versions`);

@@ -7,11 +7,11 @@ import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { palette, space, typeScale } from '@/components/theme';
 import { Words } from '@/components/Words';
-import { useFeedbackText } from '@/feedback/text';
+import { useStoryText } from './text';
 import { usePlayerName } from '@/feedback/usePlayerName';
 
 export function PlayerCard({ player }: { player: Player }): ReactElement {
-  const t = useFeedbackText();
+  const t = useStoryText();
   const name = usePlayerName(player);
   return (
     <Card testID="player-card">

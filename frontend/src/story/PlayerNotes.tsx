@@ -1,22 +1,34 @@
-import { FEEDBACK_TYPES, type Feedback, type FeedbackType, type Player } from '@academy/contract/feedback';
+import { FEEDBACK_TYPES, type FeedbackType } from '@academy/contract/feedback';
+import type { StoryNote } from '@academy/contract/playerStory';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Button } from '@/components/Button';
+import { StyleSheet } from 'react-native';
+import { Pill } from '@/components/Badges';
 import { Card } from '@/components/Card';
 import { Chips } from '@/components/Chips';
+import { Icon } from '@/components/Icon';
 import { PagedList } from '@/components/PagedList';
 import { Column } from '@/components/Stack';
+import { palette, space } from '@/components/theme';
 import { Words } from '@/components/Words';
-import { useHasKeptDraft } from '@/feedback/keptDrafts';
+import { CoachActions } from '@/feedback/CoachActions';
 import { NoteByline, NotePills } from './NoteParts';
 import { PlayerCard } from './PlayerCard';
-import { usePlayerNotes } from '@/feedback/queries';
-import { useFeedbackText } from '@/feedback/text';
+import { usePlayerNotes } from './queries';
+import { useIsUnread } from './readMarks';
+import { Story } from './Story';
+import { useStoryText } from './text';
 
-function NoteCard({ note }: { note: Feedback }): ReactElement {
+const openNote = (note: StoryNote): void => router.push(`/feedback/${note.id}`);
+
+function NoteCard({ note, unread }: { note: StoryNote; unread: boolean }): ReactElement {
+  const t = useStoryText();
   return (
-    <Card testID={`feedback-${note.id}`} onPress={() => router.push(`/feedback/${note.id}`)}>
-      <NotePills note={note} />
+    <Card testID={`feedback-${note.id}`} style={unread && styles.unread} onPress={() => openNote(note)}>
+      <NotePills note={note}>
+        {unread && <Pill testID="unread" label={t('unread')} tone="caution" icon="mail" />}
+        {note.answers.length > 0 && <Pill label={t('answered')} icon="message-circle" />}
+      </NotePills>
       <Column gap="xs">
         <Words kind="strong">{note.title}</Words>
         <Words numberOfLines={2}>{note.body}</Words>
@@ -26,31 +38,35 @@ function NoteCard({ note }: { note: Feedback }): ReactElement {
   );
 }
 
-function WriteButton({ player }: { player: Player }): ReactElement {
-  const t = useFeedbackText();
-  const resuming = useHasKeptDraft(player.id);
+/** The notes lie below the story, so the newest gets a way in from the top until it is read. */
+function NewNoteLink({ note }: { note: StoryNote }): ReactElement {
+  const t = useStoryText();
   return (
-    <Button
-      testID="write-feedback"
-      icon="edit-3"
-      label={t(resuming ? 'resume' : 'write')}
-      onPress={() => router.push(`/feedback/edit?childId=${player.id}`)}
-    />
+    <Card testID="new-note" style={styles.newNote} onPress={() => openNote(note)}>
+      <Icon name="book-open" color={palette.onNavy} />
+      <Column grow>
+        <Words kind="strong" color={palette.onNavy}>
+          {t('toRead')}
+        </Words>
+      </Column>
+      <Icon name="chevron-right" color={palette.onNavy} />
+    </Card>
   );
 }
 
-/** One player's card and notes. */
+/** One player's card, their story and their notes. */
 export function PlayerNotes({ childId, above }: { childId: string; above?: ReactNode }): ReactElement {
-  const t = useFeedbackText();
+  const t = useStoryText();
   const [filter, setFilter] = useState<FeedbackType | 'all'>('all');
   const notes = usePlayerNotes(childId, filter === 'all' ? null : filter);
-  const { player } = notes;
+  const isUnread = useIsUnread();
+  const { player, story, newest } = notes;
   const filters = (['all', ...FEEDBACK_TYPES] as const).map((value) => ({ value, label: t(`${value}Filter`) }));
   return (
     <PagedList
       testID="feedback-list"
       query={notes}
-      renderItem={(note) => <NoteCard note={note} />}
+      renderItem={(note) => <NoteCard note={note} unread={isUnread(note)} />}
       empty={{
         icon: 'file-text',
         title: t(filter === 'all' ? 'neverShared' : 'noneOfType'),
@@ -59,13 +75,32 @@ export function PlayerNotes({ childId, above }: { childId: string; above?: React
       header={
         <>
           {above}
-          {player && <PlayerCard player={player} />}
-          {player?.canWrite && <WriteButton player={player} />}
           {player && (
-            <Chips testID="feedback-filter" label={t('filter')} choices={filters} value={filter} onChoose={setFilter} />
+            <Column key={player.id}>
+              <PlayerCard player={player} />
+              {player.canWrite && <CoachActions player={player} />}
+              {newest && isUnread(newest) && <NewNoteLink note={newest} />}
+              {story && <Story player={player} story={story} />}
+              <Words kind="heading" style={styles.notesHeading}>
+                {t('notes')}
+              </Words>
+              <Chips
+                testID="feedback-filter"
+                label={t('filter')}
+                choices={filters}
+                value={filter}
+                onChoose={setFilter}
+              />
+            </Column>
           )}
         </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  unread: { borderColor: palette.action },
+  newNote: { flexDirection: 'row', alignItems: 'center', backgroundColor: palette.navy, borderColor: palette.navy },
+  notesHeading: { marginTop: space.md },
+});

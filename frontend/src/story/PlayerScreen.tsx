@@ -1,12 +1,12 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Page } from '@/components/Page';
+import { useRouteIds } from '@/components/useRouteIds';
 import { PlayerNotes } from './PlayerNotes';
-import { useFeedbackText } from '@/feedback/text';
+import { useStoryText } from './text';
 
 export function PlayerScreen(): ReactElement {
-  const t = useFeedbackText();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const t = useStoryText();
+  const { id } = useRouteIds<{ id: string }>();
   return (
     <Page scroll={false} overline={t('overline')} title={t('player')}>
       <PlayerNotes childId={id} />

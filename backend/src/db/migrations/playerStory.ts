@@ -36,7 +36,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('tryAtHome', 'text')
     .addColumn('status', 'text', required)
     .addColumn('setAt', 'text', required)
-    .addColumn('noteId', 'text', required)
     .addColumn('notedAt', 'text', required)
     .addColumn('position', 'integer', required)
     .execute();

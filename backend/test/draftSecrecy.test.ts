@@ -1,0 +1,69 @@
+import { DAY_MS } from '@academy/contract/time';
+import { expect, onTestFinished, test } from 'vitest';
+import { attempt } from './matrix/attempt';
+import { ROWS } from './matrix/rows';
+import { setScene } from './matrix/scene';
+import { pdfWords, share, targetsOf } from './support/story';
+
+const SECRET = 'Unshared';
+const FAMILY = ['guardian', 'coachGuardian'];
+const FEET = 'Used both feet to pass';
+
+/** Every GET that the server has, with the pushes, emails and export that each guardian is sent. */
+async function allThatReaches(scene) {
+  await scene.club.runJobs();
+  const got = { emails: structuredClone(scene.club.emails) };
+  for (const name of FAMILY) {
+    const guardian = scene[name];
+    for (const [index, row] of ROWS.entries()) {
+      if (!row[0].startsWith('GET') || row[0].endsWith('/report')) continue;
+      got[`${name} ${index} ${row[0]}`] = await attempt(scene, guardian, row);
+    }
+    got[`${name} report`] = await pdfWords((await guardian.get(`/players/${scene.maya.id}/report`)).body);
+    got[`${name} pushes`] = await guardian.pushes();
+    got[`${name} export`] = (await scene.admin.post(`/families/${guardian.id}/export`)).body;
+  }
+  return got;
+}
+
+test('drafts change nothing that a guardian gets, even one who coaches another squad', async () => {
+  let now = Date.now();
+  const scene = await setScene({ now: () => now });
+  onTestFinished(() => scene.club.close());
+  const { club, coach, maya } = scene;
+  await coach.delete(`/feedback/${scene.draft.id}`);
+  const shared = await share(coach, maya, { strengths: [FEET], focusAreas: ['First touch into space'] });
+  const [target] = await targetsOf(coach, maya);
+  const before = await allThatReaches(scene);
+  expect(before['coachGuardian report']).toContain(target.text);
+
+  const heard = [];
+  for (const name of FAMILY) (await scene[name].socket()).onAny((...event) => heard.push(event));
+  const content = {
+    visibility: 'draft',
+    title: SECRET,
+    body: SECRET,
+    eventId: scene.event.id,
+    strengths: [FEET, SECRET],
+    focusAreas: ['Calling for the ball', SECRET],
+    targetReviews: [{ targetId: target.id, outcome: 'achieved' }],
+  };
+  scene.draft = await share(coach, maya, { ...content, type: 'match_review' });
+  await coach.patch(`/feedback/${scene.draft.id}`, { body: `${SECRET} again` });
+  await share(coach, maya, { ...content, type: 'one_to_one' });
+  await coach.delete(`/feedback/${(await share(coach, maya, content)).id}`);
+  // What is stored is worked out again, now with the drafts beside the shared notes.
+  await club.ctx.db.deleteFrom('playerStories').execute();
+
+  expect(await allThatReaches(scene)).toEqual(before);
+  expect(heard).toEqual([]);
+
+  for (const name of FAMILY) {
+    for (const { id } of [scene.note, shared]) await scene[name].put(`/feedback/${id}/read`);
+  }
+  for (const _ of [1, 2, 3, 4]) {
+    now += DAY_MS;
+    await club.runJobs();
+  }
+  expect(JSON.stringify(club.emails.slice(before.emails.length))).not.toMatch(/feedback|unshared/i);
+});

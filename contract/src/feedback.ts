@@ -1,6 +1,6 @@
 import { array, object, type ArraySchema, type InferType } from 'yup';
 import type { AgeStage } from './ageStage';
-import { oneOf, optionalText, recordId, requiredText, type Instant } from './fields';
+import { oneOf, recordId, requiredText, type Instant } from './fields';
 import { pageQuery, type Paged } from './http';
 import type { ChildProfile } from './people';
 import { MAX_POINT_LENGTH, type PointGuide } from './phrases';
@@ -51,17 +51,7 @@ export const feedbackChange = object({
 });
 export type FeedbackChange = InferType<typeof feedbackChange>;
 
-/** The editor has a box for each strength and focus area, and any of them may be left empty. */
-export const feedbackForm = object({
-  type,
-  eventId: eventId.default(null),
-  title,
-  body,
-  strengths: array(optionalText('A strength', MAX_POINT_LENGTH).default('')).required(),
-  focusAreas: array(optionalText('A focus area', MAX_POINT_LENGTH).default('')).required(),
-  visibility,
-});
-export type FeedbackForm = InferType<typeof feedbackForm>;
+export const feedbackContent = newFeedback.omit(['childId', 'visibility']);
 
 export const playerFeedbackQuery = pageQuery.shape({ type: type.optional() });
 export const feedbackQuery = playerFeedbackQuery.shape({ childId: recordId('Child').optional() });

@@ -1,11 +1,16 @@
+import type { CoachedPlayer, SquadSheet } from '@academy/contract/coaching';
 import type { Feedback } from '@academy/contract/feedback';
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Page } from '@/components/Page';
 import { Blank, NotLoaded, shownData, type Loadable } from '@/components/states';
 import { MissingScreen } from '@/shell/onlyFor';
+import { useNote } from '@/story/queries';
+import { unlistedKey } from './drafts';
+import { useEditorText } from './editorText';
+import { randomKey, readKeptDrafts } from './keptDrafts';
 import { NoteEditor } from './NoteEditor';
-import { useNote, usePlayer } from './queries';
+import { findPlayer, useCoachedSheets } from './squadSheets';
 import { useFeedbackText } from './text';
 
 function NotEditable({
@@ -13,34 +18,43 @@ function NotEditable({
   refusal,
 }: {
   query: Loadable<unknown>;
-  refusal: 'cannotWrite' | 'cannotEdit';
+  refusal?: 'cannotWrite' | 'cannotEdit';
 }): ReactElement {
-  const t = useFeedbackText();
+  const t = useEditorText();
+  const feedbackText = useFeedbackText();
   return (
-    <Page title={t('feedback')}>
-      {shownData(query) ? <Blank icon="lock" title={t(refusal)} /> : <NotLoaded query={query} />}
+    <Page title={feedbackText('feedback')}>
+      {refusal ? <Blank icon="lock" title={t(refusal)} /> : <NotLoaded query={query} />}
     </Page>
   );
 }
 
+/** A new note's key goes into the address, so a reload comes back to the same note. */
+function NewNote({ sheet, player }: { sheet: SquadSheet; player: CoachedPlayer }): ReactElement {
+  const navigation = useNavigation<{ setParams(params: { draft: string }): void }>();
+  const asked = useLocalSearchParams<{ draft?: string }>().draft;
+  const [key] = useState(() => {
+    if (asked && !player.sharedKeys.includes(asked)) return asked;
+    return unlistedKey(player, readKeptDrafts()) ?? `note:${randomKey()}`;
+  });
+  useEffect(() => navigation.setParams({ draft: key }), [navigation, key]);
+  return <NoteEditor sheet={sheet} player={player} draftKey={key} />;
+}
+
 function ForPlayer({ childId, note }: { childId: string; note?: Feedback }): ReactElement {
-  const query = usePlayer(childId);
-  const player = shownData(query);
-  return player?.canWrite ? (
-    <NoteEditor player={player} note={note} />
-  ) : (
-    <NotEditable query={query} refusal="cannotWrite" />
-  );
+  const sheets = useCoachedSheets();
+  const coached = findPlayer(sheets.data, childId);
+  if (!coached) return <NotEditable query={sheets} refusal={sheets.isSettled ? 'cannotWrite' : undefined} />;
+  if (!note) return <NewNote {...coached} />;
+  return <NoteEditor {...coached} draftKey={note.draftKey} note={note} />;
 }
 
 function ForNote({ id }: { id: string }): ReactElement {
   const query = useNote(id);
   const note = shownData(query);
-  return note?.canEdit ? (
-    <ForPlayer childId={note.childId} note={note} />
-  ) : (
-    <NotEditable query={query} refusal="cannotEdit" />
-  );
+  // A copy that the first release cached has no key, and must be fetched again before it can be edited.
+  if (note?.canEdit && note.draftKey) return <ForPlayer childId={note.childId} note={note} />;
+  return <NotEditable query={query} refusal={note && !note.canEdit ? 'cannotEdit' : undefined} />;
 }
 
 export function FeedbackEditorScreen(): ReactElement {

@@ -6,27 +6,26 @@ import { askFirst } from '@/components/dialogs';
 import { goBack } from '@/components/Page';
 import { useAction } from '@/components/useAction';
 import { keepDraft, useHasKeptDraft } from './keptDrafts';
+import { tidied } from './noteContent';
+import { findPlayer, useCoachedSheets } from './squadSheets';
 import { useFeedbackText } from './text';
 import { useSharing } from './useSharing';
 
 export function NoteActions({ note }: { note: Feedback }): ReactElement {
   const t = useFeedbackText();
   const isDraft = note.visibility === 'draft';
-  const sharing = useSharing({ id: note.childId, firstName: note.child.firstName }, note.stage, isDraft);
+  const sharing = useSharing(findPlayer(useCoachedSheets().data, note.childId)?.sheet);
   // With newer typing on the device, sharing from here would send the older words.
-  const hasKept = useHasKeptDraft(note.id);
-  const share = useAction(['feedback'], async () => {
-    await api.patch(`/feedback/${note.id}`, { visibility: 'shared' });
-    sharing.announce();
-  });
+  const hasKept = useHasKeptDraft(note.draftKey);
   const remove = useAction(['feedback'], async () => {
     await api.delete(`/feedback/${note.id}`);
-    keepDraft(note.id, null);
+    keepDraft(note.draftKey, null);
     goBack();
   });
 
-  async function askToShare(): Promise<void> {
-    if (await sharing.confirm(note)) share.mutate();
+  function askToShare(): Promise<void> {
+    const { childId, stage, draftKey: key, revision: baseRevision } = note;
+    return sharing.ask({ key, childId, stage, baseRevision, firstName: note.child.firstName, values: tidied(note) });
   }
 
   async function askToDelete(): Promise<void> {
@@ -41,7 +40,7 @@ export function NoteActions({ note }: { note: Feedback }): ReactElement {
           testID="share-feedback"
           icon="send"
           label={t('shareWithFamily')}
-          busy={share.isPending}
+          busy={sharing.busy}
           onPress={() => void askToShare()}
         />
       )}

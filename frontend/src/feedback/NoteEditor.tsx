@@ -1,83 +1,121 @@
-import { FEEDBACK_TYPES, FEEDBACK_VISIBILITIES, type Feedback, type Player } from '@academy/contract/feedback';
-import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
-import { useIsOffline } from '@/api/reachability';
+import type { CoachedPlayer, SquadSheet } from '@academy/contract/coaching';
+import type { Feedback } from '@academy/contract/feedback';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { api } from '@/api/client';
 import { Button } from '@/components/Button';
-import { askFirst } from '@/components/dialogs';
-import { ChoiceField } from '@/components/forms/ChoiceField';
-import { EditorPage } from '@/components/forms/EditorPage';
-import { TextField } from '@/components/forms/TextField';
 import { Notice } from '@/components/Notice';
-import { useCommonText } from '@/text/common';
-import { BodyField, EventField, PointsField } from './EditorFields';
-import { useStageText } from './stageText';
+import { goBack, Page } from '@/components/Page';
+import { Column, Row } from '@/components/Stack';
+import { toast } from '@/components/toast';
+import { useAction } from '@/components/useAction';
+import { draftOf } from './drafts';
+import { DiscardButton, DraftStatus, RivalChoice } from './DraftState';
+import { saveDrafts, useDraftSync } from './draftSync';
+import { useEditorText } from './editorText';
+import { keepDraft, readKeptDrafts, useKeptDrafts } from './keptDrafts';
+import { BLANK_NOTE, faultsOf, tidied, type Faults } from './noteContent';
+import { BodyField, EventField, TitleField, TypeField } from './NoteFields';
+import { LastWords, TargetsField } from './PlayerBackground';
+import { PointsField } from './PointsField';
+import { splitEvents } from './squadSheets';
+import { StageChoice } from './StageChoice';
 import { useFeedbackText } from './text';
-import { useFeedbackEditor } from './useFeedbackEditor';
 import { usePlayerName } from './usePlayerName';
+import { useSharing } from './useSharing';
 
-function KeptNotice({ onDiscard }: { onDiscard: () => void }): ReactElement {
-  const t = useFeedbackText();
-  const common = useCommonText();
-  const offline = useIsOffline();
+interface NoteEditorProps {
+  sheet: SquadSheet;
+  player: CoachedPlayer;
+  draftKey: string;
+  /** The note that was opened. The sheet may hold a newer copy. */
+  note?: Feedback;
+}
 
-  async function askToDiscard(): Promise<void> {
-    const question = { title: common('discardTitle'), message: common('discardBody'), confirmLabel: common('discard') };
-    if (await askFirst({ ...question, cancelLabel: common('keepEditing') })) onDiscard();
+/** Leaving loses nothing, so it never asks. */
+export function NoteEditor({ sheet, player, draftKey, note }: NoteEditorProps): ReactElement {
+  const t = useEditorText();
+  const feedbackText = useFeedbackText();
+  const name = usePlayerName(player);
+  const [saved] = [...player.drafts, player.lastNote ?? [], note ?? []]
+    .flat()
+    .filter((copy) => copy.draftKey === draftKey)
+    .sort((first, second) => second.revision - first.revision);
+  const shared = saved?.visibility === 'shared' ? saved : undefined;
+  const draft = draftOf(player, draftKey, useKeptDrafts(), BLANK_NOTE, saved);
+  const [showsFaults, setShowsFaults] = useState(false);
+  const [events] = useState(() => splitEvents(sheet, Date.now()));
+  const faults: Faults = showsFaults ? faultsOf(draft.values) : {};
+  const targets = player.openTargets.filter(({ setAt }) => !shared || setAt < shared.datedAt);
+  useDraftSync();
+
+  const sharing = useSharing(sheet, goBack);
+  const save = useAction(['feedback'], async () => {
+    if (shared) {
+      await api.patch(`/feedback/${shared.id}`, tidied(draft.values));
+      keepDraft(draftKey, null);
+    } else {
+      await saveDrafts();
+      if (readKeptDrafts()[draftKey]) return;
+      toast(t('draftSaved'));
+    }
+    goBack();
+  });
+
+  function ifComplete(act: () => void): void {
+    const [fault] = Object.values(faultsOf(draft.values));
+    setShowsFaults(true);
+    if (!fault) act();
   }
 
-  return (
-    <Notice
-      testID="kept-on-device"
-      tone={offline ? 'caution' : 'neutral'}
-      icon={offline ? 'wifi-off' : 'smartphone'}
-      message={t(offline ? 'keptOffline' : 'keptOnDevice')}
-      action={
-        <Button testID="discard-kept" look="plain" label={common('discard')} onPress={() => void askToDiscard()} />
-      }
-    />
-  );
-}
-
-export function NoteEditor({ player, note }: { player: Player; note?: Feedback }): ReactElement {
-  const t = useFeedbackText();
-  const stageText = useStageText();
-  const editor = useFeedbackEditor(player, note);
-  const { control } = editor;
-  const name = usePlayerName(player);
-  const visibility = useWatch({ control, name: 'visibility' });
-  const stage = note?.stage ?? player.stage;
-  const isCorrection = note?.visibility === 'shared';
-  const draftAction = visibility === 'shared' ? 'share' : 'saveDraft';
-
-  return (
-    <EditorPage
-      editor={editor}
-      overline={name}
-      title={t('feedback')}
-      saveLabel={t(isCorrection ? 'saveCorrection' : draftAction)}
-    >
-      {isCorrection && <Notice message={t('correctionNotice')} />}
-      <ChoiceField
-        control={control}
-        name="type"
-        label={t('type')}
-        choices={FEEDBACK_TYPES.map((value) => ({ value, label: t(`${value}Name`) }))}
-      />
-      <EventField control={control} squadId={player.squadId} note={note} />
-      <TextField control={control} name="title" label={t('title')} />
-      <BodyField control={control} stage={stage} name={player.firstName} />
-      <PointsField control={control} kind="strengths" stage={stage} hint={t('strengthsHint')} />
-      <PointsField control={control} kind="focusAreas" stage={stage} hint={stageText(`${stage}_focus`)} />
-      {!isCorrection && (
-        <ChoiceField
-          control={control}
-          name="visibility"
-          label={t('visibility')}
-          hint={t(`${visibility}Hint`)}
-          choices={FEEDBACK_VISIBILITIES.map((value) => ({ value, label: t(value) }))}
+  const [firstFault] = Object.values(faults);
+  const footer = (
+    <Column gap="sm">
+      {!!firstFault && <Notice testID="form-refusal" tone="bad" icon="alert-circle" message={t('unfinished')} />}
+      <DraftStatus draft={draft} />
+      <Row>
+        <Button
+          testID="save"
+          style={styles.half}
+          look={shared ? 'primary' : 'secondary'}
+          label={t(shared ? 'saveCorrection' : 'saveDraft')}
+          busy={save.isPending}
+          onPress={() => ifComplete(save.mutate)}
         />
+        {!shared && (
+          <Button
+            testID="share-note"
+            style={styles.half}
+            icon="send"
+            label={feedbackText('share')}
+            busy={sharing.busy}
+            onPress={() => ifComplete(() => void sharing.ask({ ...draft, firstName: player.firstName }))}
+          />
+        )}
+      </Row>
+    </Column>
+  );
+
+  return (
+    <Page overline={name} title={feedbackText('feedback')} footer={!draft.rival && footer}>
+      {draft.rival ? (
+        <RivalChoice draft={draft} rival={draft.rival} targets={targets} />
+      ) : (
+        <Column gap="lg">
+          {shared ? <Notice message={t('correctionNotice')} /> : <LastWords player={player} />}
+          <TargetsField draft={draft} targets={targets} />
+          <TypeField draft={draft} />
+          <EventField draft={draft} events={[...events.past, ...events.coming]} />
+          <TitleField draft={draft} error={faults.title} />
+          <BodyField draft={draft} name={player.firstName} error={faults.body} />
+          <PointsField draft={draft} kind="strengths" error={faults.strengths} />
+          <PointsField draft={draft} kind="focusAreas" error={faults.focusAreas} />
+          {!shared && <StageChoice player={player} />}
+          <DiscardButton draft={draft} onDiscarded={goBack} />
+        </Column>
       )}
-      {editor.kept && <KeptNotice onDiscard={editor.discard} />}
-    </EditorPage>
+    </Page>
   );
 }
+
+const styles = StyleSheet.create({ half: { flex: 1 } });

@@ -3,28 +3,47 @@ import { useState, type ReactElement } from 'react';
 import { Chips } from '@/components/Chips';
 import { Page } from '@/components/Page';
 import { Blank } from '@/components/states';
+import { PhrasesLink } from '@/phrases/PhrasesLink';
+import { usePhrases } from '@/phrases/queries';
 import { useMe } from '@/session/useMe';
 import { PlayerNotes } from '@/story/PlayerNotes';
+import { ClubCoverage } from './ClubCoverage';
+import { useCoverageText } from './coverageText';
+import { useDraftSync } from './draftSync';
 import { SquadPlayers } from './SquadPlayers';
-import { useFeedbackText } from './text';
+import { useCoachedSheets } from './squadSheets';
 
-/** Guardians pick a child and staff a squad. A coach who is also a parent gets both in one picker. */
+/** Guardians pick a child, coaches a squad, and admins see the club. Staff who are parents get both in one picker. */
 export function PlayerTabScreen(): ReactElement {
-  const t = useFeedbackText();
+  const t = useCoverageText();
   const me = useMe();
   const [pickedId, setPickedId] = useState<string>();
+  // Opening the tab readies a coach's device for a round with any of their squads, whichever is on show.
+  useCoachedSheets();
+  usePhrases(me.role === 'coach');
+  useDraftSync();
+
   const isParent = me.role === 'parent';
+  const isAdmin = me.role === 'admin';
   const choices = [
-    ...managedSquads(me).map((squad) => ({ value: squad.id, label: squad.name, isSquad: true })),
-    ...me.children.map((child) => ({ value: child.id, label: childName(child), isSquad: false })),
+    ...(isAdmin
+      ? [{ value: 'club', label: t('allSquads'), view: 'club' }]
+      : managedSquads(me).map((squad) => ({ value: squad.id, label: squad.name, view: 'squad' }))),
+    ...me.children.map((child) => ({ value: child.id, label: childName(child), view: 'child' })),
   ];
   const picked = choices.find((choice) => choice.value === pickedId) ?? choices[0];
-  const picker = picked && (choices.length > 1 || picked.isSquad) && (
+  const picker = picked && (choices.length > 1 || picked.view === 'squad') && (
     <Chips testID="pick" label={t('choosePlayer')} choices={choices} value={picked.value} onChoose={setPickedId} />
   );
 
   return (
-    <Page tab scroll={false} overline={t('overline')} title={t(isParent ? 'player' : 'players')}>
+    <Page
+      tab
+      scroll={false}
+      overline={t('overline')}
+      title={t(isParent ? 'player' : 'players')}
+      action={isAdmin && <PhrasesLink />}
+    >
       {!picked && (
         <Blank
           icon="user"
@@ -32,8 +51,9 @@ export function PlayerTabScreen(): ReactElement {
           hint={t(isParent ? 'noChildrenHint' : 'noSquadsHint')}
         />
       )}
-      {picked?.isSquad === true && <SquadPlayers squadId={picked.value} above={picker} />}
-      {picked?.isSquad === false && <PlayerNotes childId={picked.value} above={picker} />}
+      {picked?.view === 'club' && <ClubCoverage above={picker} />}
+      {picked?.view === 'squad' && <SquadPlayers squadId={picked.value} above={picker} />}
+      {picked?.view === 'child' && <PlayerNotes childId={picked.value} above={picker} />}
     </Page>
   );
 }

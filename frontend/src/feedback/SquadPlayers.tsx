@@ -1,42 +1,72 @@
-import type { Player } from '@academy/contract/feedback';
+import { COVERED_WEEKS, type CoachedPlayer } from '@academy/contract/coaching';
 import { childName } from '@academy/contract/people';
+import { DAY_MS } from '@academy/contract/time';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { usePaged } from '@/api/usePaged';
-import { Medallion } from '@/components/Badges';
+import { StyleSheet } from 'react-native';
+import { Medallion, Pill } from '@/components/Badges';
 import { RowCard } from '@/components/Card';
 import { PagedList } from '@/components/PagedList';
+import { Column } from '@/components/Stack';
+import { shownData } from '@/components/states';
+import { Words } from '@/components/Words';
+import { useNow } from '@/reminders/useNow';
+import { RoundStarter } from '@/round/RoundStarter';
 import { useClubTime } from '@/session/useClubTime';
-import { useFeedbackText } from './text';
+import { useCoverageText } from './coverageText';
+import { unfinishedKeys } from './drafts';
+import { useKeptDrafts } from './keptDrafts';
+import { useSquadSheet } from './squadSheets';
 import { usePlayerName } from './usePlayerName';
 
-function PlayerRow({ player }: { player: Player }): ReactElement {
-  const t = useFeedbackText();
+function PlayerRow({ player, drafts, now }: { player: CoachedPlayer; drafts: number; now: number }): ReactElement {
+  const t = useCoverageText();
   const time = useClubTime();
-  const name = usePlayerName(player);
+  const { lastSharedAt, lastNoteRead } = player;
+  const days = lastSharedAt ? (Date.parse(time.day(now)) - Date.parse(time.day(lastSharedAt))) / DAY_MS : Infinity;
+  const since = days > 0 ? t('daysAgo', { count: days }) : t('today');
   return (
     <RowCard
       testID={`player-${player.id}`}
-      leading={<Medallion name={childName(player)} tone="action" />}
-      title={name}
-      detail={
-        player.lastSharedAt ? t('lastShared', { date: time.show(player.lastSharedAt, 'date') }) : t('neverShared')
+      leading={<Medallion name={childName(player)} tone={days > COVERED_WEEKS * 7 ? 'caution' : 'action'} />}
+      title={usePlayerName(player)}
+      detail={lastSharedAt ? since : t('never')}
+      trailing={
+        <Column gap="xs" style={styles.pills}>
+          {drafts > 0 && <Pill tone="caution" label={t('drafts', { count: drafts })} />}
+          {!!lastSharedAt && (
+            <Pill tone={lastNoteRead ? 'good' : 'neutral'} label={t(lastNoteRead ? 'read' : 'unread')} />
+          )}
+        </Column>
       }
       onPress={() => router.push(`/players/${player.id}`)}
     />
   );
 }
 
-export function SquadPlayers({ squadId, above }: { squadId: string; above: ReactNode }): ReactElement {
-  const t = useFeedbackText();
-  const players = usePaged<Player>('feedback', '/players', { squadId });
+export function SquadPlayers({ squadId, above }: { squadId: string; above?: ReactNode }): ReactElement {
+  const t = useCoverageText();
+  const query = useSquadSheet(squadId);
+  const kept = useKeptDrafts();
+  const now = useNow();
+  const sheet = shownData(query);
+  const [first] = sheet?.players ?? [];
+  const { error, dataUpdatedAt, refetch } = query;
   return (
     <PagedList
       testID="squad-players"
-      query={players}
-      header={above}
-      renderItem={(player) => <PlayerRow player={player} />}
+      query={{ data: sheet?.players, error, dataUpdatedAt, refetch, hasMore: false, loadMore: () => undefined }}
+      header={
+        <>
+          {above}
+          {sheet && first?.canWrite && <RoundStarter key={squadId} sheet={sheet} />}
+          {first && <Words kind="overline">{t('order')}</Words>}
+        </>
+      }
+      renderItem={(player) => <PlayerRow player={player} drafts={unfinishedKeys(player, kept).length} now={now} />}
       empty={{ icon: 'users', title: t('noPlayers'), hint: t('noPlayersHint') }}
     />
   );
 }
+
+const styles = StyleSheet.create({ pills: { alignItems: 'flex-end' } });

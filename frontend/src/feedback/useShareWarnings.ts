@@ -1,30 +1,27 @@
 import type { AgeStage } from '@academy/contract/ageStage';
-import type { Player } from '@academy/contract/feedback';
-import { MAX_PAGE_SIZE, type Paged } from '@academy/contract/http';
+import type { SquadSheet } from '@academy/contract/coaching';
 import { shareWarnings, type NoteWords } from '@academy/contract/shareWarnings';
-import { useQuery } from '@tanstack/react-query';
-import { api } from '@/api/client';
-import { usePhraseText } from './phraseText';
+import { useEditorText } from './editorText';
+import { useKeptDrafts } from './keptDrafts';
 
-/** The warnings as sentences. Sharing never waits for the squad: without it, only the check for names is skipped. */
-export function useShareWarnings(
-  child: Pick<Player, 'id' | 'firstName'>,
-  stage: AgeStage,
-  enabled: boolean,
-): (note: NoteWords) => string[] {
-  const t = usePhraseText();
-  const { data } = useQuery({
-    queryKey: ['people', 'coached'],
-    queryFn: () => api.get<Paged<Player>>('/players', { limit: MAX_PAGE_SIZE }),
-    enabled,
+export interface NoteToCheck {
+  childId: string;
+  firstName: string;
+  stage: AgeStage;
+  values: NoteWords;
+}
+
+/** The warnings as sentences. Sharing never waits for the squad: without it, the checks on teammates are skipped. */
+export function useShareWarnings(sheet: SquadSheet | undefined): (note: NoteToCheck) => string[] {
+  const t = useEditorText();
+  const kept = useKeptDrafts();
+  const squad = (sheet?.players ?? []).map(({ id, firstName, lastNote, drafts }) => {
+    const onDevice = Object.values(kept).flatMap(({ childId, values }) => (childId === id ? [values] : []));
+    const saved = drafts.filter(({ draftKey }) => !kept[draftKey]);
+    return { id, firstName, bodies: [...onDevice, ...saved, ...(lastNote ? [lastNote] : [])].map(({ body }) => body) };
   });
-  const players = data?.items ?? [];
-  const squadId = players.find(({ id }) => id === child.id)?.squadId;
-  const squadNames = players.filter((player) => player.squadId === squadId).map(({ firstName }) => firstName);
-
-  return (note) => {
-    const warnings = shareWarnings(note, { stage, firstName: child.firstName, squadNames });
-    const lines = warnings.map(({ kind, ...details }) => `• ${t(kind, { ...details, name: child.firstName })}`);
-    return lines.length > 0 ? [...lines, t('adviceOnly')] : [];
-  };
+  return ({ childId, firstName, stage, values }) =>
+    shareWarnings(values, { stage, firstName, teammates: squad.filter(({ id }) => id !== childId) }).map(
+      ({ kind, ...details }) => t(kind, { ...details, name: firstName }),
+    );
 }

@@ -1,28 +1,39 @@
-import type { AgeStage } from '@academy/contract/ageStage';
-import type { Player } from '@academy/contract/feedback';
-import type { NoteWords } from '@academy/contract/shareWarnings';
+import type { SquadSheet } from '@academy/contract/coaching';
 import { askFirst } from '@/components/dialogs';
 import { toast } from '@/components/toast';
+import { useAction } from '@/components/useAction';
+import { shareDrafts, type SeenDraft } from './draftSync';
+import { useEditorText } from './editorText';
 import { useFeedbackText } from './text';
-import { useShareWarnings } from './useShareWarnings';
+import { useShareWarnings, type NoteToCheck } from './useShareWarnings';
+
+type Sharable = SeenDraft & NoteToCheck;
 
 /** Sharing cannot be undone, so the editor and the note's page both ask first, in the same words. */
 export function useSharing(
-  child: Pick<Player, 'id' | 'firstName'>,
-  stage: AgeStage,
-  canShare: boolean,
-): { confirm(note: NoteWords): Promise<boolean>; announce(): void } {
+  sheet: SquadSheet | undefined,
+  onShared?: () => void,
+): { ask(note: Sharable): Promise<void>; busy: boolean } {
   const t = useFeedbackText();
-  const name = child.firstName;
-  const warningsFor = useShareWarnings(child, stage, canShare);
+  const editorText = useEditorText();
+  const warningsFor = useShareWarnings(sheet);
+  const share = useAction([], async (note: Sharable) => {
+    const [result] = await shareDrafts([note]);
+    if (result?.outcome === 'changedElsewhere') return toast(t('notSharedToast'));
+    toast(t(result?.outcome === 'stored' ? 'sharedToast' : 'alreadySharedToast', { name: note.firstName }));
+    onShared?.();
+  });
   return {
-    confirm: (note) =>
-      askFirst({
-        title: t('shareTitle', { name }),
-        message: [...warningsFor(note), t('shareBody')].join('\n\n'),
+    busy: share.isPending,
+    async ask(note) {
+      const warnings = warningsFor(note).map((warning) => `• ${warning}`);
+      const agreed = await askFirst({
+        title: t('shareTitle', { name: note.firstName }),
+        message: [...warnings, ...(warnings.length > 0 ? [editorText('adviceOnly')] : []), t('shareBody')].join('\n\n'),
         confirmLabel: t('share'),
         destructive: false,
-      }),
-    announce: () => toast(t('sharedToast', { name })),
+      });
+      if (agreed) share.mutate(note);
+    },
   };
 }

@@ -10,6 +10,7 @@ import { Row } from '@/components/Stack';
 import { Loaded, shownData } from '@/components/states';
 import { useAction } from '@/components/useAction';
 import { Words } from '@/components/Words';
+import { EventRoundButton } from '@/round/EventRoundButton';
 import { useMe } from '@/session/useMe';
 import { AttendanceCard } from './AttendanceCard';
 import { mayChange, seesAttendance, squadNames } from './describe';
@@ -60,6 +61,7 @@ function EventBody({ event }: { event: ClubEvent }): ReactElement {
       )}
       <EventFacts event={event} />
       {cards}
+      <EventRoundButton event={event} />
       {seesAttendance(event, me) && (
         <>
           <Words kind="heading">{t('attendance')}</Words>

@@ -1,0 +1,28 @@
+import { defineText } from '@/text/defineText';
+
+export const { useText: useCoverageText } = defineText('coverage', {
+  player: 'Player',
+  players: 'Players',
+  overline: 'Coaching feedback',
+  choosePlayer: 'Child or squad',
+  allSquads: 'All squads',
+  noChildren: 'No child is linked to you yet',
+  noChildrenHint: 'Ask a club admin to link your child to your account.',
+  noSquads: 'No squads yet',
+  noSquadsHint: 'Players appear here once a club admin has set up a squad for you.',
+  noSquadsAdminHint: 'Add a squad under People.',
+  noPlayers: 'No players in this squad',
+  noPlayersHint: 'A club admin adds players under People.',
+  order: 'Longest without feedback first',
+  never: 'No feedback yet',
+  today: 'Last note today',
+  daysAgo_one: 'Last note yesterday',
+  daysAgo_other: 'Last note {{count}} days ago',
+  read: 'Read',
+  unread: 'Not read yet',
+  drafts_one: 'Draft',
+  drafts_other: '{{count}} drafts',
+  covered: '{{covered}} of {{players}} had a note in the last {{weeks}} weeks',
+  neverWritten: '{{count}} with no note yet',
+  readOf: '{{read}} of {{written}} last notes read',
+});

@@ -1,0 +1,63 @@
+import type { AgeStage } from '@academy/contract/ageStage';
+import type { CoachedPlayer } from '@academy/contract/coaching';
+import type { Feedback, FeedbackContent } from '@academy/contract/feedback';
+import type { SeenDraft } from './draftSync';
+import { keepDraft, markKeptDraft, type KeptDraft, type KeptDrafts } from './keptDrafts';
+import { saysTheSame, tidied } from './noteContent';
+
+/** One note being written: what this device holds, over what the server holds, over a blank. */
+export interface Draft extends SeenDraft {
+  stage: AgeStage;
+  kept: KeptDraft | undefined;
+  saved: Feedback | undefined;
+  /** Another device's version, until the coach chooses between the two. */
+  rival: Feedback | undefined;
+  change(fields: Partial<FeedbackContent>): void;
+}
+
+export function draftOf(
+  player: CoachedPlayer,
+  key: string,
+  keptDrafts: KeptDrafts,
+  blank: FeedbackContent,
+  saved = player.drafts.find(({ draftKey }) => draftKey === key),
+): Draft {
+  const kept = keptDrafts[key];
+  const values = kept?.values ?? (saved ? tidied(saved) : blank);
+  const baseRevision = kept?.baseRevision ?? saved?.revision ?? 0;
+  const isCorrection = saved?.visibility === 'shared';
+  const isOvertaken = !!kept?.held && !!saved && saved.revision > baseRevision && !saysTheSame(values, saved);
+  return {
+    key,
+    childId: player.id,
+    stage: saved?.stage ?? player.stage,
+    values,
+    baseRevision,
+    kept,
+    saved,
+    rival: isOvertaken ? saved : undefined,
+    change(fields) {
+      const changed = { ...values, ...fields };
+      keepDraft(
+        key,
+        !saved && JSON.stringify(changed) === JSON.stringify(blank) ? null : changed,
+        player.id,
+        baseRevision,
+      );
+      if (isCorrection || (kept?.held && !saved)) markKeptDraft(key, { held: isCorrection ? 'correction' : undefined });
+    },
+  };
+}
+
+/** The keys of a player's unshared notes, on the device or the server. */
+export function unfinishedKeys(player: CoachedPlayer, keptDrafts: KeptDrafts): string[] {
+  const kept = Object.entries(keptDrafts).filter(
+    ([, { childId, held }]) => childId === player.id && held !== 'correction',
+  );
+  return [...new Set([...kept.map(([key]) => key), ...player.drafts.map(({ draftKey }) => draftKey)])];
+}
+
+/** A note that the server has never had is in no list, so "Write feedback" goes back to it. */
+export function unlistedKey(player: CoachedPlayer, keptDrafts: KeptDrafts): string | undefined {
+  return unfinishedKeys(player, keptDrafts).find((key) => !player.drafts.some(({ draftKey }) => draftKey === key));
+}

@@ -1,0 +1,97 @@
+import type { CoachedPlayer, RecentEvent, SquadSheet } from '@academy/contract/coaching';
+import type { Feedback } from '@academy/contract/feedback';
+import { useQueries, useQuery, type Query } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { queryClient } from '@/api/cache';
+import { api } from '@/api/client';
+import { shownData, type Loadable } from '@/components/states';
+import { useMe } from '@/session/useMe';
+import { dropDraftsAbout, readKeptDrafts } from './keptDrafts';
+
+const SHEETS = ['feedback', 'sheet'] as const;
+
+function sheetQuery(squadId: string): { queryKey: unknown[]; queryFn(): Promise<SquadSheet> } {
+  return {
+    queryKey: [...SHEETS, squadId],
+    queryFn: () => api.get<SquadSheet>(`/squads/${encodeURIComponent(squadId)}/sheet`),
+  };
+}
+
+export function useSquadSheet(squadId: string): Loadable<SquadSheet> {
+  return useQuery(sheetQuery(squadId));
+}
+
+/** Every squad that the user writes to. Using this is what puts them on the device for a pitch with no signal. */
+export function useCoachedSheets(): Loadable<SquadSheet[]> & { data: SquadSheet[]; isSettled: boolean } {
+  const me = useMe();
+  const queries = useQueries({ queries: (me.role === 'coach' ? me.coachedSquadIds : []).map(sheetQuery) });
+  const data = queries.flatMap((query) => shownData(query) ?? []);
+  const isSettled = queries.every((query) => query.isSuccess && !query.isFetching);
+  const isFresh = queries.length > 0 && isSettled && queries.every((query) => query.isFetchedAfterMount);
+  const coachedIds = isFresh ? data.flatMap(({ players }) => players.map(({ id }) => id)).join() : '';
+  // A former coach loses sight of a child, and that includes what they had begun to type.
+  useEffect(() => {
+    if (!coachedIds) return;
+    const gone = Object.values(readKeptDrafts()).filter(({ childId }) => !coachedIds.includes(childId));
+    if (gone.length > 0) dropDraftsAbout(gone.map(({ childId }) => childId));
+  }, [coachedIds]);
+  return {
+    data,
+    isSettled,
+    error: queries.find((query) => query.error)?.error ?? null,
+    dataUpdatedAt: Math.min(...queries.map((query) => query.dataUpdatedAt)),
+    refetch: () => Promise.all(queries.map((query) => query.refetch())),
+  };
+}
+
+function changePlayer(childId: string, change: (player: CoachedPlayer) => CoachedPlayer): void {
+  for (const { queryKey, state } of queryClient.getQueryCache().findAll({ queryKey: SHEETS })) {
+    const sheet = state.data as SquadSheet | undefined;
+    if (!sheet?.players.some(({ id }) => id === childId)) continue;
+    const players = sheet.players.map((player) => (player.id === childId ? change(player) : player));
+    queryClient.setQueryData(queryKey, { ...sheet, players }, { updatedAt: state.dataUpdatedAt });
+    // An answer already on its way may be older than this change.
+    if (state.fetchStatus === 'fetching') void queryClient.invalidateQueries({ queryKey });
+  }
+}
+
+export function forgetDraft({ id, childId }: Feedback): void {
+  changePlayer(childId, (player) => ({ ...player, drafts: player.drafts.filter((draft) => draft.id !== id) }));
+}
+
+/** Puts the server's copy on the sheet at once, since the signal may not last for a refetch. */
+export function rememberNote(note: Feedback): void {
+  changePlayer(note.childId, (player) => {
+    const drafts = player.drafts.filter(({ draftKey }) => draftKey !== note.draftKey);
+    if (note.visibility === 'draft') return { ...player, drafts: [note, ...drafts] };
+    const lastNote = player.lastNote && player.lastNote.datedAt > note.datedAt ? player.lastNote : note;
+    return {
+      ...player,
+      drafts,
+      lastNote,
+      lastSharedAt: lastNote.sharedAt,
+      sharedKeys: [...player.sharedKeys, note.draftKey],
+    };
+  });
+}
+
+/** After a draft is saved the sheets are right already, but the other lists of notes are not. */
+export function refreshOtherLists(): void {
+  const predicate = ({ queryKey }: Query): boolean => ![SHEETS[1], 'phrases'].includes(queryKey[1] as string);
+  void queryClient.invalidateQueries({ queryKey: ['feedback'], predicate });
+}
+
+/** The events that have started, latest first, and the coming ones, soonest first. */
+export function splitEvents({ events }: SquadSheet, now: number): Record<'past' | 'coming', RecentEvent[]> {
+  const past = events.filter(({ startAt }) => Date.parse(startAt) <= now);
+  return { past, coming: events.filter((event) => !past.includes(event)).reverse() };
+}
+
+export function findPlayer(
+  sheets: SquadSheet[],
+  childId: string,
+): { sheet: SquadSheet; player: CoachedPlayer } | undefined {
+  return sheets.flatMap((sheet) =>
+    sheet.players.filter(({ id }) => id === childId).map((player) => ({ sheet, player })),
+  )[0];
+}

@@ -1,0 +1,75 @@
+import type { CoachedPlayer, RecentEvent, SquadSheet } from '@academy/contract/coaching';
+import type { FeedbackContent } from '@academy/contract/feedback';
+import { draftOf, unfinishedKeys, type Draft } from '@/feedback/drafts';
+import type { KeptDrafts } from '@/feedback/keptDrafts';
+import { BLANK_NOTE, isBlank, isComplete } from '@/feedback/noteContent';
+import type { Standing } from '@/schedule/looks';
+
+export interface Step {
+  player: CoachedPlayer;
+  draft: Draft;
+  state: 'blank' | 'unfinished' | 'ready' | 'shared';
+  /** Only in a round for an event. */
+  standing?: Standing;
+}
+
+/** A round is for an event, or else for the club's day, when it needs a title. */
+export type Occasion = { event: RecentEvent } | { event?: undefined; day: string; title: string };
+
+const STANDINGS: (Standing | undefined)[] = ['going', 'unanswered', 'not_going'];
+
+export function keyPrefix(event: RecentEvent | undefined): string {
+  return event ? `event:${event.id}:` : 'squad:';
+}
+
+/** Every device works out the same key, which is what makes a round resume anywhere and share once. */
+function keyFor(player: CoachedPlayer, occasion: Occasion, kept: KeptDrafts): string {
+  const prefix = keyPrefix(occasion.event);
+  if (occasion.event) return `${prefix}${player.id}`;
+  return unfinishedKeys(player, kept).find((key) => key.startsWith(prefix)) ?? `${prefix}${occasion.day}:${player.id}`;
+}
+
+function blankFor(occasion: Occasion): FeedbackContent {
+  if (!occasion.event) return { ...BLANK_NOTE, type: 'one_to_one', title: occasion.title };
+  const { id, kind, title } = occasion.event;
+  return { ...BLANK_NOTE, type: kind === 'training' ? 'reflection' : 'match_review', eventId: id, title };
+}
+
+function standingOf({ id }: CoachedPlayer, { goingIds, notGoingIds }: RecentEvent): Standing {
+  if (goingIds.includes(id)) return 'going';
+  return notGoingIds.includes(id) ? 'not_going' : 'unanswered';
+}
+
+function stateOf(player: CoachedPlayer, { key, values, rival, kept }: Draft): Step['state'] {
+  if (player.sharedKeys.includes(key)) return 'shared';
+  if (isBlank(values)) return 'blank';
+  return isComplete(values) && !rival && !kept?.refusal ? 'ready' : 'unfinished';
+}
+
+/** For an event, those who were Going come first, by name. Otherwise the sheet's order stands. */
+export function stepsOf(sheet: SquadSheet, occasion: Occasion, kept: KeptDrafts): Step[] {
+  const blank = blankFor(occasion);
+  const steps = sheet.players.map((player) => {
+    const draft = draftOf(player, keyFor(player, occasion, kept), kept, blank);
+    return {
+      player,
+      draft,
+      state: stateOf(player, draft),
+      standing: occasion.event && standingOf(player, occasion.event),
+    };
+  });
+  if (!occasion.event) return steps;
+  return steps.sort(
+    (first, second) =>
+      STANDINGS.indexOf(first.standing) - STANDINGS.indexOf(second.standing) ||
+      first.player.firstName.localeCompare(second.player.firstName),
+  );
+}
+
+export function isDone({ state }: Step): boolean {
+  return state === 'ready' || state === 'shared';
+}
+
+export function isWaiting({ state }: Step): boolean {
+  return state === 'ready' || state === 'unfinished';
+}

@@ -1,46 +1,68 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { hash } from 'node:crypto';
+import { cpSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, resolve } from 'node:path';
-import { brotliCompressSync, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+
+const require = createRequire(import.meta.url);
+const { sourceHash } = require('../frontend/sourceHash.js') as { sourceHash: () => string };
 
 const WEB = 'dist/web';
 const STAMP = 'dist/web.stamp';
-const WEB_SOURCES = ['contract/src', 'frontend/app', 'frontend/src', 'frontend/public'];
-const WEB_SETTINGS = ['package-lock.json', 'frontend/app.config.ts', 'frontend/index.ts', 'frontend/metro.config.js'];
+const EXPORTED = resolve('frontend/dist');
+const SCRIPTS = join(EXPORTED, '_expo/static/js/web');
+const FINGERPRINT = /[0-9a-f]{32}/;
 
-function filesUnder(folder: string): string[] {
-  return readdirSync(folder, { recursive: true, encoding: 'utf8' })
-    .map((name) => join(folder, name))
-    .filter((path) => statSync(path).isFile())
-    .sort();
+function exportApp(): void {
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', '--platform', 'web'], {
+    cwd: 'frontend',
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
 }
 
-/** `quick` skips compression, which a test run does not need. */
-export async function buildWeb(quick: boolean): Promise<void> {
-  const sources = [...WEB_SOURCES.flatMap(filesUnder), ...WEB_SETTINGS].map(
-    (path) => path + readFileSync(path, 'utf8'),
-  );
-  const stamp = hash('sha256', quick + sources.join());
-  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === stamp) return;
+/**
+ * Expo's fingerprints leave out module numbers and the names of other scripts, so a changed script can keep its name.
+ * Browsers cache scripts for good, so each is renamed after the whole build.
+ */
+function renameScripts(): void {
+  const names = readdirSync(SCRIPTS);
+  const build = hash('md5', names.map((name) => readFileSync(join(SCRIPTS, name), 'utf8')).join());
+  const renamed = (text: string): string =>
+    names.reduce((result, name) => result.replaceAll(name, name.replace(FINGERPRINT, hash('md5', name + build))), text);
+  for (const path of [...names.map((name) => join(SCRIPTS, name)), join(EXPORTED, 'index.html')]) {
+    const text = readFileSync(path, 'utf8');
+    rmSync(path);
+    writeFileSync(renamed(path), renamed(text));
+  }
+}
 
-  const exported = resolve('frontend/dist');
-  execFileSync(
-    process.execPath,
-    [createRequire(import.meta.url).resolve('expo/bin/cli'), 'export', '--platform', 'web'],
-    {
-      cwd: 'frontend',
-      stdio: ['ignore', 'ignore', 'inherit'],
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    },
+async function compress(): Promise<void> {
+  const names = readdirSync(EXPORTED, { recursive: true, encoding: 'utf8' });
+  await Promise.all(
+    names
+      .filter((name) => FINGERPRINT.test(name) && /\.(js|ttf)$/.test(name))
+      .map(async (name) => {
+        const path = join(EXPORTED, name);
+        const bytes = readFileSync(path);
+        writeFileSync(`${path}.br`, await promisify(brotliCompress)(bytes));
+        writeFileSync(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+      }),
   );
+}
+
+async function writeServiceWorker(): Promise<void> {
   const { generateSW } = await import('workbox-build');
   await generateSW({
-    globDirectory: exported,
-    globPatterns: ['**/*.{html,js,ttf,png,ico}'],
+    globDirectory: EXPORTED,
+    globPatterns: ['**/*.{html,js,ttf,ico}'],
     globIgnores: [],
-    swDest: join(exported, 'service-worker.js'),
+    swDest: join(EXPORTED, 'service-worker.js'),
+    // These come from the browser's own cache, where the page has just put them, and are not downloaded again.
+    dontCacheBustURLsMatching: FINGERPRINT,
+    inlineWorkboxRuntime: true,
     maximumFileSizeToCacheInBytes: 8_000_000,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/api\//],
@@ -48,14 +70,18 @@ export async function buildWeb(quick: boolean): Promise<void> {
     skipWaiting: true,
     sourcemap: false,
   });
-  for (const path of filesUnder(exported).filter(
-    (file) => !quick && /\.(js|ttf)$/.test(file) && !file.endsWith('service-worker.js'),
-  )) {
-    writeFileSync(`${path}.br`, brotliCompressSync(readFileSync(path)));
-    writeFileSync(`${path}.gz`, gzipSync(readFileSync(path)));
-  }
+}
+
+/** `quick` skips compression, which a test run does not need. */
+export async function buildWeb(quick: boolean): Promise<void> {
+  const stamp = `${sourceHash()} ${quick}`;
+  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === stamp) return;
+
+  exportApp();
+  renameScripts();
+  await Promise.all([writeServiceWorker(), quick || compress()]);
   // Older fingerprinted files stay, for tabs that are still open.
-  cpSync(exported, WEB, { recursive: true });
-  rmSync(exported, { recursive: true });
+  cpSync(EXPORTED, WEB, { recursive: true });
+  rmSync(EXPORTED, { recursive: true });
   writeFileSync(STAMP, stamp);
 }

@@ -1,5 +1,5 @@
 import type { Topic } from '@academy/contract/pushes';
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryClient, type QueryFilters } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { onSignOut } from '@/session/store';
 import { useReachability } from './reachability';
@@ -22,14 +22,22 @@ export function onTopicRefreshed(listener: (topic: Topic) => void): () => void {
   return () => void listeners.delete(listener);
 }
 
+export function tellTopicListeners(topics: Topic[]): void {
+  for (const topic of topics) for (const listener of listeners) listener(topic);
+}
+
+export function queriesOf(topics: Topic[]): QueryFilters {
+  return { predicate: ({ queryKey }) => topics.includes(queryKey[0] as Topic) };
+}
+
 /** Refetches what is on screen for these topics. After a change of `access`, what is off screen is dropped too. */
 export async function refreshTopics(...topics: Topic[]): Promise<void> {
-  for (const topic of topics) for (const listener of listeners) listener(topic);
+  tellTopicListeners(topics);
   if (topics.includes('access')) {
     queryClient.removeQueries({ type: 'inactive' });
     return queryClient.invalidateQueries();
   }
-  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => topics.includes(queryKey[0] as Topic) });
+  return queryClient.invalidateQueries(queriesOf(topics));
 }
 
 onSignOut(() => queryClient.clear());

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@academy/contract/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { BUILD } from '@/device/build';
 import { storage } from '@/device/storage';
 import { useSession } from '@/session/store';
 import { refusalOf } from './failures';
@@ -19,7 +20,8 @@ export function offlineCacheOf(userId: string): Omit<PersistQueryClientOptions, 
       storage: { ...storage, setItem },
       throttleTime: 250,
     }),
-    buster: userId,
+    // Another build's answers may lack fields that this build's screens read.
+    buster: `${userId} ${BUILD}`,
     maxAge: 30 * DAY_MS,
     // By default a failed refetch would drop the last good copy, just when it is needed.
     dehydrateOptions: {

@@ -1,6 +1,9 @@
 import { CODE_LIFE_MIN, codeAnswer, codeRequest, passwordAnswer } from '@academy/contract/auth';
 import type { ReactElement, ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
 import { Button } from '@/components/Button';
+import type { FieldProps } from '@/components/forms/Labelled';
 import { useEditor } from '@/components/forms/useEditor';
 import { Column } from '@/components/Stack';
 import { Words } from '@/components/Words';
@@ -29,6 +32,19 @@ function StepHeading({ title, hint }: { title: string; hint: string }): ReactEle
   );
 }
 
+type EmailPromptProps<Values extends FieldValues> = Omit<FieldProps<Values>, 'label'> & TextInputProps;
+
+/** How both ways of signing in begin. */
+function EmailPrompt<Values extends FieldValues>(field: EmailPromptProps<Values>): ReactElement {
+  const t = useAuthText();
+  return (
+    <>
+      <StepHeading title={t('signIn')} hint={t('signInHint')} />
+      <EmailField label={t('email')} {...field} />
+    </>
+  );
+}
+
 export function EmailStep({ email, keepToggle, goTo }: StepProps): ReactElement {
   const t = useAuthText();
   const editor = useEditor({
@@ -38,14 +54,7 @@ export function EmailStep({ email, keepToggle, goTo }: StepProps): ReactElement 
   });
   return (
     <>
-      <StepHeading title={t('signIn')} hint={t('signInHint')} />
-      <EmailField
-        control={editor.control}
-        name="email"
-        label={t('email')}
-        enterKeyHint="send"
-        onSubmitEditing={editor.submit}
-      />
+      <EmailPrompt control={editor.control} name="email" enterKeyHint="send" onSubmitEditing={editor.submit} />
       {keepToggle}
       <Submit testID="send-code" editor={editor} label={t('sendCode')} />
       <Button
@@ -89,11 +98,9 @@ export function PasswordStep({ email, keep, keepToggle, goTo }: StepProps): Reac
   });
   return (
     <>
-      <StepHeading title={t('signIn')} hint={t('signInHint')} />
-      <EmailField
+      <EmailPrompt
         control={editor.control}
         name="email"
-        label={t('email')}
         enterKeyHint="next"
         onSubmitEditing={() => editor.form.setFocus('password')}
       />

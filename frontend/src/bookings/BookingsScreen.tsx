@@ -1,7 +1,6 @@
-import type { BookableSession, Booking } from '@academy/contract/bookings';
+import type { Booking } from '@academy/contract/bookings';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { usePaged } from '@/api/usePaged';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chips } from '@/components/Chips';
@@ -11,6 +10,7 @@ import { Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
 import { useMe } from '@/session/useMe';
 import { CancelBookingButton, Standing, WhenAndWhere } from './parts';
+import { useBookingLists } from './queries';
 import { SessionCard } from './SessionCard';
 import { useBookingsText } from './text';
 
@@ -35,9 +35,7 @@ export function BookingsScreen(): ReactElement {
   const runsClub = me.role === 'admin';
   const isGuardian = me.children.length > 0;
   const [view, setView] = useState<(typeof VIEWS)[number]>('sessions');
-  // Both load with the tab, so both are there offline.
-  const sessions = usePaged<BookableSession>('bookings', '/sessions');
-  const bookings = usePaged<Booking>('bookings', '/bookings', { mine: true }, isGuardian);
+  const { sessions, bookings } = useBookingLists();
 
   const switcher = isGuardian && (
     <Chips

@@ -15,6 +15,7 @@ import { OwedTwoStepScreen } from '@/security/OwedTwoStepScreen';
 import { useFirstRun } from '@/session/firstRun';
 import { updateMe, useSession } from '@/session/store';
 import { MeContext } from '@/session/useMe';
+import { OfflineCopies } from './OfflineCopies';
 import { SideRail } from './SideRail';
 
 function ClubFrame(): ReactElement {
@@ -33,6 +34,7 @@ function ClubFrame(): ReactElement {
       </View>
       {!welcomed && pathname !== '/welcome' && <Redirect href="/welcome" />}
       <ClubSync />
+      <OfflineCopies />
       <QuestionHost />
     </View>
   );

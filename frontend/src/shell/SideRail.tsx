@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Medallion } from '@/components/Badges';
@@ -7,14 +7,10 @@ import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import { corner, palette, space, widths } from '@/components/theme';
 import { Words } from '@/components/Words';
+import { openPath } from '@/push/openPath';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
-import { destinationsFor, type Destination } from './destinations';
-
-function open({ tab, path }: Destination): void {
-  if (tab && router.canDismiss()) router.dismissTo(path);
-  else router.navigate(path);
-}
+import { destinationsFor } from './destinations';
 
 export function SideRail(): ReactElement {
   const t = useCommonText();
@@ -36,8 +32,7 @@ export function SideRail(): ReactElement {
           </Words>
         </Column>
       </Row>
-      {destinationsFor(me.role).map((destination) => {
-        const { name, path, icon } = destination;
+      {destinationsFor(me.role).map(({ name, path, icon }) => {
         const current = pathname === path || pathname.startsWith(`${path}/`);
         const ink = current ? palette.text : palette.onNavyQuiet;
         return (
@@ -46,7 +41,7 @@ export function SideRail(): ReactElement {
             testID={`rail-${name}`}
             aria-label={t(name)}
             aria-current={current}
-            onPress={() => open(destination)}
+            onPress={() => openPath(path)}
             style={[styles.item, current && styles.current]}
           >
             <Icon name={icon} color={ink} />

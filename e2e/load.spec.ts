@@ -7,18 +7,6 @@ const ROUTED_APP = /qualified-entry-.*\.js$/;
 const savedQueries = (page) => page.evaluate(() => sessionStorage.getItem('REACT_QUERY_OFFLINE_CACHE'));
 const publish = (admin, title) => admin.post('/posts', { type: 'news', title, body: 'Text', audience: { all: true } });
 
-async function signIn(page, user) {
-  await page.getByTestId('use-password').click();
-  await page.getByTestId('field-email').fill(user.email);
-  await page.getByTestId('field-password').fill('orange goalposts at dusk');
-  await page.getByTestId('sign-in').click();
-}
-
-async function withPassword(user) {
-  expect((await user.put('/auth/password', { password: 'orange goalposts at dusk' })).status).toBeLessThan(300);
-  return user;
-}
-
 test('the sign-in takes one script within its budget, and the rest comes while the user types', async ({ open }) => {
   const page = await open(null, '/api/health', { serviceWorkers: 'allow' });
   const scripts = [];
@@ -70,15 +58,19 @@ test('answers that another build saved are dropped, and drafts are not', async (
   expect(await page.evaluate(() => sessionStorage.getItem('feedback-drafts'))).toBe(drafts);
 });
 
-test('a sign-in page from before an upgrade reloads once and carries on', async ({ cast, open }) => {
-  const parent = await withPassword(cast.parent);
+test('a sign-in page from before an upgrade reloads once and carries on', async ({ club, cast, open }) => {
   const page = await open(null);
   await page.route(ROUTED_APP, (route) => route.fulfill({ status: 404 }));
   await page.route(
     (url) => url.pathname === '/sign-in',
     (route) => page.unroute(ROUTED_APP).then(() => route.continue()),
   );
-  await signIn(page, parent);
+  await page.getByTestId('field-email').fill(cast.parent.email);
+  await page.getByTestId('send-code').click();
+  const sent = () => club.emails.find(({ to, subject }) => to === cast.parent.email && /code/.test(subject));
+  await expect.poll(sent).toBeDefined();
+  await page.getByTestId('field-code').fill(/\d{6}/.exec(sent().text)[0]);
+  await page.getByTestId('sign-in').click();
   await expect(page.getByTestId('allow-notifications')).toBeVisible();
 });
 
@@ -94,4 +86,41 @@ test('a script that stays missing is reported, with no loop of reloads', async (
   await page.unroute(ROUTED_APP);
   await page.getByTestId('retry').click();
   await expect(shown(page, 'No posts yet.')).toBeVisible();
+});
+
+test('pushes that come together cause one refetch, of the first page once the reader has stopped', async ({
+  cast,
+  open,
+}) => {
+  for (let number = 1; number <= 30; number++) await publish(cast.admin, `Post ${number}`);
+  const page = await open(cast.parent, '/api/health');
+  await page.clock.install();
+  const frames = [];
+  page.on('websocket', (socket) => socket.on('framereceived', ({ payload }) => frames.push(String(payload))));
+  await page.goto('/');
+  await page.getByTestId('feed').waitFor();
+  await expect(async () => {
+    await page.getByTestId('feed').evaluate((list) => (list.scrollTop = list.scrollHeight));
+    await expect(shown(page, /^Post 1$/)).toBeVisible({ timeout: 500 });
+  }).toPass();
+  const refetches = [];
+  page.on('request', (request) => request.url().includes('/api/posts') && refetches.push(request.url()));
+  await expect.poll(() => frames.some((frame) => frame.startsWith('40'))).toBe(true);
+
+  await publish(cast.admin, 'While reading');
+  await expect.poll(() => refetches.length).toBe(2);
+  await expect(shown(page, /^Post 1$/)).toBeVisible();
+
+  await page.getByTestId('feed').evaluate((list) => (list.scrollTop = 0));
+  await expect(shown(page, /^While reading$/).first()).toBeInViewport();
+  refetches.length = 0;
+  frames.length = 0;
+  // Moves the date on without running timers, which would drop the socket, and then holds the timers.
+  await page.clock.setSystemTime(Date.now() + 10 * 60_000);
+  await page.clock.pauseAt(Date.now() + 10 * 60_000 + 5000);
+  for (const title of ['One', 'Two', 'Three']) await publish(cast.admin, title);
+  await expect.poll(() => frames.filter((frame) => frame.includes('"push"')).length).toBe(3);
+  await page.clock.resume();
+  await expect(page.getByTestId('feed').getByText('Three', { exact: true })).toBeVisible();
+  expect(refetches).toEqual([expect.not.stringContaining('cursor')]);
 });

@@ -8,11 +8,11 @@ const FILES = ['../package-lock.json', 'app.config.ts', 'babel.config.js', 'inde
 /** Changes whenever anything that goes into the app does. */
 function sourceHash() {
   const names = FOLDERS.flatMap((folder) =>
-    readdirSync(join(__dirname, folder), { recursive: true }).map((name) => join(folder, name)),
+    readdirSync(join(module.path, folder), { recursive: true }).map((name) => join(folder, name)),
   );
   const sources = [...names.sort(), ...FILES]
-    .filter((name) => statSync(join(__dirname, name)).isFile())
-    .map((name) => name + readFileSync(join(__dirname, name), 'utf8'));
+    .filter((name) => statSync(join(module.path, name)).isFile())
+    .map((name) => name + readFileSync(join(module.path, name), 'utf8'));
   return hash('md5', sources.join());
 }
 

@@ -1,5 +1,6 @@
 import type { Push } from '@academy/contract/pushes';
-import { queryClient, refreshTopics } from '@/api/cache';
+import { queryClient } from '@/api/cache';
+import { refreshAfterPush } from '@/api/pushRefresh';
 import { reportCrash } from '@/device/crashReports';
 import { notices } from '@/device/notices';
 import { onWipe } from '@/session/store';
@@ -17,7 +18,7 @@ async function handleArrived(): Promise<void> {
   if (batch.length === 0) return;
   const alerts = batch.filter((push) => push.alert);
   arrived = [];
-  void refreshTopics(...new Set(batch.map((push) => push.topic)));
+  refreshAfterPush(...new Set(batch.map((push) => push.topic)));
   if (alerts.length > 0) void queryClient.invalidateQueries({ queryKey: ALERTS_KEY });
   // A later alert about the same thing replaces the earlier one.
   for (const alert of alerts) await notices.show(`push:${alert.subjectId ?? alert.id}`, alert).catch(reportCrash);

@@ -9,7 +9,7 @@ const EVERYDAY_NAMES = new Set(
 const STARTS_SENTENCE = /(?:^|[.!?:\n])[\s"“‘(•–-]*$/;
 /** What follows a person at the start of a sentence, and does not follow "Mark", "Hope" or "Will" as words. */
 const ACTS_AS_PERSON =
-  /^(?:['’]s\b|,? and (?:you|I|\p{Lu})| (?:\p{Ll}{2,}ed|was|is|has|had|said|gave|ran|got|set|made|found|won|took|saw|told|put|hit|went|came|fell|kept|lost|sent|did|could|needs)\b)/u;
+  /^(?:['’]s\b|,? and (?:you|I|\p{Lu})| (?:\p{Ll}+[^e\s]ed|agreed|was|is|has|had|said|gave|ran|got|set|made|found|won|took|saw|told|put|hit|went|came|fell|kept|lost|sent|did|could|needs)\b)/u;
 const DATE_LEAD = /(?:\b(?:in|since|until|by|last|next|this|early|late|of|on|before)|\d(?:st|nd|rd|th)?) $/i;
 const CALENDAR_NAMES = new Set(['april', 'may', 'june', 'august', 'summer', 'autumn', 'winter']);
 

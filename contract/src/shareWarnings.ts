@@ -31,10 +31,10 @@ const OTHERS =
 
 const COMPARES_OR_LABELS = anyOf(
   `(?:(?<!rather )than|unlike|compared (?:to|with)|as (?!well|soon)\\w+ as) ${OTHERS}`,
-  '(?:best|worst|weakest|strongest|fastest|slowest|quickest|top|star) (?:player|defender|midfielder|striker|(?:goal)?keeper|(?:in|on|of) (?:the|our) (?:team|squad|group))',
+  '(?<!their )(?:best|worst|weakest|strongest|fastest|slowest|quickest|top|star) (?:player|defender|midfielder|striker|(?:goal)?keeper|(?:in|on|of) (?:the|our) (?:team|squad|group))',
   'lazy|useless|hopeless|stupid|clumsy|selfish|naughty|pathetic|talented|genius|prodigy|superstar|troublemaker|cry-?baby',
   'gifted(?! (?:the|them|us|a|an|it|away|possession)\\b)|ball[- ]hog|show-off|weak(?:est)? link|liability|wimp|coward',
-  `(?:ahead of|behind|keep up with|catch up with|be (?:more )?like) (?:the rest|the others|your (?:peers|brother|sister))`,
+  `(?:ahead of|behind|keep up with|catch up with|be (?:more )?like) (?:the rest(?! of the (?:defence|line|back))|the others|your (?:peers|brother|sister))`,
   'the next (?:messi|ronaldo|kane|haaland|mbapp[eé]|bellingham)|the only one who',
   'natural talent|born (?:footballer|winner|leader)|a natural(?= *(?:[.,!\\n]|$))',
 );
@@ -43,7 +43,7 @@ const COMMENTS_ON_BODY = anyOf(
   'fat|chubby|plump|skinny|obese|unfit|your (?:belly|tummy is|figure|build)|on a diet|eat less|overweight|underweight|podgy|scrawny|lanky|stocky|puberty|physique|out of shape',
   '(?:lose|losing|lost|gain|gaining|gained|put on|putting on) (?:some |a bit of |a little )?weight',
   '(?:big|small|tall|short|heavy) for (?:your|his|her|their) age|your (?:height|size)(?! \\d)|bulk up|slim down',
-  "(?:you are|you['’]re|s?he is|s?he['’]s) (?:(?:a bit|too|very|so|quite) )?(?:small|short|tall|big|heavy|thin|tiny)(?! (?:of|on|with|in|at)\\b)",
+  "(?:you are|you['’]re|s?he is|s?he['’]s) (?:(?:a bit|too|very|so|quite) )?(?:small|short|tall|big|heavy|thin|tiny)(?= *(?:[.,!\\n]|$|(?:and|but|so|for|to|enough)\\b))",
 );
 
 /** The most words in one sentence that a child of the stage follows with ease. */

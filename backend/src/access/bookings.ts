@@ -21,10 +21,9 @@ export function bookingsSeenBy(viewer: Viewer): Expression<SqlBool> {
 /** A condition on `sessions`. A family keeps sight of one that it has booked, even after a change of squad. */
 export function sessionsSeenBy(viewer: Viewer): Expression<SqlBool> {
   if (viewer.role === 'admin') return sql`1 = 1`;
-  return sql`(sessions."allSquads" = 1
-    or exists (select 1 from "sessionSquads" where "sessionId" = sessions.id and ${among('squadId', followedSquadIds(viewer))})
-    or exists (select 1 from bookings
-      where "sessionId" = sessions.id and bookings.status <> 'cancelled' and ${ofOwnChildren(viewer)}))`;
+  return sql`sessions.id in (select id from sessions where "allSquads" = 1
+    union all select "sessionId" from "sessionSquads" where ${among('squadId', followedSquadIds(viewer))}
+    union all select "sessionId" from bookings where bookings.status <> 'cancelled' and ${ofOwnChildren(viewer)})`;
 }
 
 export async function assertBooksFor(

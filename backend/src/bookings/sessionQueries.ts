@@ -3,7 +3,7 @@ import type { PageQuery, Paged } from '@academy/contract/http';
 import { sessionsSeenBy } from '../access/bookings';
 import { isGuardianOf } from '../access/standing';
 import type { Viewer } from '../access/viewer';
-import { among, groupBy, pastCursor, toPage } from '../db/queries';
+import { among, endsAfter, groupBy, pastCursor, toPage } from '../db/queries';
 import type { Tables } from '../db/tables';
 import { stamp, type Context } from '../platform/context';
 import { found } from '../platform/refusals';
@@ -45,7 +45,7 @@ export async function listSessions(ctx: Context, viewer: Viewer, query: PageQuer
     .selectFrom('sessions')
     .selectAll()
     .where(sessionsSeenBy(viewer))
-    .where('endAt', '>', stamp(ctx))
+    .where(endsAfter('sessions', stamp(ctx)))
     .where(pastCursor(query.cursor, 'asc', { startAt: 'text', id: 'text' }))
     .orderBy('startAt')
     .orderBy('id')

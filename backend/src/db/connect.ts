@@ -1,13 +1,21 @@
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../platform/config';
+import { reusingStatements } from './statements';
 import type { Tables } from './tables';
 
 export const DATABASE_FILE = 'club.sqlite';
+
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  'secure_delete = ON',
+  'temp_store = MEMORY',
+];
 
 export interface Connection {
   db: Kysely<Tables>;
@@ -17,12 +25,8 @@ export interface Connection {
 
 export function openSqlite(file: string): Connection {
   const sqlite = new Sqlite(file);
-  for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) {
-    sqlite.pragma(pragma);
-  }
-  const statements = new LRUCache<string, Sqlite.Statement>({ max: 1000, memoMethod: (sql) => sqlite.prepare(sql) });
-  const database = { prepare: (sql: string) => statements.memo(sql), close: () => void sqlite.close() };
-  return { db: new Kysely({ dialect: new SqliteDialect({ database }) }), pool: null };
+  for (const pragma of PRAGMAS) sqlite.pragma(pragma);
+  return { db: new Kysely({ dialect: new SqliteDialect({ database: reusingStatements(sqlite) }) }), pool: null };
 }
 
 export async function openPostgres(connectionString: string, log: Logger): Promise<Connection> {

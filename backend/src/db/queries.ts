@@ -1,7 +1,10 @@
+import type { Instant } from '@academy/contract/fields';
 import type { Paged } from '@academy/contract/http';
 import { sql, type Expression, type Insertable, type Kysely, type SqlBool } from 'kysely';
 import { invalid } from '../platform/refusals';
 import type { Tables } from './tables';
+
+export const ALWAYS: Expression<SqlBool> = sql`1 = 1`;
 
 /** `column in (…)`, which PostgreSQL would reject for an empty list. */
 export function among(column: string, values: readonly (string | number)[]): Expression<SqlBool> {
@@ -35,13 +38,10 @@ export function toPage<Row>(rows: Row[], limit: number, sortKey: (row: Row) => S
   };
 }
 
-/** The rows that follow a cursor from `toPage`. Each column is named with its type, in sort order. */
-export function pastCursor(
-  cursor: string | undefined,
-  direction: 'asc' | 'desc',
-  columns: Record<string, 'text' | 'integer'>,
-): Expression<SqlBool> {
-  if (!cursor) return sql`1 = 1`;
+type SortColumns = Record<string, 'text' | 'integer'>;
+
+/** The sort key inside a cursor from `toPage`. Each column is named with its type, in sort order. */
+export function readCursor(cursor: string, columns: SortColumns): SortKey {
   const types = Object.values(columns);
   const parts = Buffer.from(cursor, 'base64url').toString().split('\n');
   const fits = (part: string, index: number): boolean =>
@@ -49,9 +49,33 @@ export function pastCursor(
   if (parts.length !== types.length || !parts.every(fits)) {
     throw invalid('cursor', 'Cursor must come from an earlier page of this list.');
   }
+  return parts.map((part, index) => (types[index] === 'integer' ? Number(part) : part));
+}
+
+/** The rows that follow a cursor. */
+export function pastCursor(
+  cursor: string | undefined,
+  direction: 'asc' | 'desc',
+  columns: SortColumns,
+): Expression<SqlBool> {
+  if (!cursor) return ALWAYS;
   const names = sql.join(Object.keys(columns).map((column) => sql.ref(column)));
-  const values = sql.join(parts.map((part, index) => (types[index] === 'integer' ? Number(part) : part)));
+  const values = sql.join(readCursor(cursor, columns));
   return direction === 'asc' ? sql`(${names}) > (${values})` : sql`(${names}) < (${values})`;
+}
+
+/** A condition on `events` or `sessions`: those that end after `at`, found without reading the years before it. */
+export function endsAfter(table: 'events' | 'sessions', at: Instant): Expression<SqlBool> {
+  const day = at.slice(0, 10);
+  // One that began on an earlier day runs overnight, and those few have an index of their own.
+  return sql`("endAt" > ${at} and "startAt" >= coalesce((
+    select min("startAt" || '') from ${sql.table(table)}
+    where substr("startAt", 1, 10) <> substr("endAt", 1, 10) and "endAt" > ${at} and "startAt" || '' < ${day}), ${day}))`;
+}
+
+/** Reads what `string_agg(id, ',')` gathered. */
+export function splitIds(gathered: string | null): string[] {
+  return gathered?.split(',').sort() ?? [];
 }
 
 export function groupBy<Row, Key>(rows: Iterable<Row>, keyOf: (row: Row) => Key): Map<Key, Row[]> {

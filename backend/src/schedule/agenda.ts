@@ -1,89 +1,97 @@
-import { answersCloseAt, type AgendaQuery, type ClubEvent } from '@academy/contract/events';
+import { answersCloseAt, type AgendaQuery, type ClubEvent, type RsvpAnswer } from '@academy/contract/events';
 import type { Paged } from '@academy/contract/http';
-import {
-  EVENT_COLUMNS,
-  eventsSeenBy,
-  forAnySquad,
-  squadOfSeenChild,
-  visibleEvent,
-  type StoredEvent,
-} from '../access/events';
-import { ownChildIds } from '../access/standing';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { EVENT_COLUMNS, eventsSeenBy, forAnySquad, squadOfSeenChild, type StoredEvent } from '../access/events';
+import { followedSquadIds, ownChildIds } from '../access/standing';
 import type { Viewer } from '../access/viewer';
-import { among, groupBy, pastCursor, toPage } from '../db/queries';
+import { ALWAYS, among, endsAfter, pastCursor, splitIds, toPage } from '../db/queries';
 import { stamp, type Context } from '../platform/context';
+import { found } from '../platform/refusals';
 
-async function withFamilyAnswers(ctx: Context, viewer: Viewer, stored: StoredEvent[]): Promise<ClubEvent[]> {
-  const now = stamp(ctx);
-  const events = stored.map((event) => ({ ...event, answersClosed: now >= answersCloseAt(event) }));
-  if (viewer.children.length === 0) return events.map((event) => ({ ...event, rsvps: [] }));
-  const eventIds = events.map((event) => event.id);
+type EventRow = Omit<StoredEvent, 'squadIds'> & {
+  squadIds: string | null;
+  /** The family's, as `childId:answer,…`. */
+  answers: string | null;
+};
+
+const COLUMNS = sql.raw(EVENT_COLUMNS.map((name) => `"${name}"`).join());
+
+/** The staff whom a guardian can message about each of their children. */
+async function familyCoaches(ctx: Context, viewer: Viewer): Promise<{ squadId: string; userId: string }[]> {
   const squadIds = viewer.children.map((child) => child.squadId);
-  const answers = await ctx.db
-    .selectFrom('rsvps')
-    .select(['eventId', 'childId', 'answer'])
-    .where(among('eventId', eventIds))
-    .where(among('childId', ownChildIds(viewer)))
-    .execute();
-  const coaches = await ctx.db
-    .selectFrom('squadCoaches')
-    .innerJoin('users', 'users.id', 'squadCoaches.userId')
-    .select(['squadId', 'userId'])
-    .where(among('squadId', squadIds))
-    .where('role', '<>', 'parent')
-    .where('status', '=', 'active')
-    .where('userId', '<>', viewer.id)
-    .orderBy('userId')
-    .execute();
-  const answersByEvent = groupBy(answers, (row) => row.eventId);
-  const coachesBySquad = groupBy(coaches, (row) => row.squadId);
+  const { rows } = await sql<{ squadId: string; userId: string }>`
+    select "squadId", "userId" from "squadCoaches" cross join users
+    where users.id = "userId" and ${among('squadId', squadIds)}
+      and role <> 'parent' and status = 'active' and "userId" <> ${viewer.id}
+    order by "userId"`.execute(ctx.db);
+  return rows;
+}
 
-  return events.map((event) => ({
-    ...event,
-    rsvps: viewer.children
-      .filter((child) => event.squadIds.includes(child.squadId))
+async function readEvents(ctx: Context, viewer: Viewer, filter: Expression<SqlBool>): Promise<ClubEvent[]> {
+  const { rows } = await sql<EventRow>`
+    select ${COLUMNS},
+      (select string_agg("squadId", ',') from "eventSquads" where "eventId" = events.id) as "squadIds",
+      (select string_agg("childId" || ':' || answer, ',') from rsvps
+        where "eventId" = events.id and ${among('childId', ownChildIds(viewer))}) as answers
+    from events where ${filter} and ${eventsSeenBy(viewer)}
+    order by "startAt", id`.execute(ctx.db);
+  const coaches = await familyCoaches(ctx, viewer);
+  const now = stamp(ctx);
+
+  return rows.map((row) => {
+    const squadIds = splitIds(row.squadIds);
+    const answers = new Map(splitIds(row.answers).map((pair) => pair.split(':') as [string, RsvpAnswer]));
+    const rsvps = viewer.children
+      .filter((child) => squadIds.includes(child.squadId))
       .map((child) => {
-        const staff = coachesBySquad.get(child.squadId) ?? [];
-        return {
-          childId: child.id,
-          answer: answersByEvent.get(event.id)?.find((row) => row.childId === child.id)?.answer ?? null,
-          coachId: (staff.find((coach) => coach.userId === event.createdBy) ?? staff[0])?.userId ?? null,
-        };
-      }),
-  }));
+        const staff = coaches.filter((coach) => coach.squadId === child.squadId).map((coach) => coach.userId);
+        const coachId = staff.find((id) => id === row.createdBy) ?? staff[0] ?? null;
+        return { childId: child.id, answer: answers.get(child.id) ?? null, coachId };
+      });
+    return {
+      id: row.id,
+      kind: row.kind,
+      title: row.title,
+      squadIds,
+      startAt: row.startAt,
+      endAt: row.endAt,
+      venueName: row.venueName,
+      venueAddress: row.venueAddress,
+      notes: row.notes,
+      rsvpDeadline: row.rsvpDeadline,
+      reminderLeadMin: row.reminderLeadMin,
+      status: row.status,
+      createdBy: row.createdBy,
+      revision: row.revision,
+      answersClosed: now >= answersCloseAt(row),
+      rsvps,
+    };
+  });
 }
 
 export async function readEvent(ctx: Context, viewer: Viewer, eventId: string): Promise<ClubEvent> {
-  const [event] = await withFamilyAnswers(ctx, viewer, [await visibleEvent(ctx, viewer, eventId)]);
-  return event as ClubEvent;
+  const [event] = await readEvents(ctx, viewer, sql`id = ${eventId}`);
+  return found(event, 'event');
+}
+
+/** The `id` and `startAt` of the events that end after `from`: those of some squads, or with null the whole club's. */
+function timetable(squadIds: string[] | null, from: string | undefined): Expression<unknown> {
+  if (!squadIds) return sql`(select id, "startAt" from events where ${from ? endsAfter('events', from) : ALWAYS})`;
+  return sql`(select distinct "eventId" as id, "eventStartAt" as "startAt" from "eventSquads"
+    where ${among('squadId', squadIds)} and "eventEndAt" > ${from ?? ''})`;
 }
 
 /** The events that overlap `from` to `to`, soonest first, so one that is under way stays listed. */
 export async function listEvents(ctx: Context, viewer: Viewer, query: AgendaQuery): Promise<Paged<ClubEvent>> {
-  let matching = ctx.db.selectFrom('events').select(EVENT_COLUMNS).where(eventsSeenBy(viewer));
-  if (query.from) matching = matching.where('endAt', '>', query.from);
-  if (query.to) matching = matching.where('startAt', '<=', query.to);
-  if (query.squadId) matching = matching.where(forAnySquad([query.squadId]));
-  if (query.childId) matching = matching.where(forAnySquad([await squadOfSeenChild(ctx, viewer, query.childId)]));
-  const rows = await matching
-    .where(pastCursor(query.cursor, 'asc', { startAt: 'text', id: 'text' }))
-    .orderBy('startAt')
-    .orderBy('id')
-    .limit(query.limit + 1)
-    .execute();
-  const { items, nextCursor } = toPage(rows, query.limit, (row) => [row.startAt, row.id]);
+  // An event has to be for some squad of each group.
+  const groups = viewer.role === 'admin' ? [] : [followedSquadIds(viewer)];
+  if (query.squadId) groups.push([query.squadId]);
+  if (query.childId) groups.push([await squadOfSeenChild(ctx, viewer, query.childId)]);
+  const narrowest = groups.pop() ?? null;
+  const conditions = [...groups.map(forAnySquad), pastCursor(query.cursor, 'asc', { startAt: 'text', id: 'text' })];
+  if (query.to) conditions.push(sql`"startAt" <= ${query.to}`);
 
-  const eventIds = items.map((event) => event.id);
-  const links = await ctx.db
-    .selectFrom('eventSquads')
-    .selectAll()
-    .where(among('eventId', eventIds))
-    .orderBy('squadId')
-    .execute();
-  const linksByEvent = groupBy(links, (link) => link.eventId);
-  const events = items.map((event) => ({
-    ...event,
-    squadIds: (linksByEvent.get(event.id) ?? []).map((link) => link.squadId),
-  }));
-  return { items: await withFamilyAnswers(ctx, viewer, events), nextCursor };
+  const onPage = sql<SqlBool>`id in (select id from ${timetable(narrowest, query.from)} as events
+    where ${sql.join(conditions, sql` and `)} order by "startAt", id limit ${query.limit + 1})`;
+  return toPage(await readEvents(ctx, viewer, onPage), query.limit, (event) => [event.startAt, event.id]);
 }

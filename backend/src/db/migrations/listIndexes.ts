@@ -1,1 +1,52 @@
-export async function up(): Promise<void> {}
+import { sql, type Kysely } from 'kysely';
+import { addIndex, isSqlite } from '../columns';
+
+const copyTimes = (rows: string): string => `update "eventSquads"
+  set ("eventStartAt", "eventEndAt") = (select "startAt", "endAt" from events where id = "eventSquads"."eventId")
+  where ${rows}`;
+
+const COPY_TRIGGERS = [
+  {
+    name: 'event_linked',
+    on: 'after insert on "eventSquads" for each row when (new."eventEndAt" is null)',
+    does: copyTimes('"eventId" = new."eventId" and "squadId" = new."squadId"'),
+  },
+  {
+    name: 'event_moved',
+    on: 'after update of "startAt", "endAt" on events for each row',
+    does: copyTimes('"eventId" = new.id'),
+  },
+];
+
+/** A squad's coming events are then one short run of an index, however many seasons lie behind them. */
+async function copyEventTimesToLinks(db: Kysely<unknown>): Promise<void> {
+  const statements = [
+    'alter table "eventSquads" add column "eventStartAt" text',
+    'alter table "eventSquads" add column "eventEndAt" text',
+    copyTimes('1 = 1'),
+    ...COPY_TRIGGERS.flatMap(({ name, on, does }) =>
+      isSqlite(db)
+        ? [`create trigger ${name} ${on} begin ${does}; end`]
+        : [
+            `create function ${name}() returns trigger language plpgsql as $$ begin ${does}; return null; end $$`,
+            `create trigger ${name} ${on} execute function ${name}()`,
+          ],
+    ),
+  ];
+  for (const statement of statements) await sql.raw(statement).execute(db);
+  await addIndex(db, 'eventSquads', 'squadId', 'eventEndAt', 'eventStartAt', 'eventId');
+}
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await copyEventTimesToLinks(db);
+  for (const table of ['events', 'sessions']) {
+    await sql`create index ${sql.id(`${table}_overnight`)} on ${sql.table(table)} ("endAt", "startAt")
+      where substr("startAt", 1, 10) <> substr("endAt", 1, 10)`.execute(db);
+  }
+  await addIndex(db, 'sessions', 'allSquads', 'id');
+
+  await db.schema.dropIndex('posts_pinned_createdAt_id').execute();
+  await addIndex(db, 'posts', 'pinned', 'id');
+  await addIndex(db, 'posts', 'wholeClub', 'pinned', 'id');
+  await addIndex(db, 'images', 'status');
+}

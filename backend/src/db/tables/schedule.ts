@@ -1,9 +1,11 @@
 import type { ClubEvent, RsvpAnswer } from '@academy/contract/events';
 import type { Instant } from '@academy/contract/fields';
+import type { Generated } from 'kysely';
 
 export interface ScheduleTables {
   events: Omit<ClubEvent, 'squadIds' | 'rsvps' | 'answersClosed'> & { updatedAt: Instant };
-  eventSquads: { eventId: string; squadId: string };
+  /** Triggers keep the two times equal to the event's own. */
+  eventSquads: { eventId: string; squadId: string; eventStartAt: Generated<Instant>; eventEndAt: Generated<Instant> };
   rsvps: {
     id: string;
     eventId: string;

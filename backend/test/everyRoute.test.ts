@@ -11,9 +11,9 @@ const call = (caller, route, id = 'x', body = {}, query = '') =>
     route.method === 'GET' ? undefined : body,
   );
 
-test('only health, setup and sign-in answer without a token', () => {
+test('only health, setup, sign-in, unsubscribing and the API description answer without a token', () => {
   const open = routes.filter((route) => route.admits === 'anyone').map((route) => route.path);
-  expect(open.filter((path) => !/^\/(health|setup|auth\/)/.test(path))).toEqual([]);
+  expect(open.filter((path) => !/^\/(health|setup|unsubscribe$|openapi\.json$|auth\/)/.test(path))).toEqual([]);
 });
 
 test('every other route refuses a stranger and a suspended member', async () => {

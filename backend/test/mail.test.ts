@@ -6,7 +6,7 @@ import { write } from '../src/platform/context';
 import { peopledClub } from './support';
 
 /** A club whose mail goes to a local SMTP server, which refuses or ignores the addresses that it is told to. */
-async function mailingClub(query = '') {
+async function mailingClub(query = '', logLevel = 'warn') {
   const inbox = [];
   const tries = [];
   const faults = new Map();
@@ -29,7 +29,7 @@ async function mailingClub(query = '') {
     config: {
       smtpUrl: `smtp://127.0.0.1:${smtp.server.address().port}${query}`,
       mailFrom: 'club@example.org',
-      logLevel: 'warn',
+      logLevel,
     },
     parts: { mailer: undefined, logTo: { write: (line) => logged.push(line) } },
   });
@@ -90,3 +90,52 @@ test('a send that hangs times out and holds up no later email, and an expired em
   expect(await waiting()).toEqual([]);
   expect(inbox.map((mail) => mail.subject)).toEqual(['Second']);
 }, 30_000);
+
+async function reminderByEmail() {
+  const cast = await mailingClub('', 'trace');
+  const { club, coach, parent, u10, inbox } = cast;
+  const times = { startAt: club.inHours(2.1), endAt: club.inHours(3) };
+  await coach.post('/events', {
+    kind: 'training',
+    title: 'Training',
+    venueName: 'Pitch 1',
+    venueAddress: '1 Mill Lane',
+    squadIds: [u10.id],
+    ...times,
+  });
+  club.advance(7 * 60_000);
+  await club.runJobs();
+  const mail = inbox.find(({ to }) => to.text === parent.email);
+  const header = (name) => mail.headerLines.find(({ key }) => key === name).line.replace(/\s/g, '');
+  const link = /<(.+)>/.exec(header('list-unsubscribe'))[1];
+  const takesEmail = async (user = parent) => (await user.get('/users/me')).body.reminderEmails;
+  return { ...cast, mail, header, link, takesEmail };
+}
+
+test.each(['a URL-encoded', 'a multipart'])(
+  '%s one-click POST turns emails off, and a scanner’s GET does not',
+  async (form) => {
+    const { mail, header, link, takesEmail, logged, squadParent } = await reminderByEmail();
+    expect(header('list-unsubscribe-post')).toBe('List-Unsubscribe-Post:List-Unsubscribe=One-Click');
+    expect(mail.text).toContain(link);
+    expect(await (await fetch(link)).text()).toContain('<form method="post">');
+    expect(await takesEmail()).toBe(true);
+
+    const body = form === 'a multipart' ? new FormData() : new URLSearchParams();
+    body.set('List-Unsubscribe', 'One-Click');
+    expect((await fetch(link, { method: 'POST', body, redirect: 'error' })).status).toBe(200);
+    expect([await takesEmail(), await takesEmail(squadParent)]).toEqual([false, true]);
+    expect(logged.join()).not.toContain(link.slice(-20));
+  },
+);
+
+test('an unsubscribe link is for one reader at one address, and its page shows the club’s name as text', async () => {
+  const { club, link, parent, squadParent } = await reminderByEmail();
+  await club.ctx.db.updateTable('club').set({ name: '<b>Rovers' }).execute();
+  expect(await (await fetch(link)).text()).toContain('&#60;b&#62;Rovers');
+  expect((await fetch(link.replace(parent.id, squadParent.id), { method: 'POST' })).status).toBe(404);
+  await club.ctx.db.updateTable('users').set({ email: 'new@example.org' }).where('id', '=', parent.id).execute();
+  expect((await fetch(link, { method: 'POST' })).status).toBe(404);
+  const form = { method: 'POST', body: new URLSearchParams({ email: parent.email }) };
+  expect((await fetch(`${club.url}/api/auth/request-code`, form)).ok).toBe(false);
+});

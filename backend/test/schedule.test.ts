@@ -185,12 +185,12 @@ describe('who is told', () => {
     expect(await quiet.pushes()).toMatchObject([{ alert: 0 }, { alert: 0 }]);
   });
 
-  test('a squad that is taken off an event re-syncs and loses its alerts', async () => {
+  test('a squad that is taken off an event is told so and loses its earlier alerts', async () => {
     const { add, admin, parent, u14 } = await scheduled();
     const event = await add();
     await admin.patch(`/events/${event.id}`, { venueName: 'The Dome' });
     await admin.patch(`/events/${event.id}`, { squadIds: [u14.id] });
-    expect(await parent.pushes()).toMatchObject([{ topic: 'events', alert: 0 }]);
+    expect(await alerts(parent)).toEqual([`No longer on your schedule: ${event.title}`]);
   });
 
   test('rulings 16 and 17: an event inside a guardian’s lead time is announced, unless reminders are off', async () => {

@@ -18,6 +18,8 @@ export interface Push {
   /** The post, event, session, note or conversation it is about. */
   subjectId: string | null;
   createdAt: Instant;
+  /** Set on an email, or a reminder that a phone held. These are in the newest-first list only. */
+  sentBy?: 'email' | 'phone';
 }
 
 export const pushQuery = pageQuery.shape({

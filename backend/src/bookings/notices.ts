@@ -1,10 +1,10 @@
-import type { BookableSession } from '@academy/contract/bookings';
 import { showClubTime } from '@academy/contract/clubTime';
 import { guardianLinks } from '../access/recipients';
 import { readClub } from '../club/profile';
 import { among, groupBy } from '../db/queries';
 import { queuePush } from '../outbox/pushes';
 import type { Context } from '../platform/context';
+import { coverNews, type Details, type News } from '../reminders/news';
 
 const HEADLINES = {
   promoted: (name: string) => `${name} has a place`,
@@ -13,12 +13,23 @@ const HEADLINES = {
   bookingCancelled: (name: string) => `The club cancelled ${name}’s booking`,
 };
 
-/** Alerts every guardian of each child. */
+function asNews(news: keyof typeof HEADLINES, session: Details, before: Details): Omit<News, 'subjectId'> {
+  if (news === 'promoted') return { kind: 'promoted', before: null, after: session };
+  return { kind: 'changed', before, after: news === 'moved' ? session : null };
+}
+
+async function confirmedChildIds(tx: Context, sessionId: string): Promise<string[]> {
+  const confirmed = tx.db.selectFrom('bookings').where('sessionId', '=', sessionId).where('status', '=', 'confirmed');
+  return (await confirmed.select('childId').execute()).map((booking) => booking.childId);
+}
+
+/** Alerts every guardian of each child, by email too if no phone of theirs confirms. A move says what came `before`. */
 export async function alertFamilies(
   tx: Context,
-  session: Pick<BookableSession, 'id' | 'title' | 'startAt' | 'venueName'>,
+  session: Details & { id: string },
   childIds: string[],
   news: keyof typeof HEADLINES,
+  before: Details = session,
 ): Promise<void> {
   if (childIds.length === 0) return;
   const when = showClubTime(session.startAt, (await readClub(tx)).zone, 'dayTime');
@@ -34,6 +45,10 @@ export async function alertFamilies(
     const alert = { title: HEADLINES[news](child.firstName), body, path: '/bookings' };
     await queuePush(tx, guardianIds, { topic: 'bookings', subjectId: session.id, childId: child.id, alert });
   }
+  // A child on the waitlist is not about to turn up, and a promotion gives the details as they are then.
+  const emailedIds = news === 'moved' ? await confirmedChildIds(tx, session.id) : childIds;
+  const links = emailedIds.flatMap((childId) => linksOf.get(childId) ?? []);
+  await coverNews(tx, { subjectId: session.id, ...asNews(news, session, before) }, links);
 }
 
 /** Silently refreshes these children's guardians, and the other users given. */

@@ -88,7 +88,7 @@ export async function changeSession(
       .execute();
     await alertFamilies(tx, after, childIds, 'sessionCancelled');
   } else {
-    if (moved) await alertFamilies(tx, after, childIds, 'moved');
+    if (moved) await alertFamilies(tx, after, childIds, 'moved', before);
     await settleWaitlist(tx, id);
   }
 

@@ -5,6 +5,8 @@ import { stamp, type Context } from '../platform/context';
 
 export const EMAIL_JOB = 'send emails';
 
+export const EMAIL_LIFE_MS = 7 * DAY_MS;
+
 /** Plain text, so nothing that a user typed can become markup. */
 export interface Letter {
   subject: string;
@@ -12,6 +14,14 @@ export interface Letter {
   unsubscribeUrl?: string;
   /** The children it names. It is dropped if the user stops being a guardian of any of them before it is sent. */
   childIds?: string[];
+}
+
+/** A queued email at the moment of sending. */
+export interface Prepared {
+  /** Null when there is no longer anything to say. */
+  letter: Letter | null;
+  /** Runs in the transaction that takes the email off the queue. */
+  record?(tx: Context): Promise<void>;
 }
 
 export interface EmailDraft extends Letter {
@@ -23,7 +33,7 @@ export interface EmailDraft extends Letter {
 
 /** Call it in the transaction of the change that it tells of. The address is read when the email is sent. */
 export async function queueEmail(tx: Context, userId: string, draft: EmailDraft): Promise<void> {
-  const { toUnprovenAddress, expiresAt = stamp(tx, 7 * DAY_MS), ...letter } = draft;
+  const { toUnprovenAddress, expiresAt = stamp(tx, EMAIL_LIFE_MS), ...letter } = draft;
   const sealed = tx.keys.seal(JSON.stringify(letter));
   await tx.db
     .insertInto('emails')

@@ -7,13 +7,17 @@ export interface Mailer {
   close(): void;
 }
 
+export const SMTP_CONNECTIONS = 8;
+
 const TIMEOUTS_MS = { dnsTimeout: 10_000, connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 30_000 };
+/** The pool never tries again by itself: the outbox does, with a letter that is up to date. */
+const POOL = { pool: true, maxConnections: SMTP_CONNECTIONS, maxRequeues: 0 };
 
 export function smtpMailer(smtpUrl: string, mailFrom: string): Mailer {
   // As defaults in the URL's query, where an operator can override them.
   const url = new URL(smtpUrl);
-  for (const [name, ms] of Object.entries(TIMEOUTS_MS)) {
-    if (!url.searchParams.has(name)) url.searchParams.set(name, String(ms));
+  for (const [name, value] of Object.entries({ ...TIMEOUTS_MS, ...POOL })) {
+    if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
   }
   const transport = createTransport(url.href);
   const address = /<(.+)>/.exec(mailFrom)?.[1] ?? mailFrom;
@@ -24,7 +28,10 @@ export function smtpMailer(smtpUrl: string, mailFrom: string): Mailer {
         to: { name: '', address: to },
         subject,
         text,
-        headers: { 'Auto-Submitted': 'auto-generated' },
+        headers: {
+          'Auto-Submitted': 'auto-generated',
+          ...(unsubscribeUrl && { 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' }),
+        },
         list: unsubscribeUrl ? { unsubscribe: unsubscribeUrl } : undefined,
       });
     },

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from '@academy/contract/time';
 import { stamp, write } from '../platform/context';
 import type { Job } from '../platform/jobRunner';
 
-const PUSHES_KEPT_DAYS = 90;
+const KEPT_DAYS = 90;
 
 export const tidyOutboxJob: Job = {
   name: 'tidy the outbox',
@@ -12,7 +12,16 @@ export const tidyOutboxJob: Job = {
       await tx.db.deleteFrom('answeredWrites').where('createdAt', '<', stamp(tx, -DAY_MS)).execute();
       await tx.db
         .deleteFrom('pushes')
-        .where('createdAt', '<', stamp(tx, -PUSHES_KEPT_DAYS * DAY_MS))
+        .where('createdAt', '<', stamp(tx, -KEPT_DAYS * DAY_MS))
+        .execute();
+      await tx.db
+        .deleteFrom('emailedDetails')
+        .where('emailedAt', '<', stamp(tx, -KEPT_DAYS * DAY_MS))
+        .execute();
+      // A phone's next report clears these too, but a phone may never make another.
+      await tx.db
+        .deleteFrom('heldReminders')
+        .where('fireAt', '<', stamp(tx, -KEPT_DAYS * DAY_MS))
         .execute();
     }),
 };

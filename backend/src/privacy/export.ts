@@ -1,6 +1,7 @@
 import { childName } from '@academy/contract/people';
 import { recordAct } from '../audit/record';
 import { stamp, type Context } from '../platform/context';
+import { reachRecords } from '../reminders/records';
 import { ensureStories } from '../story/rebuild';
 import { idsOf, readFamily, type Family } from './family';
 
@@ -144,6 +145,7 @@ export async function exportFamily(tx: Context, actorId: string, userId: string)
     children,
     ...(await storyRecords(tx, userId)),
     conversations: await conversationRecords(tx, actorId, family),
+    reach: await reachRecords(tx, userId),
     reportsMade: await reportsMade(tx, actorId, userId),
   };
   await recordAct(tx, { action: 'family.exported', actorId, target: { type: 'user', id: userId } });

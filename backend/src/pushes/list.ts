@@ -15,8 +15,10 @@ export async function listPushes(ctx: Context, viewer: Viewer, query: PushQuery)
     .where('id', '>', query.after ?? 0)
     .where(pastCursor(query.cursor, direction, { id: 'integer' }))
     .$if(query.alertsOnly, (all) => all.where('alert', '=', 1))
+    .$if(query.after !== undefined, (all) => all.where('sentBy', 'is', null))
     .orderBy('id', direction)
     .limit(query.limit + 1)
     .execute();
-  return toPage(rows.map(toPush), query.limit, (push) => [push.id]);
+  const pushes = rows.map((row) => ({ ...toPush(row), sentBy: row.sentBy ?? undefined }));
+  return toPage(pushes, query.limit, (push) => [push.id]);
 }

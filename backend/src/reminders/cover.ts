@@ -1,54 +1,41 @@
+import type { Instant } from '@academy/contract/fields';
 import { MAX_LEAD_MIN } from '@academy/contract/preferences';
-import { planReminders, type PlannedReminder } from '@academy/contract/reminderPlan';
-import { MINUTE_MS, SECOND_MS } from '@academy/contract/time';
-import { sql } from 'kysely';
+import { planReminders } from '@academy/contract/reminderPlan';
+import { wordReminder } from '@academy/contract/reminderWording';
+import { MINUTE_MS } from '@academy/contract/time';
+import { sql, type Insertable } from 'kysely';
 import { readClub } from '../club/profile';
-import { among, groupBy } from '../db/queries';
-import { queueEmail } from '../outbox/emails';
-import { siteUrl } from '../platform/config';
-import { stamp, write, type Context } from '../platform/context';
-import type { Job } from '../platform/jobRunner';
-import { notHeld } from './held';
-import { reminderLetter } from './letter';
+import { among, groupBy, insertAll } from '../db/queries';
+import type { Tables } from '../db/tables';
+import { stamp, type Context } from '../platform/context';
+import { keepInList, type Kept } from '../pushes/keep';
+import { isHeld, readHeld } from './held';
+import { GRACE_MS } from './rules';
 import { readAttendances } from './sources';
 
-/** How long after the start a reminder may still go, so that one set for the start itself does. */
-const GRACE_MS = MINUTE_MS;
-
-/** An event or a bookable session. */
-interface Occasion {
-  id: string;
-  startAt: string;
-  reminderLeadMin: number | null;
-  revision: number;
-  updatedAt: string;
+export async function readSettledUntil(ctx: Context): Promise<Instant> {
+  return (await ctx.db.selectFrom('reminderCover').selectAll().executeTakeFirstOrThrow()).settledUntil;
 }
 
-/** A reminder whose time had passed when its event was made or moved is not owed: the announcement stands for it. */
-function owedFrom({ revision, updatedAt }: Occasion): number {
-  // An edit can land between a reminder's time and this job's next turn.
-  return Date.parse(updatedAt) - (revision > 1 ? GRACE_MS : 0);
-}
-
-/** The occasions at which anyone's lead time has run out since the last settlement. It reads no family's schedule. */
-async function findDue(ctx: Context, now: number): Promise<{ since: number; occasions: Occasion[] }> {
-  const { settledUntil } = await ctx.db.selectFrom('reminderCover').selectAll().executeTakeFirstOrThrow();
-  const since = Date.parse(settledUntil);
+/** The events and sessions at which anyone's lead time has run out since then. It reads no family's schedule. */
+export async function occasionsDue(ctx: Context, since: number, now = ctx.now()): Promise<string[]> {
   const near = sql`"startAt" > ${stamp(ctx, -GRACE_MS)} and "startAt" <= ${stamp(ctx, MAX_LEAD_MIN * MINUTE_MS)}`;
-  const { rows } = await sql<Occasion>`
-    select id, "startAt", "reminderLeadMin", revision, "updatedAt" from events where ${near}
-    union all select id, "startAt", null, revision, "updatedAt" from sessions where ${near}`.execute(ctx.db);
+  const { rows } = await sql<{ id: string; startAt: Instant; reminderLeadMin: number | null }>`
+    select id, "startAt", "reminderLeadMin" from events where ${near}
+    union all select id, "startAt", null from sessions where ${near}`.execute(ctx.db);
+  if (rows.length === 0) return [];
   const defaults = await ctx.db.selectFrom('users').select('reminderLeadMin').distinct().execute();
-  const occasions = rows.filter((occasion) =>
-    defaults.some((user) => {
-      const fireAt = Date.parse(occasion.startAt) - (occasion.reminderLeadMin ?? user.reminderLeadMin) * MINUTE_MS;
-      return fireAt > since && fireAt <= now && fireAt >= owedFrom(occasion);
-    }),
-  );
-  return { since, occasions };
+  const due = rows.filter((occasion) => {
+    const start = Date.parse(occasion.startAt);
+    return defaults.some((user) => {
+      const fireAt = start - (occasion.reminderLeadMin ?? user.reminderLeadMin) * MINUTE_MS;
+      return fireAt > since && fireAt <= now;
+    });
+  });
+  return due.map((occasion) => occasion.id);
 }
 
-/** One row for each child at these occasions and each of their guardians who can be emailed. */
+/** One row for each child at these occasions and each of their guardians who wants reminders. */
 function guardiansAt(
   ctx: Context,
   ids: string[],
@@ -60,9 +47,7 @@ function guardiansAt(
     .select(['userId', 'childId', 'reminderLeadMin'])
     .where('archivedAt', 'is', null)
     .where('status', '=', 'active')
-    .where('emailProvenAt', 'is not', null)
     .where('remindersEnabled', '=', 1)
-    .where('reminderEmails', '=', 1)
     .where(
       sql<boolean>`(children."squadId" in (select "squadId" from "eventSquads" where ${among('eventId', ids)})
         or children.id in (select "childId" from bookings where ${among('sessionId', ids)}))`,
@@ -70,41 +55,38 @@ function guardiansAt(
     .execute();
 }
 
-/** Queues the emails and moves the mark in one transaction, so neither a restart nor a second process repeats one. */
-async function settle(tx: Context): Promise<void> {
-  const now = tx.now();
-  const { since, occasions } = await findDue(tx, now);
-  if (occasions.length === 0) return;
-  const ids = occasions.map((occasion) => occasion.id);
-  const owed = new Map(occasions.map((occasion) => [occasion.id, owedFrom(occasion)]));
-  const isDue = ({ eventId, fireAt }: PlannedReminder): boolean =>
-    Date.parse(fireAt) <= now && Date.parse(fireAt) >= (owed.get(eventId) ?? Infinity);
+async function coverOccasions(tx: Context, ids: string[], since: number, now: Instant): Promise<void> {
   const { zone } = await readClub(tx);
-
-  for (const [userId, links] of groupBy(await guardiansAt(tx, ids), (link) => link.userId)) {
+  const guardians = groupBy(await guardiansAt(tx, ids), (link) => link.userId);
+  const heldBy = groupBy(await readHeld(tx, [...guardians.keys()], ids), (row) => row.userId);
+  const notices: Insertable<Tables['notices']>[] = [];
+  const rung: Kept[] = [];
+  for (const [userId, links] of guardians) {
     const childIds = links.map((link) => link.childId);
     const attendances = await readAttendances(tx, childIds, ids);
     const sources = { remindersEnabled: true, reminderLeadMin: links[0]!.reminderLeadMin, attendances };
-    const reminders = await notHeld(tx, userId, planReminders(sources, since).filter(isDue));
-    if (reminders.length === 0) continue;
-    const firstStart = Math.min(...reminders.map((reminder) => Date.parse(reminder.startAt)));
-    const expiresAt = new Date(firstStart + GRACE_MS).toISOString();
-    await queueEmail(tx, userId, {
-      ...reminderLetter(reminders, zone, siteUrl(tx.config)),
-      expiresAt,
-      childIds: reminders.map((reminder) => reminder.childId),
-    });
+    for (const reminder of planReminders(sources, since).filter(({ fireAt }) => fireAt <= now)) {
+      const about = { userId, subjectId: reminder.eventId, childId: reminder.childId };
+      if (isHeld(tx, heldBy.get(userId) ?? [], reminder)) {
+        const { headline, path } = wordReminder(reminder, zone);
+        rung.push({ ...about, title: 'Reminder', body: headline, path });
+      } else {
+        notices.push({ ...about, kind: 'reminder', createdAt: now, dueAt: now });
+      }
+    }
   }
-  await tx.db
-    .updateTable('reminderCover')
-    .set({ settledUntil: new Date(now).toISOString() })
-    .execute();
+  await insertAll(tx.db, 'notices', notices);
+  await keepInList(tx, 'phone', rung);
 }
 
-export const reminderCoverJob: Job = {
-  name: 'email reminders',
-  everyMs: 15 * SECOND_MS,
-  async run(ctx) {
-    if ((await findDue(ctx, ctx.now())).occasions.length > 0) await write(ctx, settle);
-  },
-};
+/**
+ * Leaves each reminder whose time has come to a phone or to an email, and moves the mark in the same transaction, so
+ * neither a restart nor a second process repeats one.
+ */
+export async function settleReminders(tx: Context): Promise<void> {
+  const now = stamp(tx);
+  const since = Date.parse(await readSettledUntil(tx));
+  const ids = await occasionsDue(tx, since, Date.parse(now));
+  if (ids.length > 0) await coverOccasions(tx, ids, since, now);
+  await tx.db.updateTable('reminderCover').set({ settledUntil: now }).where('settledUntil', '<', now).execute();
+}

@@ -1,19 +1,79 @@
 import { showClubTime } from '@academy/contract/clubTime';
-import type { PlannedReminder } from '@academy/contract/reminderPlan';
+import { wordReminder } from '@academy/contract/reminderWording';
 import type { ClubZone } from '@academy/contract/time';
+import type { NewsKind } from '../db/tables/notices';
 import type { Letter } from '../outbox/emails';
+import type { Entry } from './entries';
 
-export function reminderLetter(reminders: PlannedReminder[], zone: ClubZone, site: string): Letter {
-  const headline = ({ firstName, title, startAt }: PlannedReminder): string =>
-    `${firstName} · ${title}, ${showClubTime(startAt, zone, 'dayTime')}`;
-  const entries = reminders.map((reminder) => {
-    const path = reminder.kind === 'booking' ? '/bookings' : `/events/${reminder.eventId}`;
-    return `${headline(reminder)}, ${reminder.venueName}\n${site}${path}`;
-  });
-  const [first] = reminders.map(headline);
-  const footer = `We email a reminder when no phone of yours is known to hold it.\nTurn these emails off: ${site}/settings`;
+export interface Paragraph {
+  label: string;
+  headline: string;
+  lines: string[];
+  path: string;
+}
+
+const LABELS: Record<NewsKind, string> = {
+  new: 'New',
+  soon: 'Coming up',
+  promoted: 'Place confirmed',
+  changed: 'Changed',
+};
+const STALE_PHONE = 'Your phone may still ring with the old reminder. Open the app to update it.';
+
+export const WAITING: Paragraph = {
+  label: 'Waiting for you',
+  headline: 'something unread in the club app',
+  lines: ['For privacy, it can be read only there.'],
+  path: '/notifications',
+};
+
+function whenAndWhere({ startAt, venueName }: NonNullable<Entry['was']>, zone: ClubZone): string {
+  return `${showClubTime(startAt, zone, 'dayTime')}, ${venueName}`;
+}
+
+/** It says only what they knew already, since they may no longer see the event or the child. */
+function wordWithdrawal({ firstName, was, occasion, corrects }: Entry, zone: ClubZone): Paragraph {
+  const isKnown = firstName && was && occasion;
   return {
-    subject: `Reminder: ${first}${reminders.length > 1 ? ` and ${reminders.length - 1} more` : ''}`,
-    text: `${[...entries, footer].join('\n\n')}\n`,
+    label: isKnown && occasion.status === 'cancelled' ? 'Cancelled' : 'No longer on your schedule',
+    headline: isKnown
+      ? `${firstName} · ${was.title ?? occasion.title}, ${whenAndWhere(was, zone)}`
+      : 'a session that your phone has a reminder for',
+    lines: corrects ? [STALE_PHONE] : [],
+    path: '/schedule',
+  };
+}
+
+export function wordEntry(entry: Entry, zone: ClubZone): Paragraph {
+  const { attendance, occasion, was, news, corrects, reminder } = entry;
+  if (!attendance || attendance.cancelled || !occasion) return wordWithdrawal(entry, zone);
+  // Only a reminder is sure to be read within days of its event. News gives the date.
+  const { headline, kitNote, path } = wordReminder(
+    { ...attendance, id: '', fireAt: reminder?.fireAt ?? new Date(0).toISOString() },
+    zone,
+  );
+  const change = news ?? (corrects ? 'changed' : undefined);
+  const hasMoved = was && whenAndWhere(was, zone) !== whenAndWhere(attendance, zone);
+  const lines = [
+    change && hasMoved && `Was: ${whenAndWhere(was, zone)}`,
+    change && `Ends at ${showClubTime(occasion.endAt, zone, 'time')}`,
+    occasion.venueAddress,
+    kitNote,
+    corrects && STALE_PHONE,
+  ];
+  const label = [reminder && 'Reminder', change && (reminder ? LABELS[change].toLowerCase() : LABELS[change])];
+  return { label: label.filter(Boolean).join(', '), headline, lines: lines.flatMap((line) => line || []), path };
+}
+
+export function writeLetter(paragraphs: Paragraph[], site: string, unsubscribeUrl: string): Letter {
+  const blocks = paragraphs.map(({ label, headline, lines, path }) =>
+    [`${label}: ${headline}`, ...lines, site + path].join('\n'),
+  );
+  const { label, headline } = paragraphs[0]!;
+  const footer = `We email you only what may not have reached your phone.\nTurn these emails off: ${unsubscribeUrl}`;
+  return {
+    subject: `${label}: ${headline}${paragraphs.length > 1 ? ` and ${paragraphs.length - 1} more` : ''}`,
+    text: `${[...blocks, footer].join('\n\n')}\n`,
+    unsubscribeUrl,
   };
 }

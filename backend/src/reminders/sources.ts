@@ -1,4 +1,5 @@
-import type { Attendance, ReminderSources } from '@academy/contract/reminderPlan';
+import type { MarkedSources } from '@academy/contract/heldReminders';
+import type { Attendance } from '@academy/contract/reminderPlan';
 import { ownChildIds } from '../access/standing';
 import type { Viewer } from '../access/viewer';
 import { among } from '../db/queries';
@@ -16,7 +17,7 @@ async function eventAttendances(ctx: Context, childIds: string[], ids?: string[]
       rsvp.onRef('rsvps.eventId', '=', 'events.id').onRef('rsvps.childId', '=', 'children.id'),
     )
     .select(['events.id as eventId', 'children.id as childId', 'firstName', 'answer'])
-    .select(['kind', 'title', 'startAt', 'venueName', 'reminderLeadMin', 'revision', 'status'])
+    .select(['kind', 'title', 'startAt', 'venueName', 'reminderLeadMin', 'revision', 'status', 'notes', 'rsvpDeadline'])
     .where(among('children.id', childIds))
     .where((eb) => (ids ? among('events.id', ids) : eb('startAt', '>', stamp(ctx))))
     .orderBy('startAt')
@@ -46,6 +47,8 @@ async function bookedAttendances(ctx: Context, childIds: string[], ids?: string[
     cancelled: status === 'cancelled',
     reminderLeadMin: null,
     answer: null,
+    notes: '',
+    rsvpDeadline: null,
   }));
 }
 
@@ -54,16 +57,27 @@ export async function readAttendances(ctx: Context, childIds: string[], ids?: st
   return [...(await eventAttendances(ctx, childIds, ids)), ...(await bookedAttendances(ctx, childIds, ids))];
 }
 
-export async function readReminderSources(ctx: Context, viewer: Viewer): Promise<ReminderSources> {
+export async function readReminderSources(ctx: Context, viewer: Viewer): Promise<MarkedSources> {
   const childIds = ownChildIds(viewer);
   const user = await ctx.db
     .selectFrom('users')
     .select(['remindersEnabled', 'reminderLeadMin'])
+    // Read before the attendances, so that a change which lands between the two is not confirmed unseen.
+    .select((eb) =>
+      eb
+        .selectFrom('notices')
+        .select('notices.id')
+        .where('userId', '=', viewer.id)
+        .orderBy('notices.id', 'desc')
+        .limit(1)
+        .as('mark'),
+    )
     .where('id', '=', viewer.id)
     .executeTakeFirstOrThrow();
   return {
     remindersEnabled: user.remindersEnabled === 1,
     reminderLeadMin: user.reminderLeadMin,
+    changeMark: user.mark ?? 0,
     attendances: await readAttendances(ctx, childIds),
   };
 }

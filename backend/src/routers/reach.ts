@@ -1,3 +1,15 @@
-import type { Route } from '../http/route';
+import { route } from '../http/route';
+import { readClubReach, readEventReach } from '../reminders/reach';
 
-export const reachRoutes: Route[] = [];
+export const reachRoutes = [
+  route(
+    'GET /events/:id/reach',
+    { summary: 'See which families have an event’s latest details', admits: 'members' },
+    ({ ctx, viewer, params }) => readEventReach(ctx, viewer, params.id),
+  ),
+  route(
+    'GET /reach',
+    { summary: 'List the families that nothing reaches, and see whether email is failing', admits: 'admins' },
+    ({ ctx }) => readClubReach(ctx),
+  ),
+];

@@ -1,7 +1,9 @@
 import { heldReport } from '@academy/contract/heldReminders';
+import { readMark } from '@academy/contract/reach';
 import { route } from '../http/route';
 import { recordHeld } from '../reminders/held';
 import { readReminderSources } from '../reminders/sources';
+import { markThreadRead } from '../reminders/unread';
 
 export const reminderRoutes = [
   route(
@@ -12,6 +14,11 @@ export const reminderRoutes = [
   route(
     'PUT /reminders/held',
     { summary: 'Report the reminders that this phone holds', admits: 'members', body: heldReport },
-    ({ ctx, viewer, body }) => recordHeld(ctx, viewer, body.reminders),
+    ({ ctx, viewer, body }) => recordHeld(ctx, viewer, body),
+  ),
+  route(
+    'PUT /conversations/:id/read',
+    { summary: 'Mark a conversation as read up to a message', admits: 'members', body: readMark },
+    ({ ctx, viewer, params, body }) => markThreadRead(ctx, viewer, params.id, body.seq),
   ),
 ];

@@ -5,6 +5,7 @@ import { recordAct } from '../audit/record';
 import { among, insertAll } from '../db/queries';
 import { newId, stamp, type Context } from '../platform/context';
 import { conflict, invalid } from '../platform/refusals';
+import { settleReminders } from '../reminders/cover';
 import { readEvent } from './agenda';
 import { tellOfEvent } from './notices';
 
@@ -16,6 +17,8 @@ async function store(tx: Context, viewer: Viewer, event: StoredEvent): Promise<v
   const squads = await tx.db.selectFrom('squads').select('id').where(among('id', squadIds)).execute();
   if (squads.length < squadIds.length) throw invalid('squadIds', 'Squads: one of them no longer exists.');
 
+  // Reminders that are already due follow the event as it was, and one that this change puts in the past is not owed.
+  await settleReminders(tx);
   const row = { ...columns, updatedAt: stamp(tx) };
   await tx.db
     .insertInto('events')

@@ -1,12 +1,14 @@
 import { showClubTime } from '@academy/contract/clubTime';
 import type { RsvpAnswer } from '@academy/contract/events';
 import { reminderTiming, type ReminderSettings } from '@academy/contract/reminderPlan';
+import type { ClubZone } from '@academy/contract/time';
 import type { StoredEvent } from '../access/events';
-import { activeUserIds, coachIdsOf, guardianLinks } from '../access/recipients';
+import { activeUserIds, coachIdsOf, guardianLinks, type GuardianLink } from '../access/recipients';
 import { readClub } from '../club/profile';
 import { among, groupBy } from '../db/queries';
 import { queuePush, withdrawPushes } from '../outbox/pushes';
 import { stamp, type Context } from '../platform/context';
+import { coverNews, NEAR_MS } from '../reminders/news';
 
 const HEADLINES = {
   cancelled: 'Cancelled',
@@ -49,6 +51,13 @@ function tooLateToRemind(event: StoredEvent | null, guardian: Guardian, now: num
   });
 }
 
+function moveBetween(before: StoredEvent, after: StoredEvent): News | null {
+  const retimed = before.startAt !== after.startAt || before.endAt !== after.endAt;
+  const moved = before.venueName !== after.venueName || before.venueAddress !== after.venueAddress;
+  if (retimed) return moved ? 'retimedAndMoved' : 'retimed';
+  return moved ? 'moved' : null;
+}
+
 /** Null when a silent re-sync is all that this guardian needs. */
 function newsFor(guardian: Guardian, before: StoredEvent | null, after: StoredEvent, now: number): News | null {
   const knewOfIt = guardian.children.some((child) => before?.squadIds.includes(child.squadId));
@@ -56,10 +65,8 @@ function newsFor(guardian: Guardian, before: StoredEvent | null, after: StoredEv
     if (after.status === 'cancelled') {
       return guardian.children.some((child) => child.answer !== 'not_going') ? 'cancelled' : null;
     }
-    const retimed = before.startAt !== after.startAt || before.endAt !== after.endAt;
-    const moved = before.venueName !== after.venueName || before.venueAddress !== after.venueAddress;
-    if (retimed) return moved ? 'retimedAndMoved' : 'retimed';
-    if (moved) return 'moved';
+    const move = moveBetween(before, after);
+    if (move) return move;
   }
   // A new event, an added squad or a longer lead can each put the reminder in the past before it was ever due.
   const missesReminder = tooLateToRemind(after, guardian, now) && !tooLateToRemind(before, guardian, now);
@@ -69,6 +76,49 @@ function newsFor(guardian: Guardian, before: StoredEvent | null, after: StoredEv
 async function followersOf(tx: Context, squadIds: string[]): Promise<Set<string>> {
   const guardianIds = (await guardianLinks(tx, { squadIds })).map((link) => link.userId);
   return new Set([...guardianIds, ...(await coachIdsOf(tx, squadIds)), ...(await activeUserIds(tx, 'admin'))]);
+}
+
+/** Child by child, since one sibling's squad can join or leave an event that the other's stays at. */
+async function coverByEmail(
+  tx: Context,
+  before: StoredEvent | null,
+  after: StoredEvent,
+  soonIds: string[],
+): Promise<void> {
+  const subjectId = after.id;
+  const links = await guardianLinks(tx, { squadIds: [...(before?.squadIds ?? []), ...after.squadIds] });
+  const wasIn = ({ squadId }: GuardianLink): boolean => !!before?.squadIds.includes(squadId);
+  const isIn = ({ squadId }: GuardianLink): boolean => after.status === 'scheduled' && after.squadIds.includes(squadId);
+  const missesReminder = ({ userId }: GuardianLink): boolean => soonIds.includes(userId);
+  const isNear = after.startAt <= stamp(tx, NEAR_MS);
+
+  const joining = links.filter((link) => isIn(link) && !wasIn(link) && (isNear || missesReminder(link)));
+  await coverNews(tx, { kind: 'new', subjectId, before: null, after }, joining);
+  if (!before) return;
+  const leaving = links.filter((link) => wasIn(link) && !isIn(link));
+  await coverNews(tx, { kind: 'changed', subjectId, before, after: null }, leaving);
+  const staying = links.filter((link) => wasIn(link) && isIn(link));
+  if (moveBetween(before, after)) await coverNews(tx, { kind: 'changed', subjectId, before, after }, staying);
+  else await coverNews(tx, { kind: 'soon', subjectId, before: null, after }, staying.filter(missesReminder));
+}
+
+/** A family whose squad is taken off an event would otherwise see it vanish without a word. Answers with who was told. */
+async function alertDropped(tx: Context, before: StoredEvent, dropped: string[], zone: ClubZone): Promise<string[]> {
+  if (dropped.length === 0 || before.startAt <= stamp(tx)) return [];
+  const userIds = (await guardiansOf(tx, before))
+    .filter(({ id, children }) => dropped.includes(id) && children.some((child) => child.answer !== 'not_going'))
+    .map((guardian) => guardian.id);
+  const alert = {
+    title: `No longer on your schedule: ${before.title}`,
+    body: whenAndWhere(before, zone),
+    path: '/schedule',
+  };
+  await queuePush(tx, userIds, { topic: 'events', subjectId: before.id, alert });
+  return userIds;
+}
+
+function whenAndWhere(event: StoredEvent, zone: ClubZone): string {
+  return `${showClubTime(event.startAt, zone, 'dayTime')} at ${event.venueName}`;
 }
 
 /** Queues one push for everyone who sees the event or saw it: an alert if it is news to them, else a re-sync. */
@@ -81,13 +131,17 @@ export async function tellOfEvent(tx: Context, before: StoredEvent | null, after
   const isHistory = [before ?? after, after].every((event) => event.endAt <= stamp(tx));
   const guardians = isHistory ? [] : await guardiansOf(tx, after);
   const { zone } = await readClub(tx);
-  const body = `${showClubTime(after.startAt, zone, 'dayTime')} at ${after.venueName}`;
-  for (const [news, group] of groupBy(guardians, (guardian) => newsFor(guardian, before, after, tx.now()))) {
+  const body = whenAndWhere(after, zone);
+  const byNews = groupBy(guardians, (guardian) => newsFor(guardian, before, after, tx.now()));
+  for (const [news, group] of byNews) {
     if (!news) continue;
     const userIds = group.map((guardian) => guardian.id);
     const alert = { title: `${HEADLINES[news]}: ${after.title}`, body, path: `/events/${after.id}` };
     await queuePush(tx, userIds, { ...about, alert });
     for (const id of userIds) followers.delete(id);
   }
-  await queuePush(tx, [...followers, ...dropped], about);
+  const alerted = before ? await alertDropped(tx, before, dropped, zone) : [];
+  await queuePush(tx, [...followers, ...dropped.filter((id) => !alerted.includes(id))], about);
+  const soonIds = (byNews.get('soon') ?? []).map((guardian) => guardian.id);
+  if (!isHistory) await coverByEmail(tx, before, after, soonIds);
 }

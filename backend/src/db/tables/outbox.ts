@@ -18,6 +18,8 @@ export interface OutboxTables {
     createdAt: Instant;
     /** When a worker may next claim it. Null once delivered. */
     dueAt: Instant | null;
+    /** Set on what came by another route, and is here only to be listed. */
+    sentBy: Generated<'email' | 'phone' | null>;
   };
   /** A row goes when its email has been sent. */
   emails: {
@@ -26,6 +28,8 @@ export interface OutboxTables {
     needsProof: Bit;
     /** The encrypted letter. */
     sealed: string;
+    /** It has no letter yet: one is written from the user's notices each time it is tried. */
+    gathers: Generated<Bit>;
     dueAt: Instant;
     expiresAt: Instant;
     attempts: Generated<number>;

@@ -1,5 +1,5 @@
 import { RETRY_KEY_HEADER } from '@academy/contract/http';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { errorCodes, type FastifyInstance, type FastifyRequest } from 'fastify';
 import { admit } from '../access/standing';
 import { viewerOfToken, type Viewer } from '../access/viewer';
 import { write, type Context } from '../platform/context';
@@ -27,7 +27,15 @@ export async function identify(
   return viewer;
 }
 
+function acceptForms(app: FastifyInstance, routes: Route[]): void {
+  const urls = routes.filter((route) => route.ignoresForm).map((route) => `/api${route.path}`);
+  app.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, (request, _body, done) =>
+    done(urls.includes(request.routeOptions.url ?? '') ? null : new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE()),
+  );
+}
+
 export function mountRoutes(app: FastifyInstance, ctx: Context, routes: Route[]): void {
+  acceptForms(app, routes);
   app.decorateRequest('viewer', null);
   for (const route of routes) {
     app.route({

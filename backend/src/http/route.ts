@@ -26,6 +26,8 @@ export interface RouteOptions<Who = Admits | 'anyone', Body = AnyObjectSchema, Q
    * work first or must record a failure: it then calls `write` itself.
    */
   ownTransaction?: boolean;
+  /** It accepts a posted HTML form and reads nothing from it. Every other route refuses one. */
+  ignoresForm?: boolean;
 }
 
 export interface Call<Name = string, Who = unknown, Body = unknown, Query = unknown> {

@@ -1,12 +1,12 @@
 import { randomInt } from 'node:crypto';
-import { mkdirSync } from 'node:fs';
 import type { Pool } from 'pg';
 import type { DestinationStream } from 'pino';
 import { connect } from './db/connect';
 import { migrate } from './db/migrate';
-import type { Config } from './platform/config';
+import { bringUpToDate, reachDatabase } from './hosting/database';
+import { isStored, type Config } from './platform/config';
 import type { Context } from './platform/context';
-import { loadClubKey } from './platform/keyFile';
+import { newClubKey } from './platform/keyFile';
 import { deriveKeys } from './platform/keys';
 import { createLogger } from './platform/logger';
 
@@ -15,17 +15,10 @@ export interface ClubParts extends Partial<Pick<Context, 'now' | 'newCode' | 'st
   logTo?: DestinationStream;
 }
 
-/** Opens the club's data, up to date and ready for a server or an operator's command. */
-export async function openClub(config: Config, parts: ClubParts = {}): Promise<{ ctx: Context; pool: Pool | null }> {
-  const log = createLogger(config.logLevel, parts.logTo);
-  if (config.dataDir) mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
-  const { db, pool } = await connect(config, log);
-  await migrate(db);
-  const ctx: Context = {
-    db,
-    config,
-    log,
-    keys: deriveKeys(loadClubKey(config.dataDir)),
+export function contextOver(base: Pick<Context, 'db' | 'config' | 'log'>, key: string, parts: ClubParts = {}): Context {
+  return {
+    ...base,
+    keys: deriveKeys(key),
     now: parts.now ?? Date.now,
     newCode: parts.newCode ?? (() => String(randomInt(1_000_000)).padStart(6, '0')),
     standingCode: parts.standingCode,
@@ -33,5 +26,17 @@ export async function openClub(config: Config, parts: ClubParts = {}): Promise<{
     wake: parts.wake ?? (() => undefined),
     afterCommit: (action) => action(),
   };
-  return { ctx, pool };
+}
+
+/** Opens the club's data, up to date and ready for a server or an operator's command. */
+export async function openClub(config: Config, parts: ClubParts = {}): Promise<{ ctx: Context; pool: Pool | null }> {
+  const log = createLogger(config.logLevel, parts.logTo);
+  const { db, pool } = await (isStored(config) ? reachDatabase(config, log) : connect(config, log));
+  try {
+    const key = isStored(config) ? await bringUpToDate(db, config, log) : await migrate(db).then(newClubKey);
+    return { ctx: contextOver({ db, config, log }, key, parts), pool };
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
 }

@@ -7,6 +7,12 @@ export interface Config {
   /** Null for a club that lives in memory and stores nothing. */
   dataDir: string | null;
   databaseUrl: string | null;
+  /** Stands in for the key file, for processes that share no folder. */
+  clubKey: string | null;
+  /** Null for `backups` in the data folder. */
+  backupDir: string | null;
+  /** How long backups are kept. With 0 none is made daily and none is pruned. */
+  backupDays: number;
   /** Null for a trial on loopback. */
   publicUrl: string | null;
   smtpUrl: string | null;
@@ -14,6 +20,15 @@ export interface Config {
   trustProxy: boolean | string;
   logLevel: string;
 }
+
+/** The settings of a club that keeps its data. */
+export type StoredConfig = Config & { dataDir: string };
+
+export function isStored(config: Config): config is StoredConfig {
+  return config.dataDir !== null;
+}
+
+export const KEY_FORMAT = /^[\da-f]{64}$/i;
 
 const LOG_LEVELS = ['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace'];
 
@@ -33,11 +48,14 @@ function isProxyAddress(entry: string): boolean {
 }
 
 /** An empty variable counts as unset. Every problem is reported at once, without its value, which may hold a password. */
-export function readConfig(env: NodeJS.ProcessEnv): Config {
+export function readConfig(env: NodeJS.ProcessEnv): StoredConfig {
   const setting = (name: string): string | null => env[name]?.trim() || null;
   const port = setting('PORT') ?? '3000';
   const host = setting('HOST') ?? '127.0.0.1';
   const databaseUrl = setting('DATABASE_URL');
+  const clubKey = setting('CLUB_KEY');
+  const backupDir = setting('BACKUP_DIR');
+  const backupDays = setting('BACKUP_DAYS') ?? '14';
   const publicUrl = setting('PUBLIC_URL');
   const site = publicUrl ? urlWith(['https:'], publicUrl) : null;
   const smtpUrl = setting('SMTP_URL');
@@ -62,6 +80,9 @@ export function readConfig(env: NodeJS.ProcessEnv): Config {
     databaseUrl &&
       !/^postgres(ql)?:\/\//.test(databaseUrl) &&
       'DATABASE_URL must start with postgres://. Leave it unset for SQLite.',
+    clubKey && !KEY_FORMAT.test(clubKey) && 'CLUB_KEY must be the 64 letters and digits in the club’s club.key file.',
+    !/^\d{1,4}$/.test(backupDays) &&
+      'BACKUP_DAYS must be a whole number of days up to 9999, or 0 for no daily backups.',
     typeof trustProxy === 'string' &&
       !trustProxy.split(',').every(isProxyAddress) &&
       'TRUST_PROXY must be true, false, loopback, or the proxies’ addresses or ranges with commas between.',
@@ -74,6 +95,9 @@ export function readConfig(env: NodeJS.ProcessEnv): Config {
     host,
     dataDir: resolve(setting('DATA_DIR') ?? 'data'),
     databaseUrl,
+    clubKey,
+    backupDir: backupDir && resolve(backupDir),
+    backupDays: Number(backupDays),
     publicUrl: site?.origin ?? null,
     smtpUrl,
     mailFrom: mailFrom ?? `club@${site?.hostname ?? 'localhost'}`,

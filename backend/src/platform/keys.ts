@@ -10,8 +10,9 @@ export interface Keys {
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
 
-export function deriveKeys(clubKey: Buffer): Keys {
-  const derive = (use: string): Buffer => Buffer.from(hkdfSync('sha256', clubKey, '', use, 32));
+/** `clubKey` is in hex, as its file holds it. */
+export function deriveKeys(clubKey: string): Keys {
+  const derive = (use: string): Buffer => Buffer.from(hkdfSync('sha256', Buffer.from(clubKey, 'hex'), '', use, 32));
   const signing = derive('sign');
   const sealing = derive('seal');
   return {

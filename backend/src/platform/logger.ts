@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 
 /**
  * Keeps an error's kind, codes and place in the source. Its message and other fields are left out, because database
@@ -12,7 +12,14 @@ function withoutPersonalData(error: unknown): object {
   return { type: error.constructor.name, code, syscall, responseCode, constraint, stack };
 }
 
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+const MAX_UNWRITTEN_BYTES = 1_000_000;
+
+/** A log that cannot be written, on a full disk say, waits or is dropped. It must not stop the server. */
+function standardOutput(): DestinationStream {
+  return pino.destination({ dest: 1, sync: true, maxLength: MAX_UNWRITTEN_BYTES }).on('error', () => undefined);
+}
+
+export function createLogger(level: string, destination = standardOutput()): Logger {
   return pino(
     { level, timestamp: pino.stdTimeFunctions.isoTime, serializers: { err: withoutPersonalData } },
     destination,

@@ -9,7 +9,7 @@ import { conversationRoutes } from './conversations';
 import { deviceRoutes } from './devices';
 import { eventRoutes } from './events';
 import { feedbackRoutes } from './feedback';
-import { healthRoutes } from './health';
+import { healthRoutes, openApiRoute } from './health';
 import { imageRoutes } from './images';
 import { meRoutes } from './me';
 import { membershipRoutes } from './membership';
@@ -44,6 +44,7 @@ export const routes: Route[] = [
   ...eventRoutes,
   ...feedbackRoutes,
   ...healthRoutes,
+  openApiRoute(() => routes),
   ...imageRoutes,
   ...membershipRoutes,
   ...meRoutes,

@@ -142,9 +142,9 @@ function writeTables(db, tables) {
 }
 
 /** One club with one of everything. `reset` puts it back, so each caller meets the same records. */
-export async function setScene(parts = {}) {
+export async function setScene(parts = {}, config = {}) {
   const now = Date.now();
-  const club = await startClub({ parts: { newCode: () => CODE, now: () => now, ...parts } });
+  const club = await startClub({ config, parts: { newCode: () => CODE, now: () => now, ...parts } });
   const people = await addPeople(club);
   const records = await addRecords(club, people);
   const emptySquad = await club.addSquad('U7');

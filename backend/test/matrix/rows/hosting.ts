@@ -1,3 +1,6 @@
 import { ANYONE, type Row } from '../answers';
 
-export const hostingRows: Row[] = [['GET /health', ANYONE]];
+export const hostingRows: Row[] = [
+  ['GET /health', ANYONE],
+  ['GET /openapi.json', ANYONE],
+];

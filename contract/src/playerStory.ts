@@ -78,10 +78,3 @@ export function seasonReportFileName(firstName: string, season: number): string 
   const name = firstName.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
   return `${[...name, 'season', seasonName(season).replace('/', '-')].join('-')}.pdf`;
 }
-
-/** A mark for each mention in a corner. Past `most`, the two kinds keep their shares. */
-export function cornerMarks({ strengths, focusAreas }: Record<PointKind, number>, most: number): PointKind[] {
-  const mentions = strengths + focusAreas;
-  const length = Math.min(mentions, most);
-  return Array.from({ length }, (_, index) => (index * mentions < strengths * length ? 'strengths' : 'focusAreas'));
-}

@@ -61,8 +61,23 @@ async function childRecords(tx: Context, child: Family['children'][number]): Pro
     .orderBy('setAt')
     .orderBy('text')
     .execute();
+  const chosen = await db
+    .selectFrom('stageOverrides')
+    .select('stage')
+    .where('childId', '=', child.id)
+    .executeTakeFirst();
   const { birthYear, archivedAt } = child;
-  return { name: childName(child), birthYear, squad: squad.name, archivedAt, rsvps, bookings, feedback, targets };
+  return {
+    name: childName(child),
+    birthYear,
+    squad: squad.name,
+    stageChosenByCoach: chosen?.stage,
+    archivedAt,
+    rsvps,
+    bookings,
+    feedback,
+    targets,
+  };
 }
 
 /** The answers that they sent for a child, and when they read each note. */

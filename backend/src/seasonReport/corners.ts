@@ -1,13 +1,15 @@
-import { CORNERS, type Corner, type PointKind } from '@academy/contract/phrases';
-import { cornerMarks, type SeasonPicture } from '@academy/contract/playerStory';
+import { CORNERS, POINT_KINDS, type Corner, type PointKind } from '@academy/contract/phrases';
+import type { SeasonPicture } from '@academy/contract/playerStory';
 import { COLUMN_WIDTH, INK, PAGE, type Sheet } from './sheet';
 
 export const PITCH_HEIGHT = 148;
 const PADDING = 16;
 const CENTRE_CIRCLE = 16;
 const MARK_STEP = 12;
-const MARKS_IN_A_ROW = 16;
-const MARK_ROWS = 2;
+const MOST_MARKS = 11;
+const COUNT_WIDTH = 72;
+
+const POINT_NAMES: Record<PointKind, string> = { strengths: 'strength', focusAreas: 'focus area' };
 
 const CORNER_NAMES: Record<Corner, string> = {
   technical: 'Technical and tactical',
@@ -20,23 +22,24 @@ export function counted(count: number, thing: string): string {
   return `${count} ${thing}${count === 1 ? '' : 's'}`;
 }
 
-/** A filled dot for a strength and a ring for a focus area, so that the two differ in black and white. */
+/** A dot for a strength and a diamond for a focus area, so that the two differ in black and white. */
 export function drawMark({ doc }: Sheet, kind: PointKind, x: number, y: number): void {
-  if (kind === 'strengths') doc.circle(x, y, 4).fill(INK.good);
-  else doc.circle(x, y, 3.3).lineWidth(1.4).stroke(INK.action);
+  if (kind === 'strengths') doc.circle(x, y, 3.6).fill(INK.good);
+  else doc.polygon([x, y - 4.5], [x + 4.5, y], [x, y + 4.5], [x - 4.5, y]).fill(INK.action);
 }
 
 function drawCorner(sheet: Sheet, corner: Corner, picture: SeasonPicture, x: number, y: number): void {
   const mentions = picture.corners[corner];
   sheet.write('strong', CORNER_NAMES[corner], { x, y, color: INK.navy });
-  sheet.write('small', `${counted(mentions.strengths, 'strength')}, ${counted(mentions.focusAreas, 'focus area')}`, {
-    x,
-  });
-  const top = sheet.doc.y + 7;
-  cornerMarks(mentions, MARKS_IN_A_ROW * MARK_ROWS).forEach((kind, index) => {
-    const [column, row] = [index % MARKS_IN_A_ROW, Math.floor(index / MARKS_IN_A_ROW)];
-    drawMark(sheet, kind, x + 4 + column * MARK_STEP, top + row * MARK_STEP);
-  });
+  const kinds = POINT_KINDS.filter((kind) => mentions[kind] > 0);
+  if (kinds.length === 0) sheet.write('small', 'Not in a note yet', { x });
+  for (const kind of kinds) {
+    sheet.space(2);
+    for (let mark = 0; mark < Math.min(mentions[kind], MOST_MARKS); mark++) {
+      drawMark(sheet, kind, x + COUNT_WIDTH + mark * MARK_STEP, sheet.doc.y + 7);
+    }
+    sheet.write('small', counted(mentions[kind], POINT_NAMES[kind]), { x });
+  }
 }
 
 /** A pitch in quarters, with a mark for each mention. */
@@ -51,7 +54,7 @@ export function drawPitch(sheet: Sheet, picture: SeasonPicture): void {
   doc.circle(middleX, middleY, CENTRE_CIRCLE).stroke(INK.onNavy);
   CORNERS.forEach((corner, index) => {
     const x = index % 2 === 0 ? PAGE.margin + PADDING : middleX + CENTRE_CIRCLE + PADDING / 2;
-    drawCorner(sheet, corner, picture, x, (index < 2 ? top : middleY) + PADDING / 2);
+    drawCorner(sheet, corner, picture, x, (index < 2 ? top : middleY) + PADDING * 0.75);
   });
   doc.y = top + PITCH_HEIGHT;
 }

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import type { FeedbackType } from '@academy/contract/feedback';
 import type { PointKind } from '@academy/contract/phrases';
-import type { TargetOutcome } from '@academy/contract/targets';
+import { MAX_OPEN_TARGETS, type TargetOutcome } from '@academy/contract/targets';
 import type { PrintedNote, ReportContent } from './content';
 import { counted, drawMark, drawPitch, PITCH_HEIGHT } from './corners';
 import { INK, PAGE, Sheet, UNPRINTABLE } from './sheet';
@@ -55,9 +55,11 @@ function drawSummary(sheet: Sheet, { openTargets, achieved, strengths, picture }
   for (const { text, date } of achieved) drawPoint(sheet, 'strengths', `${text} · ${date}`, null);
 
   if (openTargets.length > 0) drawHeading(sheet, 'Working on');
-  for (const { text, tryAtHome } of openTargets) {
+  for (const { text, tryAtHome } of openTargets.slice(0, MAX_OPEN_TARGETS)) {
     drawPoint(sheet, 'focusAreas', text, tryAtHome && `Try at home: ${tryAtHome}`);
   }
+  const unlisted = openTargets.length - MAX_OPEN_TARGETS;
+  if (unlisted > 0) sheet.write('small', `The app also lists ${counted(unlisted, 'older target')}.`);
 
   if (strengths.length > 0) drawHeading(sheet, 'Strengths that keep coming up');
   for (const { text, notes } of strengths) drawPoint(sheet, 'strengths', `${text} · in ${notes} notes`, null);
@@ -66,7 +68,7 @@ function drawSummary(sheet: Sheet, { openTargets, achieved, strengths, picture }
   drawPitch(sheet, picture);
   sheet.space(6);
   const caption = [
-    'A dot is a strength and a ring is a focus area. This shows what the notes touched on. It is not a score.',
+    'This shows what the notes touched on. It is not a score.',
     picture.unplaced > 0 && `Not shown: ${counted(picture.unplaced, 'point')} in the coach’s own words.`,
   ];
   sheet.write('small', caption.filter(Boolean).join(' '));
@@ -117,7 +119,8 @@ export function layOutReport(report: ReportContent): Promise<Buffer> {
   const sheet = new Sheet(`${report.childName}, season report ${report.seasonName}`, report.clubName);
   drawBanner(sheet, report);
   drawSummary(sheet, report);
-  drawHeading(sheet, 'The season, note by note', roomFor(sheet, report.notes[0]) + LINE_HEIGHT);
+  drawHeading(sheet, 'The season, note by note', roomFor(sheet, report.notes[0]) + 2 * LINE_HEIGHT);
+  sheet.write('small', 'A dot marks a strength, and a diamond a focus area.');
   for (const note of report.notes) drawNote(sheet, note);
   if (sheet.leftOutWords) {
     sheet.space(16);

@@ -20,7 +20,7 @@ export const { useText: useModerationText } = defineText('moderation', {
   reportedBy: 'Reported by {{name}}, {{time}}',
   reportedAt: 'Reported {{time}}',
   openThread: 'Read the conversation',
-  answerTo: 'Sent as the answer of {{name}} to “{{question}}”',
+  answerTo: '{{name}}’s answer to “{{question}}”',
   answerRemoved: 'Answer removed',
   openNote: 'Read the note',
   dismiss: 'Dismiss',

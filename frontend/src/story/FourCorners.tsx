@@ -1,5 +1,5 @@
 import { CORNERS, POINT_KINDS, type Corner, type PointKind } from '@academy/contract/phrases';
-import { cornerMarks, type SeasonPicture } from '@academy/contract/playerStory';
+import type { SeasonPicture } from '@academy/contract/playerStory';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/components/Stack';
@@ -7,33 +7,38 @@ import { corner, palette, space } from '@/components/theme';
 import { Words } from '@/components/Words';
 import { useStoryText } from './text';
 
-const MOST_MARKS = 21;
+const MOST_MARKS = 14;
 const MARK_SIZE = 12;
 const CENTRE_CIRCLE = 28;
 const LINE = 2;
 
-/** A dot for a strength and a ring for a focus area, so that colour is never the only difference. */
-function Mark({ kind }: { kind: PointKind }): ReactElement {
-  return <View style={[styles.mark, styles[kind]]} />;
+/** Dots and diamonds, on lines of their own: filled and empty marks in one line would read as marks out of ten. */
+function Marks({ kind, count }: { kind: PointKind; count: number }): ReactElement {
+  return (
+    <Row wrap gap="xs" aria-hidden>
+      {Array.from({ length: Math.min(count, MOST_MARKS) }, (_, index) => (
+        <View key={index} style={[styles.mark, styles[kind]]} />
+      ))}
+    </Row>
+  );
 }
 
 /** The words say all that the marks do, so a screen reader skips the marks. */
 function Quarter({ name, mentions }: { name: Corner; mentions: Record<PointKind, number> }): ReactElement {
   const t = useStoryText();
-  const counts = POINT_KINDS.filter((kind) => mentions[kind] > 0).map((kind) =>
-    t(`${kind}Mentions`, { count: mentions[kind] }),
-  );
+  const kinds = POINT_KINDS.filter((kind) => mentions[kind] > 0);
   return (
-    <Column gap="sm" grow accessible testID={`corner-${name}`} style={styles.quarter}>
+    <Column gap="md" grow accessible testID={`corner-${name}`} style={styles.quarter}>
       <Words kind="label" color={palette.navy}>
         {t(name)}
       </Words>
-      <Row wrap gap="xs" aria-hidden>
-        {cornerMarks(mentions, MOST_MARKS).map((kind, index) => (
-          <Mark key={index} kind={kind} />
-        ))}
-      </Row>
-      <Words kind="small">{counts.join('\n') || t('untouched')}</Words>
+      {kinds.map((kind) => (
+        <Column key={kind} gap="xs">
+          <Marks kind={kind} count={mentions[kind]} />
+          <Words kind="small">{t(`${kind}Mentions`, { count: mentions[kind] })}</Words>
+        </Column>
+      ))}
+      {kinds.length === 0 && <Words kind="small">{t('untouched')}</Words>}
     </Column>
   );
 }
@@ -57,14 +62,6 @@ export function FourCorners({ picture }: { picture: SeasonPicture }): ReactEleme
         </View>
         {half(CORNERS.slice(2))}
       </View>
-      <Row wrap gap="lg" aria-hidden>
-        {POINT_KINDS.map((kind) => (
-          <Row key={kind} gap="xs">
-            <Mark kind={kind} />
-            <Words kind="small">{t(kind)}</Words>
-          </Row>
-        ))}
-      </Row>
       {picture.unplaced > 0 && <Words kind="small">{t('unplaced', { count: picture.unplaced })}</Words>}
     </Column>
   );
@@ -82,7 +79,7 @@ const styles = StyleSheet.create({
     borderWidth: LINE,
     borderColor: palette.card,
   },
-  mark: { width: MARK_SIZE, height: MARK_SIZE, borderRadius: corner.round },
-  strengths: { backgroundColor: palette.good },
-  focusAreas: { borderWidth: LINE, borderColor: palette.action },
+  mark: { width: MARK_SIZE, height: MARK_SIZE },
+  strengths: { borderRadius: corner.round, backgroundColor: palette.good },
+  focusAreas: { backgroundColor: palette.action, transform: [{ rotate: '45deg' }, { scale: 0.8 }] },
 });

@@ -24,7 +24,7 @@ export const { useText: useStoryText } = defineText('story', {
   seasonTitle: 'The {{season}} season',
   seasonCaption_one: 'What {{count}} note touched on, in the four corners of a player. It is not a score.',
   seasonCaption_other: 'What {{count}} notes touched on, in the four corners of a player. It is not a score.',
-  technical: 'Technical and tactical',
+  technical: 'Technical',
   physical: 'Physical',
   psychological: 'Psychological',
   social: 'Social',

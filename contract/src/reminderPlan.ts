@@ -60,11 +60,11 @@ export function reminderTiming(
 
 /** Every reminder that a guardian should still get after `now`, soonest first. */
 export function planReminders(sources: ReminderSources, now: number): PlannedReminder[] {
-  return sources.attendances
-    .flatMap((attendance) => {
-      const timing = reminderTiming(attendance, sources, now);
-      if ('reason' in timing) return [];
-      return { ...attendance, id: reminderId(attendance.eventId, attendance.childId), fireAt: timing.fireAt };
-    })
-    .sort((a, b) => (a.fireAt + a.id < b.fireAt + b.id ? -1 : 1));
+  const planned: PlannedReminder[] = [];
+  for (const attendance of sources.attendances) {
+    const timing = reminderTiming(attendance, sources, now);
+    if ('reason' in timing) continue;
+    planned.push({ id: reminderId(attendance.eventId, attendance.childId), fireAt: timing.fireAt, ...attendance });
+  }
+  return planned.sort((a, b) => ((a.fireAt === b.fireAt ? a.id < b.id : a.fireAt < b.fireAt) ? -1 : 1));
 }

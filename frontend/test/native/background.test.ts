@@ -7,9 +7,7 @@ function runTask() {
 }
 
 test('with no screen drawn, the background task tells of each missed push once and moves the reminders', async () => {
-  const scheduled = jest.spyOn(require('./fakes/phone').notifications, 'scheduleNotificationAsync');
-  const toldAtOnce = () =>
-    scheduled.mock.calls.filter(([{ trigger }]) => !trigger?.type).map(([{ content }]) => content);
+  const toldAtOnce = () => phone.calls.flatMap(({ content, trigger }) => (content && !trigger?.type ? content : []));
   const { parent, coach, event, reminderId } = await clubWithTraining({
     startAt: '2032-10-23T09:00:00Z',
     endAt: '2032-10-23T10:00:00Z',
@@ -37,15 +35,15 @@ test('with no screen drawn, the background task tells of each missed push once a
 });
 
 test('the app reports what the phone holds, by revision, and none once it may not notify', async () => {
-  const { parent, coach, event, reminderId, reminderAt } = await clubWithTraining();
-  const fireAt = new Date(reminderAt).toISOString();
+  const { parent, coach, event, maya, reminderAt } = await clubWithTraining();
+  const held = { eventId: event.id, childId: maya.id, fireAt: new Date(reminderAt).toISOString() };
   await signIn(parent);
   await runTask();
-  expect(await onServer('heldBy', parent.id)).toEqual([{ reminderId, revision: 1, fireAt }]);
+  expect(await onServer('heldBy', parent.id)).toEqual([{ ...held, revision: 1 }]);
 
   await actAs(coach, 'patch', `/events/${event.id}`, { venueName: 'Sports hall' });
   await runTask();
-  expect(await onServer('heldBy', parent.id)).toEqual([{ reminderId, revision: 2, fireAt }]);
+  expect(await onServer('heldBy', parent.id)).toEqual([{ ...held, revision: 2 }]);
 
   phone.permission = 'switchedOff';
   await runTask();
@@ -53,14 +51,11 @@ test('the app reports what the phone holds, by revision, and none once it may no
 });
 
 test('a sync with nothing changed schedules and cancels nothing, with or without a kit note', async () => {
-  const { notifications } = require('./fakes/phone');
   await signIn((await clubWithTraining({ title: 'Training', notes: '' })).parent);
   await runTask();
-  const calls = ['scheduleNotificationAsync', 'cancelScheduledNotificationAsync'].map((name) =>
-    jest.spyOn(notifications, name).mockClear(),
-  );
+  expect(phone.calls.splice(0)).toHaveLength(1);
   await runTask();
-  expect([phone.pending.size, ...calls.map((spy) => spy.mock.calls)]).toEqual([1, [], []]);
+  expect([phone.pending.size, phone.calls]).toEqual([1, []]);
 });
 
 test('a reminder on display is cleared when its event moves', async () => {

@@ -1,7 +1,6 @@
 import { screen, waitFor } from 'expo-router/testing-library';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { Linking, Platform } from 'react-native';
-import { notifications } from './fakes/phone';
 import { clubWithTraining, launch, onServer, openApp, phone, press, signIn } from './support';
 
 jest.mock('expo-constants', () => ({
@@ -68,10 +67,9 @@ test('a phone with the sound off is not said to ring', async () => {
 });
 
 test('a phone that refuses a reminder is not said to ring', async () => {
-  const schedule = jest.spyOn(notifications, 'scheduleNotificationAsync').mockRejectedValue(new Error('Full'));
+  phone.isFull = true;
   await openReminders();
   await says('ring-verdict', /Some reminders are not set/);
-  schedule.mockRestore();
 });
 
 test('first-run asks for permission, and on Android leads through exact alarms', async () => {

@@ -9,7 +9,7 @@ const actions = {
     club.ctx.db
       .selectFrom('heldReminders')
       .innerJoin('signIns', 'signIns.id', 'heldReminders.signInId')
-      .select(['reminderId', 'revision', 'fireAt'])
+      .select(['eventId', 'childId', 'revision', 'fireAt'])
       .where('userId', '=', userId)
       .execute(),
   call: (token, method, path, body) => club.client(token)[method](path, body ?? undefined),

@@ -12,8 +12,16 @@ const server = fork(join(__dirname, 'server.mts'), { execArgv: ['--import', 'tsx
 const waiting = new Map();
 const ready = new Promise((resolve) => waiting.set('ready', resolve));
 server.on('message', ({ id, result }) => waiting.get(id)(result));
+// Without this, every test would wait out its timeout for a server that has crashed.
+const died = new Promise((resolve) => server.on('exit', resolve)).then(() => 'died');
 
 export async function onServer(action, ...args) {
+  const result = await Promise.race([ask(action, args), died]);
+  if (result === 'died') throw new Error('The test server has stopped');
+  return result;
+}
+
+async function ask(action, args) {
   await ready;
   return new Promise((resolve) => {
     const id = waiting.size;

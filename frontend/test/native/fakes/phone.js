@@ -22,6 +22,9 @@ const asNew = () => ({
   /** What the user does on a page of Android's settings before coming back. */
   onSettingsPage() {},
   lastResponse: null,
+  isFull: false,
+  /** Every request to schedule, and the id of every cancellation. */
+  calls: [],
 });
 
 const phone = {
@@ -107,6 +110,8 @@ exports.notifications = {
   getNotificationChannelAsync: async (id) => channels.get(id) ?? null,
   setNotificationCategoryAsync: async (id, buttons) => void categories.set(id, buttons),
   async scheduleNotificationAsync({ identifier, content, trigger }) {
+    if (phone.isFull) throw new Error('Maximum limit of concurrent alarms reached');
+    phone.calls.push({ content, trigger });
     const request = { identifier, trigger, content: { ...content, body: content.body || null } };
     // A trigger with no type fires at once, a past date is refused, and an id replaces its namesake.
     if (trigger?.type !== 'date') shown.set(identifier, { date: Date.now(), request });
@@ -116,7 +121,7 @@ exports.notifications = {
     }
     return identifier;
   },
-  cancelScheduledNotificationAsync: async (id) => void pending.delete(id),
+  cancelScheduledNotificationAsync: async (id) => void (pending.delete(id), phone.calls.push(id)),
   getAllScheduledNotificationsAsync: async () => [...pending.values()],
   getPresentedNotificationsAsync: async () => [...shown.values()],
   dismissNotificationAsync: async (id) => void shown.delete(id),

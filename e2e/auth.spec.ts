@@ -35,8 +35,8 @@ test('acceptance 2: an uninvited email is told to ask for an invite, and gets no
 });
 
 test('the setup link names the club and signs its first admin in, once', async ({ club, open }) => {
-  const { pathname, search } = new URL(await setupLinkIfEmpty(club.ctx));
-  const page = await open(null, pathname + search);
+  const { pathname, hash } = new URL(await setupLinkIfEmpty(club.ctx));
+  const page = await open(null, pathname + hash);
   await page.getByTestId('create-club').click();
   await expect(shown(page, 'Club name is required.')).toBeVisible();
   await page.getByTestId('field-club-name').fill('Harbour FC');
@@ -49,7 +49,7 @@ test('the setup link names the club and signs its first admin in, once', async (
   expect(await club.ctx.db.selectFrom('club').selectAll().execute()).toMatchObject([
     { name: 'Harbour FC', timeZone: 'America/New_York' },
   ]);
-  await expect(shown(await open(null, pathname + search), 'This club is already set up.')).toBeVisible();
+  await expect(shown(await open(null, pathname + hash), 'This club is already set up.')).toBeVisible();
 });
 
 test('a code leads to first-run, and a refusal there to Home with the banner', async ({ club, cast, open }) => {
@@ -106,6 +106,36 @@ test('a parent sets a password and signs in with it', async ({ club, cast: { par
   await page.getByTestId('field-password').fill(password);
   await page.getByTestId('field-password').press('Enter');
   await expect(shown(page, 'Welcome, Amara Okafor')).toBeVisible();
+});
+
+test('changing a password takes the current one, or a code if it is forgotten', async ({
+  club,
+  cast: { parent },
+  open,
+}) => {
+  const code = await emailedCode(club, parent, () => parent.post('/auth/request-code', { email: parent.email }));
+  await parent.put('/auth/password', { password, code });
+  const page = await open(parent, '/settings');
+  const save = () => page.getByTestId('save').click();
+  await page.getByTestId('settings-password').click();
+  await page.getByTestId('field-password').fill('amber lantern under the stairs');
+  await save();
+  await expect(shown(page, 'Current password is required.')).toBeVisible();
+  await page.getByTestId('field-current-password').fill(password);
+  await save();
+  await expect(shown(page, 'Password saved')).toBeVisible();
+
+  await page.goto('/settings/password');
+  await page.getByTestId('field-current-password').fill(password);
+  await page.getByTestId('field-password').fill('green buckets on the touchline');
+  await save();
+  await expect(shown(page, 'That is not your current password.')).toBeVisible();
+  await page.getByTestId('forgot-password').click();
+  await page
+    .getByTestId('field-code')
+    .fill(await emailedCode(club, parent, () => page.getByTestId('send-new-code').click()));
+  await save();
+  await expect(shown(page, 'Password saved')).toBeVisible();
 });
 
 test('five requests that get 401 together share one refresh, and the user stays signed in', async ({

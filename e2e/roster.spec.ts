@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import iconv from 'iconv-lite';
 import { DESKTOP, expect, shown, test } from './support';
 
 const PORTAL = readFileSync('backend/test/fixtures/rosters/fa-portal-style.csv', 'utf8');
@@ -47,4 +48,14 @@ test('an admin matches a column, imports a roster, invites its guardians and lat
   await picture('ticks');
   await page.getByRole('button', { name: 'Import 1 change' }).click();
   await expect(shown(page, 'Other changes: 1.')).toBeVisible();
+});
+
+test('a file from Excel for Mac is read once the admin has picked the right spelling', async ({ cast, open }, info) => {
+  const page = await open(cast.admin, '/people');
+  await page.getByTestId('open-roster-import').click();
+  await choose(page, iconv.encode(PORTAL.replace('\uFEFF', '').replace('Zoë', 'Chloë'), 'macintosh'));
+  await expect(shown(page, 'Which of these is spelt right?')).toBeVisible();
+  await page.screenshot({ path: info.outputPath('spelling.png') });
+  await page.getByRole('radio', { name: /Chloë/ }).click();
+  await expect(shown(page, 'Add Chloë B. to U10')).toBeVisible();
 });

@@ -43,6 +43,28 @@ test('a parent enrols, signs in with a recovery code and signs devices out', asy
   await expect(page.getByTestId('send-code')).toBeVisible();
 });
 
+test('on a device that signed in long ago, enrolling starts with an emailed code', async ({ club, cast, open }) => {
+  const page = await open(cast.parent, '/settings/security');
+  await page.getByTestId('set-up-two-step').waitFor();
+  club.advance(20 * 60_000);
+  await page.getByTestId('set-up-two-step').click();
+  await page.getByTestId('send-new-code').click();
+  await expect.poll(() => club.emails.length).toBe(1);
+  await page.getByTestId('field-code').fill(/\d{6}/.exec(club.emails[0].text)[0]);
+  await page.getByTestId('confirm-owner').click();
+  await expect(page.getByTestId('two-step-qr')).toBeVisible();
+});
+
+test('a coach who owes two-step sign-in is warned of drafts before signing out', async ({ cast, open }) => {
+  await cast.admin.put('/club/two-step', { requiredOfCoaches: true });
+  const page = await open(cast.coach);
+  await page.evaluate(() => sessionStorage.setItem('feedback-drafts', '{"a":{"childId":"a","values":{}}}'));
+  await page.getByTestId('sign-out').click();
+  await expect(shown(page, 'You have 1 unsaved feedback draft.')).toBeVisible();
+  await page.getByTestId('confirm-yes').click();
+  await expect(page.getByTestId('send-code')).toBeVisible();
+});
+
 test('an admin requires it of coaches, then resets one', async ({ cast, open }, info) => {
   const coach = await open(cast.coach, '/settings');
   const admin = await open(cast.admin, '/settings/security', { viewport: DESKTOP });

@@ -7,5 +7,8 @@ const allowed = readFileSync(0, 'utf8')
   .split(/\r?\n/)
   .filter((password) => [...password].length >= MIN_PASSWORD_LENGTH);
 const digests = [...new Set(allowed.map(passwordDigest))].sort();
-writeFileSync('backend/src/auth/leakedPasswords.json', `{\n  "digests": "${digests.join(' ')}"\n}\n`);
+writeFileSync(
+  'backend/src/auth/leakedPasswords.ts',
+  `// Written by scripts/digestPasswords.ts. docs/signing-in.md credits the list.\nexport const LEAKED_DIGESTS: string =\n  '${digests.join(' ')}';\n`,
+);
 console.log(`${allowed.length} passwords gave ${digests.length} digests.`);

@@ -54,3 +54,14 @@ test('nothing beside the web build is served', async () => {
     expect((await club.server.app.inject({ url })).statusCode, url).toBeGreaterThanOrEqual(400);
   }
 });
+
+test('the audit log says whose conversation an admin read, and lists it under each of them', async () => {
+  const { admin, parent, coach, otherParent, maya } = await peopledClub();
+  const thread = await parent.post('/conversations', { withUserId: coach.id, childId: maya.id });
+  await admin.get(`/conversations/${thread.body.id}/messages`);
+  const about = async ({ id }) => (await admin.get(`/audit?kind=safeguarding&userId=${id}`)).body.items;
+  const [entry] = await about(parent);
+  expect(entry.detail).toEqual({ guardianId: parent.id, staffId: coach.id, childId: maya.id });
+  expect(Object.values(entry.names).sort()).toEqual(['Amara Okafor', 'Dan Mercer', 'Helen Whitaker', 'Maya O.']);
+  expect([await about(coach), await about(otherParent)]).toEqual([[entry], []]);
+});

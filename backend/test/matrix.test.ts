@@ -1,13 +1,16 @@
-import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { newId } from '../src/platform/context';
 import { routes } from '../src/routers';
 import { chatEvents } from '../src/routers/chat';
 import { attempt } from './matrix/attempt';
 import type { Row } from './matrix/answers';
-import { ROWS } from './matrix/rows';
+import { fieldsGiven } from './matrix/fields';
+import { AREAS, ROWS } from './matrix/rows';
 import { CALLERS, setScene } from './matrix/scene';
 import { PRIVATE_FIELD, secretsOf } from './matrix/secrets';
 import { heard, send } from './support/chat';
+
+const REFUSAL_FIELDS = ['ok', 'code', 'message', 'fields'];
 
 let scene;
 beforeAll(async () => void (scene = await setScene()));
@@ -44,15 +47,17 @@ test('every route and socket event has a row in matrix/rows, and no row is left 
   ).toEqual([]);
 });
 
-test.for(ROWS)('%s answers %s', async (row: Row) => {
+/** Tries a row as every caller, and answers with the fields that the allowed ones got. */
+async function check(row: Row) {
   const [name, , { given = undefined, id = undefined } = {}] = row;
   const expected = expectedOf(row);
   const answers = {};
   const texts = {};
+  const bodies = {};
   const refused = CALLERS.filter((caller) => expected[caller] !== 'ok');
   const reads = name.startsWith('GET');
   async function ask(caller) {
-    ({ answer: answers[caller], text: texts[caller] } = await attempt(scene, scene[caller], row));
+    ({ answer: answers[caller], text: texts[caller], body: bodies[caller] } = await attempt(scene, scene[caller], row));
   }
 
   await given?.(scene);
@@ -74,6 +79,19 @@ test.for(ROWS)('%s answers %s', async (row: Row) => {
   }
   expect(answers, texts['admin']).toEqual(expected);
   expect(CALLERS.flatMap((caller) => leaksTo(caller, texts[caller]))).toEqual([]);
+  const toldRefused = refused.flatMap((caller) => (Buffer.isBuffer(bodies[caller]) ? [] : Object.keys(bodies[caller])));
+  expect(toldRefused.filter((field) => !REFUSAL_FIELDS.includes(field))).toEqual([]);
+  return fieldsGiven(name, Object.fromEntries(Object.entries(bodies).filter(([caller]) => !refused.includes(caller))));
+}
+
+describe.for(Object.entries(AREAS))('%s', ([area, rows]) => {
+  const given = [];
+  test.for(rows)('%s answers %s', async (row: Row) => void given.push(await check(row)));
+
+  test(`each caller gets exactly the fields in matrix/fields/${area}.txt`, async () => {
+    expect(given, 'every row above has to pass first').toHaveLength(rows.length);
+    await expect(given.join('\n')).toMatchFileSnapshot(`matrix/fields/${area}.txt`);
+  });
 });
 
 test('each guarded value does reach its readers, so its absence elsewhere means something', async () => {

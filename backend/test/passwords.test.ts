@@ -1,6 +1,6 @@
 import { hash } from '@node-rs/argon2';
 import { expect, test } from 'vitest';
-import leaked from '../src/auth/leakedPasswords.json';
+import { LEAKED_DIGESTS } from '../src/auth/leakedPasswords';
 import { clubWithPat, email, other, password } from './support/pat';
 
 const next = 'amber lantern under the stairs';
@@ -53,7 +53,7 @@ test('short, long and common ones are refused with the cause', async () => {
     'Sunshine20242025',
   ])
     expect(await cause(common)).toMatch(/too easy/);
-  expect(leaked.digests.split(' ').length).toBeGreaterThan(3000);
+  expect(LEAKED_DIGESTS.split(' ').length).toBeGreaterThan(3000);
 });
 
 test('guesses sent together stop at five, and a code is still a way in', async () => {

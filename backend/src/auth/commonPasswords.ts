@@ -27,9 +27,9 @@ const KEY_RUNS = [
 
 /** Few members ever set a password, so the lists are not loaded until one does. */
 async function isListed(password: string, stem: string): Promise<boolean> {
-  const { digests } = (await import('./leakedPasswords.json')).default;
+  const { LEAKED_DIGESTS } = await import('./leakedPasswords');
   const { dictionary } = await import('@zxcvbn-ts/language-common');
-  return digests.includes(passwordDigest(password)) || dictionary['passwords-common'].includes(stem);
+  return LEAKED_DIGESTS.includes(passwordDigest(password)) || dictionary['passwords-common'].includes(stem);
 }
 
 /** `ownWords` are what anyone who knows the user would try: their email, their name and the club's. */

@@ -21,7 +21,7 @@ export async function buildHttpApp(ctx: Context, routes: Route[]): Promise<Fasti
     frameworkErrors: refuse,
   });
   app.setErrorHandler(refuse);
-  await addSecurityHeaders(app, ctx.config);
+  addSecurityHeaders(app, ctx.config);
   await app.register(cookie);
   await app.register(multipart);
   mountRoutes(app, ctx, routes);

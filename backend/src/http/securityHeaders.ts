@@ -1,9 +1,9 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Config } from '../platform/config';
 
-export async function addSecurityHeaders(app: FastifyInstance, { publicUrl }: Config): Promise<void> {
-  await app.register(helmet, {
+export function addSecurityHeaders(app: FastifyInstance, { publicUrl }: Config): void {
+  const secure = helmet({
     strictTransportSecurity: publicUrl !== null,
     contentSecurityPolicy: {
       useDefaults: false,
@@ -22,4 +22,5 @@ export async function addSecurityHeaders(app: FastifyInstance, { publicUrl }: Co
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
 }

@@ -20,6 +20,7 @@ export async function attempt(scene, caller, [name, , details = {}]: Row, id = s
     : caller[method.toLowerCase()](path, body));
   return {
     answer: reply.status < 300 ? 'ok' : String(reply.status),
+    body: reply.body,
     text: Buffer.isBuffer(reply.body) ? reply.body.toString() : JSON.stringify(reply.body),
   };
 }

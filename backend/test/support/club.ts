@@ -29,12 +29,12 @@ export async function startClub({ config = {}, parts = {}, startAt = undefined, 
   if (backgroundJobs) server.jobs.start();
   const { ctx } = server;
 
-  function client(token = undefined) {
+  function client(token = undefined, at = url) {
     const send =
       (method) =>
       async (path, body = undefined, headers = {}) => {
         const isJson = body !== undefined && !(body instanceof FormData);
-        const response = await fetch(`${url}/api${path}`, {
+        const response = await fetch(`${at}/api${path}`, {
           method,
           body: isJson ? JSON.stringify(body) : body,
           headers: {
@@ -54,7 +54,7 @@ export async function startClub({ config = {}, parts = {}, startAt = undefined, 
       patch: send('PATCH'),
       delete: send('DELETE'),
       socket() {
-        const socket = io(url, { auth: { token }, transports: ['websocket'], reconnection: false, forceNew: true });
+        const socket = io(at, { auth: { token }, transports: ['websocket'], reconnection: false, forceNew: true });
         sockets.push(socket);
         return new Promise((resolve, reject) =>
           socket.on('connect', () => resolve(socket)).on('connect_error', reject),

@@ -10,7 +10,7 @@ import { useFeedText } from './text';
 
 function ExistingPost({ id }: { id: string }): ReactElement {
   const t = useFeedText();
-  const query = useRecord<Post>('feed', `/posts/${encodeURIComponent(id)}`);
+  const query = useRecord<Post>('feed', `/posts/${id}`);
   // The form reads its values once, so it must not start from an old cached copy.
   const post = query.isFetchedAfterMount ? shownData(query) : undefined;
   if (post?.canEdit) return <PostForm key={id} post={post} />;

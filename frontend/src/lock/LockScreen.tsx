@@ -78,7 +78,7 @@ export function LockScreen(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: palette.navy },
+  screen: { flex: 1, backgroundColor: palette.canvas },
   centre: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: space.xl },
   card: { width: '100%', maxWidth: 440, padding: space.xl },
 });

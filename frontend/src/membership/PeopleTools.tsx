@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Chips, type Choice } from '@/components/Chips';
 import { Column, Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
+import { ReachLink } from '@/reach/ReachLink';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
 import { useMembershipText } from './text';
@@ -85,6 +86,7 @@ export function PeopleTools({ section, filters, onFilter }: PeopleToolsProps): R
             onPress={() => router.push('/people/move')}
           />
         )}
+        {section === 'adults' && <ReachLink />}
       </Row>
       {open && facets.length > 0 && (
         <Card>

@@ -9,6 +9,7 @@ import { Blank, LastUpdated, NotLoaded, shownData } from '@/components/states';
 import { space } from '@/components/theme';
 import { useRouteIds } from '@/components/useRouteIds';
 import { Words } from '@/components/Words';
+import { useMarkThreadRead } from '@/reach/useMarkThreadRead';
 import { useMe } from '@/session/useMe';
 import { captionsOf } from './captions';
 import { Composer } from './Composer';
@@ -28,6 +29,7 @@ function OpenConversation({ id }: { id: string }): ReactElement {
 
   const conversation = shownData(conversationQuery);
   const thread = conversation && shownData(threadQuery);
+  useMarkThreadRead(id, thread?.messages.findLast((message) => message.senderId !== me.id)?.seq);
   const captions = conversation && captionsOf(conversation, me.id);
   const loading = {
     ...threadQuery,

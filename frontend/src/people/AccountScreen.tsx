@@ -131,7 +131,7 @@ export function AccountScreen(): ReactElement {
   const t = usePeopleText();
   const common = useCommonText();
   const { id } = useRouteIds<{ id: string }>();
-  const query = useRecord<Account>('people', `/users/${encodeURIComponent(id)}`);
+  const query = useRecord<Account>('people', `/users/${id}`);
   return (
     <Page
       title={t('account')}

@@ -76,7 +76,7 @@ export function ChildScreen(): ReactElement {
   const { id } = useRouteIds<{ id?: string }>();
   if (!id) return <ChildForm />;
   return (
-    <FreshRecord<Child> key={id} title={t('editChild')} url={`/children/${encodeURIComponent(id)}`}>
+    <FreshRecord<Child> key={id} title={t('editChild')} url={`/children/${id}`}>
       {(child) => <ChildForm child={child} />}
     </FreshRecord>
   );

@@ -77,7 +77,7 @@ export function SquadScreen(): ReactElement {
   const { id } = useRouteIds<{ id?: string }>();
   if (!id) return <SquadForm />;
   return (
-    <FreshRecord<Squad> key={id} title={t('editSquad')} url={`/squads/${encodeURIComponent(id)}`}>
+    <FreshRecord<Squad> key={id} title={t('editSquad')} url={`/squads/${id}`}>
       {(squad) => <SquadForm squad={squad} />}
     </FreshRecord>
   );

@@ -29,16 +29,21 @@ test('an offline sign-out is told later and leaves the next sign-in alone', asyn
   await actAs(coach, 'get', '/users/me');
 });
 
-test("an account that has lost a child loses the cache and that child's drafts", async () => {
+test("an account that has lost a child loses the cache and that child's drafts and unsent messages", async () => {
   const { parent, maya } = await onServer('cast');
   const me = await signIn(parent);
   const { queryClient } = require('@/api/cache');
   queryClient.setQueryData(['feedback', 'note', 'n'], { childId: maya.id });
   drafts().keepDraft('n', { body: 'a' }, maya.id);
   drafts().keepDraft('other', { body: 'b' });
+  const { keepUnsent, useUnsent } = require('@/messages/unsent');
+  keepUnsent({ conversationId: 'c', clientId: 'about-maya', text: 'She is unwell', childId: maya.id });
+  keepUnsent({ conversationId: 'd', clientId: 'to-admin', text: 'Hello', childId: null });
   store().updateMe({ ...me, children: [] });
+  expect(useUnsent.getState().all.map(({ clientId }) => clientId)).toEqual(['to-admin']);
+  expect(storage().getItem('unsent-messages')).not.toContain('unwell');
   expect(queryClient.getQueryData(['feedback', 'note', 'n'])).toBeUndefined();
-  expect([drafts().readKeptDraft('n'), drafts().countKeptDrafts()]).toEqual([null, 1]);
+  expect([drafts().readKeptDrafts().n, drafts().countKeptDrafts()]).toEqual([undefined, 1]);
 });
 
 test.each([

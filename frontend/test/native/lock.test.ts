@@ -20,4 +20,12 @@ test('with the lock on, coming back shows nothing until the owner is confirmed',
   require('@/feedback/keptDrafts').keepDraft('child', { body: 'Good pressing' });
   await press('sign-out');
   await screen.findByText(/You have 1 unsaved feedback draft\./);
+  await press('confirm-no');
+
+  await become('background');
+  await press('locked-sign-out');
+  await screen.findByText(/You have 1 unsaved feedback draft\./);
+  await press('locked-sign-out-yes');
+  await screen.findByTestId('send-code');
+  expect(require('@/feedback/keptDrafts').countKeptDrafts()).toBe(0);
 });

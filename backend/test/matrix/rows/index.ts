@@ -5,11 +5,13 @@ import { hostingRows } from './hosting';
 import { playerStoryRows } from './playerStory';
 import { remindersRows } from './reminders';
 
-export const ROWS = [
-  ...hostingRows,
-  ...accessRows,
-  ...clubLifeRows,
-  ...remindersRows,
-  ...coachingRows,
-  ...playerStoryRows,
-];
+export const AREAS = {
+  hosting: hostingRows,
+  access: accessRows,
+  clubLife: clubLifeRows,
+  reminders: remindersRows,
+  coaching: coachingRows,
+  playerStory: playerStoryRows,
+};
+
+export const ROWS = Object.values(AREAS).flat();

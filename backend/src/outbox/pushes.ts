@@ -1,6 +1,7 @@
 import type { Topic } from '@academy/contract/pushes';
+import { sql } from 'kysely';
 import { bit } from '../db/columns';
-import { among, insertAll } from '../db/queries';
+import { among } from '../db/queries';
 import { stamp, type Context } from '../platform/context';
 
 export const PUSH_JOB = 'deliver pushes';
@@ -27,30 +28,19 @@ export interface PushDraft {
 
 /** Call it in the transaction of the change that it tells of. A user's toggle silences the alert, never the re-sync. */
 export async function queuePush(tx: Context, userIds: string[], draft: PushDraft): Promise<void> {
-  const toggle = TOGGLES[draft.topic];
-  const users = await tx.db
-    .selectFrom('users')
-    .select(['id', 'notifyFeed', 'notifyEvents', 'notifyFeedback', 'notifyMessages'])
-    .where(among('id', userIds))
-    .where('status', '=', 'active')
-    .execute();
+  if (userIds.length === 0) return;
+  const { topic, alert, subjectId = null, childId = null } = draft;
+  const toggle = TOGGLES[topic];
+  const alerts = alert && toggle ? sql.ref(toggle) : sql.lit(bit(alert !== undefined));
   const now = stamp(tx);
-  const rows = users.map((user) => {
-    const alert = !toggle || user[toggle] ? draft.alert : undefined;
-    return {
-      userId: user.id,
-      topic: draft.topic,
-      alert: bit(!!alert),
-      title: alert?.title ?? '',
-      body: alert?.body ?? '',
-      path: alert?.path ?? null,
-      subjectId: draft.subjectId ?? null,
-      childId: draft.childId ?? null,
-      createdAt: now,
-      dueAt: now,
-    };
-  });
-  await insertAll(tx.db, 'pushes', rows);
+  await sql`
+    insert into pushes ("userId", topic, alert, title, body, path, "subjectId", "childId", "createdAt", "dueAt")
+    select id, ${topic}, ${alerts},
+      case when ${alerts} = 1 then ${alert?.title ?? ''} else '' end,
+      case when ${alerts} = 1 then ${alert?.body ?? ''} else '' end,
+      case when ${alerts} = 1 then ${alert?.path ?? null} end,
+      ${subjectId}, ${childId}, ${now}, ${now}
+    from users where ${among('id', userIds)} and status = 'active'`.execute(tx.db);
   tx.afterCommit(() => tx.wake(PUSH_JOB));
 }
 

@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { openSqlite } from '../src/db/connect';
+import { migrate } from '../src/db/migrate';
 import { peopledClub } from './support';
 
 const PHRASE = {
@@ -62,4 +64,29 @@ test('a club’s change to a shipped phrase reaches new notes, and never one alr
   expect((await coach.patch(`/feedback/${first.id}`, { body: 'Corrected' })).body.pointGuides).toEqual(
     first.pointGuides,
   );
+});
+
+test('a note from before phrases were kept on notes keeps its thing to try', async () => {
+  const { db } = openSqlite(':memory:');
+  await migrate(db, '012-reminders');
+  await db.insertInto('squads').values({ id: 's', name: 'U10', ageGroup: 'U10' }).execute();
+  await db
+    .insertInto('children')
+    .values({ id: 'c', firstName: 'Maya', lastInitial: 'O', birthYear: 2017, squadId: 's' })
+    .execute();
+  const words = {
+    type: 'reflection',
+    title: 'T',
+    body: 'B',
+    strengths: '["Free"]',
+    focusAreas: `["${SHIPPED.text}!"]`,
+  };
+  await db
+    .insertInto('feedback')
+    .values({ ...words, id: 'n', childId: 'c', stage: 'foundation', visibility: 'shared', datedAt: '2026' })
+    .execute();
+  await migrate(db);
+  const { pointGuides } = await db.selectFrom('feedback').selectAll().executeTakeFirstOrThrow();
+  expect(JSON.parse(pointGuides)).toMatchObject([{ corner: 'technical', tryAtHome: expect.stringContaining('wall') }]);
+  await db.destroy();
 });

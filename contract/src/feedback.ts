@@ -1,7 +1,7 @@
 import { array, object, type ArraySchema, type InferType } from 'yup';
 import type { AgeStage } from './ageStage';
 import { oneOf, recordId, requiredText, type Instant } from './fields';
-import { pageQuery, type Paged } from './http';
+import { pageQuery } from './http';
 import type { ChildProfile } from './people';
 import { MAX_POINT_LENGTH, type PointGuide } from './phrases';
 import { targetReviews, type TargetReview } from './targets';
@@ -112,9 +112,4 @@ export interface Player extends ChildProfile {
   sharedCounts: Record<FeedbackType, number>;
   lastSharedAt: Instant | null;
   canWrite: boolean;
-}
-
-/** All that a player's page shows, in one answer. */
-export interface PlayerFeedback extends Paged<Feedback> {
-  player: Player;
 }

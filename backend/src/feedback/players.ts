@@ -1,5 +1,5 @@
 import { ageStage } from '@academy/contract/ageStage';
-import type { FeedbackQuery, Player, PlayerFeedback, PlayersQuery } from '@academy/contract/feedback';
+import type { Player, PlayersQuery } from '@academy/contract/feedback';
 import type { Paged } from '@academy/contract/http';
 import { readablePlayers, writesFeedbackFor } from '../access/feedback';
 import { managesSquad } from '../access/standing';
@@ -7,7 +7,6 @@ import type { Viewer } from '../access/viewer';
 import { among, groupBy, pastCursor, toPage } from '../db/queries';
 import type { Context } from '../platform/context';
 import { forbidden, found } from '../platform/refusals';
-import { listFeedback } from './reading';
 
 const MAX_SQUAD_SIZE = 1000;
 
@@ -107,14 +106,4 @@ export async function writablePlayer(ctx: Context, viewer: Viewer, id: string): 
 export async function readPlayer(ctx: Context, viewer: Viewer, id: string): Promise<Player> {
   const [player] = await findPlayers(ctx, viewer, { id, limit: 1 });
   return found(player, 'player');
-}
-
-export async function readPlayerFeedback(
-  ctx: Context,
-  viewer: Viewer,
-  childId: string,
-  query: FeedbackQuery,
-): Promise<PlayerFeedback> {
-  const player = await readPlayer(ctx, viewer, childId);
-  return { player, ...(await listFeedback(ctx, viewer, { ...query, childId })) };
 }

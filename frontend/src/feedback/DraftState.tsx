@@ -1,5 +1,4 @@
 import type { Feedback } from '@academy/contract/feedback';
-import type { Target } from '@academy/contract/targets';
 import type { ReactElement } from 'react';
 import { useIsOffline } from '@/api/reachability';
 import { Button } from '@/components/Button';
@@ -16,6 +15,7 @@ import type { Draft } from './drafts';
 import { discardDraft } from './draftSync';
 import { useEditorText } from './editorText';
 import { keepDraft, markKeptDraft } from './keptDrafts';
+import type { NamedTarget } from './noteContent';
 import { NoteSummary } from './NoteSummary';
 
 /** Says where the words are: on this device alone, or saved. */
@@ -70,7 +70,7 @@ export function RivalChoice({
 }: {
   draft: Draft;
   rival: Feedback;
-  targets: Target[];
+  targets: NamedTarget[];
 }): ReactElement {
   const t = useEditorText();
   const held = rival.visibility === 'shared' ? 'correction' : undefined;

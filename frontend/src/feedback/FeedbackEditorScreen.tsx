@@ -1,5 +1,5 @@
 import type { CoachedPlayer, SquadSheet } from '@academy/contract/coaching';
-import type { Feedback } from '@academy/contract/feedback';
+import type { StoryNote } from '@academy/contract/playerStory';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Page } from '@/components/Page';
@@ -41,20 +41,19 @@ function NewNote({ sheet, player }: { sheet: SquadSheet; player: CoachedPlayer }
   return <NoteEditor sheet={sheet} player={player} draftKey={key} />;
 }
 
-function ForPlayer({ childId, note }: { childId: string; note?: Feedback }): ReactElement {
+function ForPlayer({ childId, note }: { childId: string; note?: StoryNote }): ReactElement {
   const sheets = useCoachedSheets();
   const coached = findPlayer(sheets.data, childId);
   if (!coached) return <NotEditable query={sheets} refusal={sheets.isSettled ? 'cannotWrite' : undefined} />;
   if (!note) return <NewNote {...coached} />;
-  return <NoteEditor {...coached} draftKey={note.draftKey} note={note} />;
+  return <NoteEditor {...coached} draftKey={note.draftKey} opened={note} />;
 }
 
 function ForNote({ id }: { id: string }): ReactElement {
   const query = useNote(id);
   const note = shownData(query);
-  // A copy that the first release cached has no key, and must be fetched again before it can be edited.
-  if (note?.canEdit && note.draftKey) return <ForPlayer childId={note.childId} note={note} />;
-  return <NotEditable query={query} refusal={note && !note.canEdit ? 'cannotEdit' : undefined} />;
+  if (note?.canEdit) return <ForPlayer childId={note.childId} note={note} />;
+  return <NotEditable query={query} refusal={note ? 'cannotEdit' : undefined} />;
 }
 
 export function FeedbackEditorScreen(): ReactElement {

@@ -1,9 +1,10 @@
 import type { CoachedPlayer, SquadSheet } from '@academy/contract/coaching';
-import type { Feedback } from '@academy/contract/feedback';
+import type { StoryNote } from '@academy/contract/playerStory';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { api } from '@/api/client';
 import { Button } from '@/components/Button';
+import { askFirst } from '@/components/dialogs';
 import { Notice } from '@/components/Notice';
 import { goBack, Page } from '@/components/Page';
 import { Column, Row } from '@/components/Stack';
@@ -14,7 +15,7 @@ import { DiscardButton, DraftStatus, RivalChoice } from './DraftState';
 import { saveDrafts, useDraftSync } from './draftSync';
 import { useEditorText } from './editorText';
 import { keepDraft, readKeptDrafts, useKeptDrafts } from './keptDrafts';
-import { BLANK_NOTE, faultsOf, tidied, type Faults } from './noteContent';
+import { BLANK_NOTE, faultsOf, isComplete, tidied, type Faults } from './noteContent';
 import { BodyField, EventField, TitleField, TypeField } from './NoteFields';
 import { LastWords, TargetsField } from './PlayerBackground';
 import { PointsField } from './PointsField';
@@ -22,6 +23,7 @@ import { splitEvents } from './squadSheets';
 import { StageChoice } from './StageChoice';
 import { useFeedbackText } from './text';
 import { usePlayerName } from './usePlayerName';
+import { useShareWarnings } from './useShareWarnings';
 import { useSharing } from './useSharing';
 
 interface NoteEditorProps {
@@ -29,15 +31,15 @@ interface NoteEditorProps {
   player: CoachedPlayer;
   draftKey: string;
   /** The note that was opened. The sheet may hold a newer copy. */
-  note?: Feedback;
+  opened?: StoryNote;
 }
 
 /** Leaving loses nothing, so it never asks. */
-export function NoteEditor({ sheet, player, draftKey, note }: NoteEditorProps): ReactElement {
+export function NoteEditor({ sheet, player, draftKey, opened }: NoteEditorProps): ReactElement {
   const t = useEditorText();
   const feedbackText = useFeedbackText();
   const name = usePlayerName(player);
-  const [saved] = [...player.drafts, player.lastNote ?? [], note ?? []]
+  const [saved] = [...player.drafts, player.lastNote ?? [], opened ?? []]
     .flat()
     .filter((copy) => copy.draftKey === draftKey)
     .sort((first, second) => second.revision - first.revision);
@@ -46,26 +48,37 @@ export function NoteEditor({ sheet, player, draftKey, note }: NoteEditorProps): 
   const [showsFaults, setShowsFaults] = useState(false);
   const [events] = useState(() => splitEvents(sheet, Date.now()));
   const faults: Faults = showsFaults ? faultsOf(draft.values) : {};
-  const targets = player.openTargets.filter(({ setAt }) => !shared || setAt < shared.datedAt);
+  // A correction can undo a mistaken "Achieved", though that target is no longer open.
+  const reviewed = (opened?.reviewedTargets ?? []).map(({ targetId, text }) => ({ id: targetId, text }));
+  const open = player.openTargets.filter(({ setAt }) => !shared || setAt < shared.datedAt);
+  const targets = [...reviewed, ...open.filter(({ text }) => !reviewed.some((target) => target.text === text))];
   useDraftSync();
 
   const sharing = useSharing(sheet, goBack);
+  const warningsFor = useShareWarnings(sheet);
+  const note = { ...draft, firstName: player.firstName };
   const save = useAction(['feedback'], async () => {
-    if (shared) {
-      await api.patch(`/feedback/${shared.id}`, tidied(draft.values));
-      keepDraft(draftKey, null);
-    } else {
-      await saveDrafts();
-      if (readKeptDrafts()[draftKey]) return;
-      toast(t('draftSaved'));
-    }
+    const failure = await saveDrafts().catch((error: unknown) => error);
+    const { held, refusal } = readKeptDrafts()[draftKey] ?? {};
+    if (held || refusal) return;
+    toast(t(failure ? 'onDeviceOffline' : 'saved'));
+    goBack();
+  });
+  const correct = useAction(['feedback'], async (id: string) => {
+    await api.patch(`/feedback/${id}`, tidied(draft.values));
+    keepDraft(draftKey, null);
     goBack();
   });
 
+  async function askToCorrect(id: string): Promise<void> {
+    const warnings = warningsFor(note);
+    const question = { title: t('correctTitle'), message: warnings.join('\n\n'), confirmLabel: t('saveCorrection') };
+    if (warnings.length === 0 || (await askFirst({ ...question, destructive: false }))) correct.mutate(id);
+  }
+
   function ifComplete(act: () => void): void {
-    const [fault] = Object.values(faultsOf(draft.values));
     setShowsFaults(true);
-    if (!fault) act();
+    if (isComplete(draft.values)) act();
   }
 
   const [firstFault] = Object.values(faults);
@@ -79,8 +92,8 @@ export function NoteEditor({ sheet, player, draftKey, note }: NoteEditorProps): 
           style={styles.half}
           look={shared ? 'primary' : 'secondary'}
           label={t(shared ? 'saveCorrection' : 'saveDraft')}
-          busy={save.isPending}
-          onPress={() => ifComplete(save.mutate)}
+          busy={save.isPending || correct.isPending}
+          onPress={() => ifComplete(() => (shared ? void askToCorrect(shared.id) : save.mutate()))}
         />
         {!shared && (
           <Button
@@ -89,7 +102,7 @@ export function NoteEditor({ sheet, player, draftKey, note }: NoteEditorProps): 
             icon="send"
             label={feedbackText('share')}
             busy={sharing.busy}
-            onPress={() => ifComplete(() => void sharing.ask({ ...draft, firstName: player.firstName }))}
+            onPress={() => ifComplete(() => void sharing.ask(note))}
           />
         )}
       </Row>

@@ -1,5 +1,4 @@
 import type { FeedbackContent } from '@academy/contract/feedback';
-import type { Target } from '@academy/contract/targets';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from '@/components/Icon';
@@ -7,7 +6,7 @@ import { Column, Row } from '@/components/Stack';
 import { palette } from '@/components/theme';
 import { Words } from '@/components/Words';
 import { useEditorText } from './editorText';
-import { tidied } from './noteContent';
+import { tidied, type NamedTarget } from './noteContent';
 
 function Line({ icon, color, text }: { icon: Glyph; color: string; text: string }): ReactElement {
   return (
@@ -19,7 +18,7 @@ function Line({ icon, color, text }: { icon: Glyph; color: string; text: string 
 }
 
 /** Every word of a note in little room, for checking it over. */
-export function NoteSummary({ content, targets }: { content: FeedbackContent; targets: Target[] }): ReactElement {
+export function NoteSummary({ content, targets }: { content: FeedbackContent; targets: NamedTarget[] }): ReactElement {
   const t = useEditorText();
   const { title, body, strengths, focusAreas, targetReviews } = tidied(content);
   return (

@@ -1,5 +1,5 @@
 import type { CoachedPlayer } from '@academy/contract/coaching';
-import { TARGET_OUTCOMES, type Target, type TargetOutcome } from '@academy/contract/targets';
+import { TARGET_OUTCOMES, type TargetOutcome } from '@academy/contract/targets';
 import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { Chips } from '@/components/Chips';
@@ -8,6 +8,7 @@ import { Words } from '@/components/Words';
 import { useClubTime } from '@/session/useClubTime';
 import type { Draft } from './drafts';
 import { useEditorText } from './editorText';
+import type { NamedTarget } from './noteContent';
 
 /** What was last said to the child, and by them. Long words are cut short until tapped. */
 export function LastWords({ player: { lastNote, latestAnswer, firstName } }: { player: CoachedPlayer }): ReactElement {
@@ -40,7 +41,7 @@ export function LastWords({ player: { lastNote, latestAnswer, firstName } }: { p
 }
 
 /** One tap marks a target, and the same tap again leaves it out of this note. */
-export function TargetsField({ draft, targets }: { draft: Draft; targets: Target[] }): ReactElement | null {
+export function TargetsField({ draft, targets }: { draft: Draft; targets: NamedTarget[] }): ReactElement | null {
   const t = useEditorText();
   if (targets.length === 0) return null;
   const reviews = draft.values.targetReviews;

@@ -89,7 +89,12 @@ function PointBox({ draft, kind, index, onChange }: PointBoxProps): ReactElement
 }
 
 /** The phrases show while the last box is empty, so each tap folds them away and brings the next part under the thumb. */
-export function PointsField({ draft, kind, error }: PointsProps & { error?: string }): ReactElement {
+export function PointsField({
+  draft,
+  kind,
+  error,
+  onPicked,
+}: PointsProps & { error?: string; onPicked?: () => void }): ReactElement {
   const t = useEditorText();
   const feedbackText = useFeedbackText();
   const stageText = useStageText();
@@ -104,6 +109,11 @@ export function PointsField({ draft, kind, error }: PointsProps & { error?: stri
     draft.change({ [kind]: changed.some(Boolean) ? changed : [] });
   }
 
+  function pick(text: string): void {
+    onPicked?.();
+    change(boxes.length - 1, text);
+  }
+
   return (
     <Labelled label={feedbackText(kind)} error={error}>
       {isPicking && (
@@ -113,14 +123,7 @@ export function PointsField({ draft, kind, error }: PointsProps & { error?: stri
         {boxes.map((_point, index) => (
           <PointBox key={index} draft={draft} kind={kind} index={index} onChange={(text) => change(index, text)} />
         ))}
-        {isPicking && (
-          <PhrasePicker
-            kind={kind}
-            stage={draft.stage}
-            taken={points}
-            onPick={(text) => change(boxes.length - 1, text)}
-          />
-        )}
+        {isPicking && <PhrasePicker kind={kind} stage={draft.stage} taken={points} onPick={pick} />}
       </Column>
       {!isPicking && boxes.length < MAX_POINTS && (
         <Button

@@ -23,7 +23,7 @@ export const { useText: useEditorText } = defineText('feedbackEditor', {
     'The family has this note. A correction shows as “Edited”, and admins can read the earlier version.',
   saveDraft: 'Save draft',
   saveCorrection: 'Save correction',
-  draftSaved: 'Draft saved',
+  correctTitle: 'Save this correction?',
   unfinished: 'Check the parts marked in red. Nothing is lost.',
 
   onDevice: 'On this device',
@@ -39,7 +39,7 @@ export const { useText: useEditorText } = defineText('feedbackEditor', {
   keepMine: 'Keep this device’s',
   keepTheirs: 'Use the other device’s',
 
-  targets: 'Open targets',
+  targets: 'Targets',
   working: 'Working on',
   achieved: 'Achieved',
   replaced: 'Replaced',

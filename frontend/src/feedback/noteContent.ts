@@ -1,5 +1,8 @@
 import { feedbackContent, type FeedbackContent } from '@academy/contract/feedback';
+import type { Target } from '@academy/contract/targets';
 import { ValidationError } from 'yup';
+
+export type NamedTarget = Pick<Target, 'id' | 'text'>;
 
 export const BLANK_NOTE: FeedbackContent = {
   type: 'reflection',

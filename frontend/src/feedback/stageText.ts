@@ -34,7 +34,7 @@ const STAGE_WORDS: Record<StageKey, string> = {
   youth_one_to_one_prompts:
     'Which targets has {{name}} met, and which carry on?\nHow are they finding training, school and rest?\nWhich two targets did you agree, and why?',
 
-  senior_name: 'U17 and over',
+  senior_name: 'U17+',
   senior_voice: 'Let the player lead, and ask for evidence.',
   senior_focus: 'Up to three, each one measurable.',
   senior_reflection_prompts:

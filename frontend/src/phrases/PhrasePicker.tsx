@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
   groups: { gap: space.sm, alignItems: 'stretch' },
   group: {
     width: GROUP_WIDTH,
+    flexGrow: 1,
     gap: 0,
     backgroundColor: palette.navyTint,
     borderRadius: corner.control,

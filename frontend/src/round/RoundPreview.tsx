@@ -1,6 +1,6 @@
 import type { SquadSheet } from '@academy/contract/coaching';
 import { childName } from '@academy/contract/people';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useIsOffline } from '@/api/reachability';
 import { Medallion, Pill } from '@/components/Badges';
 import { Button } from '@/components/Button';
@@ -30,6 +30,9 @@ interface RoundPreviewProps {
   onHold: (childIds: string[]) => void;
 }
 
+/** Share sits where "Review the round" was, so the second half of a double tap must not reach it. */
+const SETTLE_MS = 700;
+
 function RestRow({ step: { player, state }, onPress }: { step: Step; onPress: () => void }): ReactElement {
   const t = useRoundText();
   const isShared = state === 'shared';
@@ -48,6 +51,11 @@ function RestRow({ step: { player, state }, onPress }: { step: Step; onPress: ()
 export function RoundPreview({ overline, sheet, steps, goTo, heldIds, onHold }: RoundPreviewProps): ReactElement {
   const t = useRoundText();
   const offline = useIsOffline();
+  const [isSettled, setIsSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSettled(true), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const warningsFor = useShareWarnings(sheet);
   const notes = steps
     .filter(isWaiting)
@@ -78,6 +86,7 @@ export function RoundPreview({ overline, sheet, steps, goTo, heldIds, onHold }: 
           testID="share-round"
           icon="send"
           label={t('shareAll', { count: going.length })}
+          disabled={!isSettled}
           busy={share.isPending}
           onPress={() => share.mutate()}
         />

@@ -1,9 +1,10 @@
+import { POINT_KINDS, type PointKind } from '@academy/contract/phrases';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Pill } from '@/components/Badges';
 import { Button, IconButton } from '@/components/Button';
-import { Page } from '@/components/Page';
+import { Page, pageColumn } from '@/components/Page';
 import { Column, Row } from '@/components/Stack';
 import { Blank } from '@/components/states';
 import { Words } from '@/components/Words';
@@ -47,18 +48,36 @@ function AlreadyShared({ step: { player, draft } }: { step: Step }): ReactElemen
   );
 }
 
-function StepFields({ step: { player, draft } }: { step: Step }): ReactElement {
+function StepFields({
+  step: { player, draft },
+  scrollTo,
+}: {
+  step: Step;
+  scrollTo: (y: number) => void;
+}): ReactElement {
   const t = useRoundText();
   const feedbackText = useFeedbackText();
   const faults = faultsOf(draft.values);
   const [showsDetails, setShowsDetails] = useState(!!faults.title);
   const { type, title, body } = draft.values;
+  const picked = useRef<PointKind | null>(null);
+
+  /** Once the phrases have folded away, the choice moves to the top and the next part comes into view. */
+  function follow(kind: PointKind, y: number): void {
+    if (picked.current !== kind) return;
+    picked.current = null;
+    scrollTo(y);
+  }
+
   return (
-    <Column gap="md">
+    <>
       <LastWords player={player} />
       <TargetsField draft={draft} targets={player.openTargets} />
-      <PointsField draft={draft} kind="strengths" error={faults.strengths} />
-      <PointsField draft={draft} kind="focusAreas" error={faults.focusAreas} />
+      {POINT_KINDS.map((kind) => (
+        <View key={kind} onLayout={({ nativeEvent }) => follow(kind, nativeEvent.layout.y)}>
+          <PointsField draft={draft} kind={kind} error={faults[kind]} onPicked={() => void (picked.current = kind)} />
+        </View>
+      ))}
       <BodyField draft={draft} name={player.firstName} error={body.trim() ? faults.body : undefined} />
       {showsDetails ? (
         <>
@@ -75,7 +94,7 @@ function StepFields({ step: { player, draft } }: { step: Step }): ReactElement {
       )}
       <StageChoice player={player} />
       <DiscardButton draft={draft} />
-    </Column>
+    </>
   );
 }
 
@@ -83,6 +102,7 @@ function StepFields({ step: { player, draft } }: { step: Step }): ReactElement {
 export function RoundStep({ overline, steps, step, goTo }: RoundStepProps): ReactElement {
   const t = useRoundText();
   const { player, draft, state, standing } = step;
+  const scroller = useRef<ScrollView>(null);
   const index = steps.indexOf(step);
   const [previous, next] = [steps[index - 1], steps[index + 1]];
   const onward = state === 'blank' ? 'skip' : 'next';
@@ -114,19 +134,22 @@ export function RoundStep({ overline, steps, step, goTo }: RoundStepProps): Reac
       title={usePlayerName(player)}
       action={<Button testID="round-review" look="secondary" label={t('review')} onPress={() => goTo()} />}
       footer={footer}
+      scroll={false}
     >
-      {!!standing && standing !== 'going' && (
-        <Row>
-          <Pill label={t(standing)} {...ANSWER_LOOKS[standing]} />
-        </Row>
-      )}
-      {state === 'shared' && <AlreadyShared step={step} />}
-      {state !== 'shared' &&
-        (draft.rival ? (
-          <RivalChoice draft={draft} rival={draft.rival} targets={player.openTargets} />
-        ) : (
-          <StepFields step={step} />
-        ))}
+      <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={pageColumn}>
+        {!!standing && standing !== 'going' && (
+          <Row>
+            <Pill label={t(standing)} {...ANSWER_LOOKS[standing]} />
+          </Row>
+        )}
+        {state === 'shared' && <AlreadyShared step={step} />}
+        {state !== 'shared' &&
+          (draft.rival ? (
+            <RivalChoice draft={draft} rival={draft.rival} targets={player.openTargets} />
+          ) : (
+            <StepFields step={step} scrollTo={(y) => scroller.current?.scrollTo({ y })} />
+          ))}
+      </ScrollView>
     </Page>
   );
 }

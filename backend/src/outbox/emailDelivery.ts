@@ -12,6 +12,8 @@ import { SMTP_CONNECTIONS, type Mailer } from './mailer';
 import { faultOf, noteFault, noteSent, type MailFault } from './mailHealth';
 
 type QueuedEmail = Selectable<Tables['emails']>;
+/** A reminder that was queued before an upgrade is already written, and lists the children that it names. */
+type StoredLetter = Letter & { childIds?: string[] };
 type Outcome = { email: QueuedEmail } & ({ fault: MailFault } | Prepared);
 
 /** Longer than the mailer's timeouts, so no other process takes an email that is still being sent. */
@@ -45,7 +47,7 @@ async function unsealIfWanted(
     ctx.log.warn({ userId: user.id }, 'email expired unsent');
     return null;
   }
-  const { childIds = [], ...letter } = JSON.parse(ctx.keys.unseal(email.sealed)) as Letter;
+  const { childIds = [], ...letter } = JSON.parse(ctx.keys.unseal(email.sealed)) as StoredLetter;
   for (const childId of childIds) if (!(await guardianIdsOf(ctx, childId)).includes(user.id)) return null;
   return letter;
 }

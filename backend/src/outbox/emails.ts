@@ -12,8 +12,6 @@ export interface Letter {
   subject: string;
   text: string;
   unsubscribeUrl?: string;
-  /** The children it names. It is dropped if the user stops being a guardian of any of them before it is sent. */
-  childIds?: string[];
 }
 
 /** A queued email at the moment of sending. */

@@ -39,7 +39,8 @@ async function replaceHeld(tx: Context, viewer: Viewer, reminders: HeldReminder[
     .execute();
   const coming = reminders.filter(({ fireAt }) => fireAt > now);
   if (coming.length === 0) return;
-  const attendances = await readAttendances(tx, ownChildIds(viewer));
+  const eventIds = coming.map((reminder) => reminder.eventId);
+  const attendances = await readAttendances(tx, ownChildIds(viewer), eventIds);
   const current = new Map(attendances.map((attendance) => [placeKey(attendance), attendance]));
   const rows = coming.map(({ eventId, childId, revision, fireAt }) => {
     const attendance = current.get(placeKey({ eventId, childId }));

@@ -19,7 +19,7 @@ async function eventAttendances(ctx: Context, childIds: string[], ids?: string[]
     .select(['events.id as eventId', 'children.id as childId', 'firstName', 'answer'])
     .select(['kind', 'title', 'startAt', 'venueName', 'reminderLeadMin', 'revision', 'status', 'notes', 'rsvpDeadline'])
     .where(among('children.id', childIds))
-    .where((eb) => (ids ? among('events.id', ids) : eb('startAt', '>', stamp(ctx))))
+    .where((eb) => (ids ? among('events.id', ids) : eb('eventEndAt', '>', stamp(ctx)).and('startAt', '>', stamp(ctx))))
     .orderBy('startAt')
     .orderBy('firstName')
     .limit(MAX_ATTENDANCES)

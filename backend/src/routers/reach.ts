@@ -1,4 +1,5 @@
 import { route } from '../http/route';
+import { readMailHealth } from '../outbox/mailHealth';
 import { readClubReach, readEventReach } from '../reminders/reach';
 
 export const reachRoutes = [
@@ -11,5 +12,8 @@ export const reachRoutes = [
     'GET /reach',
     { summary: 'List the families that nothing reaches, and see whether email is failing', admits: 'admins' },
     ({ ctx }) => readClubReach(ctx),
+  ),
+  route('GET /reach/mail', { summary: 'See only whether email is failing', admits: 'admins' }, ({ ctx }) =>
+    readMailHealth(ctx),
   ),
 ];

@@ -1,4 +1,4 @@
-import { errorCodes, type FastifyInstance, type FastifyReply } from 'fastify';
+import type { FastifyReply } from 'fastify';
 import { object, string } from 'yup';
 import { readClub } from '../club/profile';
 import { route } from '../http/route';
@@ -7,13 +7,6 @@ import { readerOfToken, turnEmailsOff } from '../reminders/unsubscribe';
 import { unsubscribePage, type PageState } from '../reminders/unsubscribePage';
 
 const query = object({ token: string().label('Token').max(200).default('') });
-
-/** Mail apps post a form here, and its content means nothing. No other route takes one. */
-export function acceptUnsubscribeForm(app: FastifyInstance): void {
-  app.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, (request, _body, done) =>
-    done(request.routeOptions.url === '/api/unsubscribe' ? null : new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE()),
-  );
-}
 
 async function show(ctx: Context, reply: FastifyReply, state: PageState): Promise<string> {
   void reply.code(state === 'unknown' ? 404 : 200).type('text/html; charset=utf-8');
@@ -31,7 +24,13 @@ export const unsubscribeRoutes = [
   ),
   route(
     'POST /unsubscribe',
-    { summary: 'Turn off backup emails, in one click (RFC 8058)', admits: 'anyone', query, ownTransaction: true },
+    {
+      summary: 'Turn off backup emails, in one click (RFC 8058)',
+      admits: 'anyone',
+      query,
+      ownTransaction: true,
+      ignoresForm: true,
+    },
     async ({ ctx, query: { token }, reply }) => {
       const reader = await readerOfToken(ctx, token);
       if (reader?.takesEmail) await write(ctx, (tx) => turnEmailsOff(tx, reader.id));

@@ -1,5 +1,5 @@
 import type { ClubEvent } from '@academy/contract/events';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { api } from '@/api/client';
 import { Pill } from '@/components/Badges';
@@ -9,8 +9,11 @@ import { Page } from '@/components/Page';
 import { Row } from '@/components/Stack';
 import { Loaded, shownData } from '@/components/states';
 import { useAction } from '@/components/useAction';
+import { useRouteIds } from '@/components/useRouteIds';
 import { Words } from '@/components/Words';
 import { EventRoundButton } from '@/round/EventRoundButton';
+import { EventReach } from '@/reach/EventReach';
+import { useNow } from '@/reminders/useNow';
 import { useMe } from '@/session/useMe';
 import { AttendanceCard } from './AttendanceCard';
 import { mayChange, seesAttendance, squadNames } from './describe';
@@ -48,6 +51,7 @@ function CancelButton({ eventId }: { eventId: string }): ReactElement {
 function EventBody({ event }: { event: ClubEvent }): ReactElement {
   const t = useScheduleText();
   const me = useMe();
+  const isAhead = Date.parse(event.endAt) > useNow();
   const cards = me.children.flatMap((child) => {
     const rsvp = event.rsvps.find(({ childId }) => childId === child.id);
     return rsvp ? <RsvpCard key={child.id} event={event} child={child} rsvp={rsvp} /> : [];
@@ -66,6 +70,7 @@ function EventBody({ event }: { event: ClubEvent }): ReactElement {
         <>
           <Words kind="heading">{t('attendance')}</Words>
           <AttendanceCard eventId={event.id} />
+          {isAhead && <EventReach eventId={event.id} />}
         </>
       )}
       {mayChange(event, me) && <CancelButton eventId={event.id} />}
@@ -76,7 +81,7 @@ function EventBody({ event }: { event: ClubEvent }): ReactElement {
 export function EventScreen(): ReactElement {
   const t = useScheduleText();
   const me = useMe();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteIds<{ id: string }>();
   const query = useClubEvent(id);
   const event = shownData(query);
   const edit = event && mayChange(event, me) && (

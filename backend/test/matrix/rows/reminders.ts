@@ -7,6 +7,7 @@ export const remindersRows: Row[] = [
   ['PUT /reminders/held', MEMBERS, { body: { reminders: [] } }],
   ['GET /events/:id/reach', SQUAD_STAFF, { id: 'event' }],
   ['GET /reach', ADMIN],
+  ['GET /reach/mail', ADMIN],
   ['PUT /conversations/:id/read', THREAD, { id: 'thread', body: { seq: 1 } }],
   ['GET /unsubscribe', ANYONE_WITH_A_BAD_LINK, { query: (s) => ({ token: `${s.guardian.id}.forged` }) }],
   ['POST /unsubscribe', ANYONE_WITH_A_BAD_LINK, { query: (s) => ({ token: `${s.guardian.id}.forged` }) }],

@@ -1,0 +1,116 @@
+import type { ClubReach, FamilyReach, MailHealth } from '@academy/contract/reach';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Medallion } from '@/components/Badges';
+import { Tap } from '@/components/Button';
+import { Card, RowCard } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Page } from '@/components/Page';
+import { PagedList } from '@/components/PagedList';
+import { Column, Row } from '@/components/Stack';
+import { shownData } from '@/components/states';
+import { Words } from '@/components/Words';
+import { useClubTime } from '@/session/useClubTime';
+import { useMe } from '@/session/useMe';
+import { useCommonText } from '@/text/common';
+import { useReach } from './queries';
+import { Share } from './Share';
+import { useReachText } from './text';
+
+const MAIL_LOOKS = {
+  working: { icon: 'check', tone: 'good' },
+  failing: { icon: 'alert-triangle', tone: 'bad' },
+  not_set_up: { icon: 'mail', tone: 'caution' },
+} as const;
+
+function MailCard({ mail }: { mail: MailHealth }): ReactElement {
+  const t = useReachText();
+  const time = useClubTime();
+
+  function explain({ state, problem, failingSince, lastSentAt, waiting }: MailHealth): string {
+    if (problem && failingSince) {
+      const queue = waiting > 0 ? [t('waiting', { count: waiting })] : [];
+      return [t(problem, { time: time.recent(failingSince) }), t('tellHost'), ...queue].join(' ');
+    }
+    if (state === 'not_set_up') return t('notSetUpHint');
+    return lastSentAt ? t('lastSent', { time: time.recent(lastSentAt) }) : t('nothingSent');
+  }
+
+  return (
+    <RowCard
+      testID="mail-health"
+      leading={<Medallion {...MAIL_LOOKS[mail.state]} />}
+      title={t(mail.state)}
+      detail={explain(mail)}
+    />
+  );
+}
+
+function Summary({ reach: { mail, familyCount, unreached } }: { reach: ClubReach }): ReactElement {
+  const t = useReachText();
+  const informed = familyCount - unreached.length;
+  return (
+    <>
+      <MailCard mail={mail} />
+      {familyCount > 0 && (
+        <Card testID="club-reach">
+          <Words kind="strong">{t('reached', { informed, count: familyCount })}</Words>
+          <Share part={informed} whole={familyCount} />
+        </Card>
+      )}
+      {unreached.length > 0 && <Words kind="heading">{t('unreached')}</Words>}
+    </>
+  );
+}
+
+function UnreachedFamily({ family: { children, guardians } }: { family: FamilyReach }): ReactElement {
+  const t = useReachText();
+  const { squads } = useMe();
+  const fixes = guardians.map(({ id, displayName, obstacle }) => ({
+    title: displayName,
+    detail: obstacle && t(obstacle),
+    path: `/people/adult?id=${id}`,
+  }));
+  if (fixes.length === 0) {
+    fixes.push({ title: t('noGuardian'), detail: t('linkGuardian'), path: `/people/child?id=${children[0]?.id}` });
+  }
+  const names = children.map(({ name, squadId }) =>
+    [name, squads.find(({ id }) => id === squadId)?.name].filter(Boolean).join(' · '),
+  );
+  return (
+    <Card testID="unreached-family">
+      <Words kind="overline">{names.join(', ')}</Words>
+      {fixes.map(({ title, detail, path }) => (
+        <Tap key={path} testID="fix-reach" onPress={() => router.push(path)}>
+          <Row>
+            <Column gap="xs" grow>
+              <Words kind="strong">{title}</Words>
+              <Words kind="small">{detail}</Words>
+            </Column>
+            <Icon name="chevron-right" />
+          </Row>
+        </Tap>
+      ))}
+    </Card>
+  );
+}
+
+export function ReachScreen(): ReactElement {
+  const t = useReachText();
+  const common = useCommonText();
+  const query = useReach<ClubReach>('people', '/reach');
+  const reach = shownData(query);
+  const rows = reach?.unreached.map((family) => ({ id: family.children[0]?.id ?? '', family }));
+  const { error, dataUpdatedAt, refetch } = query;
+  return (
+    <Page title={t('title')} overline={common('people')} scroll={false}>
+      <PagedList
+        testID="unreached-list"
+        query={{ data: rows, error, dataUpdatedAt, refetch, hasMore: false, loadMore: () => undefined }}
+        header={reach && <Summary reach={reach} />}
+        renderItem={({ family }) => <UnreachedFamily family={family} />}
+        empty={{ icon: 'check', title: t('allReached'), hint: t('allReachedHint') }}
+      />
+    </Page>
+  );
+}

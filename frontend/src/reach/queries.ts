@@ -1,0 +1,13 @@
+import type { Topic } from '@academy/contract/pushes';
+import { SECOND_MS } from '@academy/contract/time';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { api } from '@/api/client';
+
+/** No push tells of a phone syncing or an email going, so an open screen asks again. */
+export function useReach<Data>(topic: Topic, url: string): UseQueryResult<Data> {
+  return useQuery({
+    queryKey: [topic, 'one', url],
+    queryFn: () => api.get<Data>(url),
+    refetchInterval: 30 * SECOND_MS,
+  });
+}

@@ -50,7 +50,8 @@ test('drafts change nothing that a guardian gets, even one who coaches another s
   };
   scene.draft = await share(coach, maya, { ...content, type: 'match_review' });
   await coach.patch(`/feedback/${scene.draft.id}`, { body: `${SECRET} again` });
-  await share(coach, maya, { ...content, type: 'one_to_one' });
+  const copy = { childId: maya.id, type: 'one_to_one', draftKey: 'note:1', copyId: 'phone', baseRevision: 0 };
+  expect((await coach.put('/feedback/drafts', { ...content, ...copy })).status).toBe(200);
   await coach.delete(`/feedback/${(await share(coach, maya, content)).id}`);
   // What is stored is worked out again, now with the drafts beside the shared notes.
   await club.ctx.db.deleteFrom('playerStories').execute();
@@ -61,7 +62,7 @@ test('drafts change nothing that a guardian gets, even one who coaches another s
   for (const name of FAMILY) {
     for (const { id } of [scene.note, shared]) await scene[name].put(`/feedback/${id}/read`);
   }
-  for (const _ of [1, 2, 3, 4]) {
+  for (let day = 0; day < 4; day++) {
     now += DAY_MS;
     await club.runJobs();
   }

@@ -49,7 +49,7 @@ test('each guardian has their own unread mark, and only marking it clears it', a
   const marks = () => Promise.all([parent, coGuardian, coach].map(async (user) => (await storyNote(user)).unread));
   expect([await marks(), await marks()][1]).toEqual([true, true, false]);
   expect(await readNoteIds(club.ctx, [note.id])).toEqual(new Set());
-  for (const _ of [1, 2]) expect((await parent.put(`/feedback/${note.id}/read`)).status).toBe(204);
+  for (let tries = 0; tries < 2; tries++) expect((await parent.put(`/feedback/${note.id}/read`)).status).toBe(204);
   expect(await marks()).toEqual([false, true, false]);
   expect(await readNoteIds(club.ctx, [note.id])).toEqual(new Set([note.id]));
 });
@@ -75,7 +75,8 @@ test('an answer is stored once, for its sender, the coach and admins, and leaves
 
 test('rulings 26 and 28: a blocked answer reaches Moderation and no coach, and outlives its note', async () => {
   const { club, admin, coach, parent, maya, note, answer, storyNote } = await sharedWithTwoGuardians();
-  for (const _ of [1, 2]) expect(await answer(DISCLOSURE)).toMatchObject({ status: 422, body: { code: 'blocked' } });
+  for (let tries = 0; tries < 2; tries++)
+    expect(await answer(DISCLOSURE)).toMatchObject({ status: 422, body: { code: 'blocked' } });
   expect((await storyNote(coach)).answers).toEqual([]);
   expect((await latestAnswersOf(club.ctx, [maya.id])).size).toBe(0);
   await club.runJobs();

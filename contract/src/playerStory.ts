@@ -4,7 +4,7 @@ import { requiredText, wholeNumber, type Instant } from './fields';
 import type { Paged } from './http';
 import type { MessageStatus } from './moderation';
 import type { Corner, PointKind } from './phrases';
-import type { Target, TargetOutcome } from './targets';
+import type { Target, TargetReview } from './targets';
 
 export const newAnswer = object({ text: requiredText('Answer', 1000) });
 export type NewAnswer = InferType<typeof newAnswer>;
@@ -22,9 +22,8 @@ export interface ChildAnswer {
   createdAt: Instant;
 }
 
-export interface ReviewedTarget {
+export interface ReviewedTarget extends TargetReview {
   text: string;
-  outcome: TargetOutcome;
 }
 
 /** A note, with what it means to the one who reads it. */

@@ -7,9 +7,8 @@ import { recordAct } from '../audit/record';
 import { among, groupBy, insertAll } from '../db/queries';
 import type { Tables } from '../db/tables';
 import { readFeedback } from '../feedback/reading';
-import { clubNames } from '../messages/directory';
 import { alertModerators } from '../moderation/alerts';
-import { breaksMessagingRules } from '../moderation/filter';
+import { isBlocked } from '../moderation/screening';
 import { queuePush } from '../outbox/pushes';
 import { newId, stamp, write, type Context } from '../platform/context';
 import { conflict, forbidden, found, Refusal } from '../platform/refusals';
@@ -111,7 +110,7 @@ async function storeOnce(
 
 /** Sending the same words again stores nothing more, and answers with what became of the first. */
 export async function sendAnswer(ctx: Context, viewer: Viewer, noteId: string, text: string): Promise<ChildAnswer> {
-  const blocked = breaksMessagingRules(text, await clubNames(ctx));
+  const blocked = await isBlocked(ctx, text);
   const row = await write(ctx, (tx) => storeOnce(tx, viewer, noteId, text, blocked));
   // The refusals come after the commit, so that a blocked answer stays in Moderation: it may be a disclosure.
   if (row.status === 'blocked') throw new Refusal(422, 'blocked', BLOCKED_ANSWER);

@@ -24,7 +24,7 @@ export function reviewsIn(
 ): ReviewedTarget[] {
   return targetReviews.flatMap(({ targetId, outcome }) => {
     const target = reviewedIn(targets, renamed, targetId);
-    return target ? [{ text: target.text, outcome }] : [];
+    return target ? [{ targetId, text: target.text, outcome }] : [];
   });
 }
 

@@ -1,4 +1,4 @@
-import type { Feedback, FeedbackType, Player } from '@academy/contract/feedback';
+import type { FeedbackType, Player } from '@academy/contract/feedback';
 import type { PlayerPage, PlayerStory, StoryNote } from '@academy/contract/playerStory';
 import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
 import { queryClient } from '@/api/cache';
@@ -10,12 +10,6 @@ import { shownData, type Loadable } from '@/components/states';
 const PLAYER_PAGES = ['feedback', 'player'] as const;
 
 type NotesQuery = PagedQuery<StoryNote> & { player: Player | undefined; story: PlayerStory | undefined };
-
-/** A note that an earlier release left in the device's cache lacks these. */
-function whole(note: Feedback): StoryNote {
-  const absent = { pointGuides: [], targetReviews: [], reviewedTargets: [], answers: [], draftKey: note.id };
-  return { ...(absent as Pick<StoryNote, 'reviewedTargets' | 'answers'>), unread: false, canAnswer: false, ...note };
-}
 
 function usePlayerPages(childId: string, type: FeedbackType | null, enabled = true): NotesQuery {
   const { data, error, dataUpdatedAt, hasNextPage, fetchNextPage, isFetching, refetch } = useInfiniteQuery({
@@ -29,7 +23,7 @@ function usePlayerPages(childId: string, type: FeedbackType | null, enabled = tr
   return {
     player: first?.player,
     story: first?.story,
-    data: data?.pages.flatMap((page) => page.items.map(whole)),
+    data: data?.pages.flatMap((page) => page.items),
     error,
     dataUpdatedAt,
     refetch,
@@ -74,5 +68,5 @@ export function useNote(id: string): Loadable<StoryNote> {
   const listed = listedCopy(id);
   const { note, updatedAt } =
     listed && listed.updatedAt > dataUpdatedAt ? listed : { note: data, updatedAt: dataUpdatedAt };
-  return { data: note && whole(note), error, dataUpdatedAt: updatedAt, refetch };
+  return { data: note, error, dataUpdatedAt: updatedAt, refetch };
 }

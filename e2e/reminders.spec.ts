@@ -131,7 +131,7 @@ test('the Reminders screen owns up to a browser’s limits, sets the lead and ri
   await expect(page.getByTestId('ring-verdict')).toContainText(/Only an open tab.*also comes by email/);
   await expect(page.getByTestId('held-reminder')).toContainText('Shin pads');
 
-  await page.getByTestId('default-lead').getByText('1 day').click();
+  await page.getByText('1 day', { exact: true }).click();
   await expect(page.getByTestId('held-reminder')).toContainText('Reminder Sat 23 Oct, 10:00');
   await page.getByTestId('reminder-emails').click();
   await expect(page.getByTestId('ring-verdict')).toContainText('Email as a backup is off');

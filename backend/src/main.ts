@@ -52,4 +52,6 @@ async function start(): Promise<void> {
 
 // The club's files are for its own user alone.
 process.umask(0o077);
+// Output that cannot be written, on a full disk say, must not stop the server.
+process.stdout.on('error', () => undefined);
 await start().catch(exitWith);

@@ -1,14 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, openSync, statSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
+import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { readConfig } from '../src/platform/config';
 import { createLogger } from '../src/platform/logger';
+import { emptyClub } from './support';
+import { freePort, operator, scratchFolder } from './support/operator';
 
 const LIVE = { PUBLIC_URL: 'https://club.example.org/', SMTP_URL: 'smtps://club:hunter2@mail.example.org' };
 
@@ -36,6 +37,8 @@ test.each([
   ['MAIL_FROM', { MAIL_FROM: 'The club' }],
   ['DATABASE_URL', { DATABASE_URL: 'mysql://club:hunter2@db.example.org' }],
   ['TRUST_PROXY', { TRUST_PROXY: '1' }],
+  ['CLUB_KEY', { CLUB_KEY: 'hunter2' }],
+  ['BACKUP_DAYS', { BACKUP_DAYS: '-1' }],
   ['LOG_LEVEL', { LOG_LEVEL: 'loud' }],
 ])('a bad %s is named and not repeated: %j', (name, env) => {
   expect(() => readConfig(env)).toThrow(new RegExp(`^${name} (?!.*hunter2)`));
@@ -49,31 +52,10 @@ test('a logged error keeps its code and stack, and loses what it quotes', () => 
   expect(lines[0]).not.toMatch(/Maya|pat@/);
 });
 
-/** Runs the real entry points against one fresh data folder. */
-function operator() {
-  const DATA_DIR = mkdtempSync(join(tmpdir(), 'club-'));
-  onTestFinished(() => rmSync(DATA_DIR, { recursive: true, force: true }));
-  return (entry, args = [], env = {}) => {
-    const file = fileURLToPath(new URL(`../src/${entry}.ts`, import.meta.url));
-    const child = spawn(process.execPath, ['--import', 'tsx', file, ...args], { env: { DATA_DIR, PORT: '0', ...env } });
-    onTestFinished(() => void child.kill('SIGKILL'));
-    let output = '';
-    for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
-    return {
-      child,
-      ended: once(child, 'close').then(([code]) => ({ code, output })),
-      async prints(pattern) {
-        await expect.poll(() => output, { timeout: 60_000 }).toMatch(pattern);
-        return output.match(pattern)[0];
-      },
-    };
-  };
-}
-
 test('the server prints its setup link, sends an operator’s invitation, and drains on SIGTERM', async () => {
   const run = operator();
   const server = run('main');
-  const { origin, port } = new URL(await server.prints(/http:\S+\/setup\?token=\S+/));
+  const { origin, port } = new URL(await server.prints(/http:\S+\/setup#token=\S+/));
   expect((await run('cli', ['add-admin', ' Pat@Example.org']).ended).code).toBe(0);
   await server.prints(/Email to pat@example\.org/);
   expect(await run('main', [], { PORT: port }).ended).toMatchObject({
@@ -116,3 +98,82 @@ test('reset-two-step finds the account by its email, and says when there is noth
   expect(await reset('Pat@Example.org')).toContain('not on for this account');
   expect(await reset('sam@example.org')).toContain('Nobody in the club');
 }, 120_000);
+
+test('a start that cannot go on says what to change, with no stack and no password', async () => {
+  const file = join(scratchFolder(), 'a-file');
+  writeFileSync(file, '');
+  const damaged = scratchFolder();
+  writeFileSync(join(damaged, 'club.sqlite'), 'These are not the pages of a database.'.repeat(200));
+  const cases = [
+    [{ DATA_DIR: join(file, 'data') }, 'set DATA_DIR to another folder'],
+    [{ BACKUP_DIR: file }, 'set BACKUP_DIR to another folder'],
+    [{ DATA_DIR: damaged }, 'restore a backup'],
+    [
+      { DATABASE_URL: `postgres://club:hunter2@127.0.0.1:${await freePort()}/club` },
+      'Check that PostgreSQL is running',
+    ],
+  ];
+  for (const [env, advice] of cases) {
+    const { code, output } = await operator()('main', [], env).ended;
+    expect({ code, output }).toEqual({ code: 1, output: expect.stringContaining(advice) });
+    expect(output).not.toMatch(/hunter2|\n\s+at /);
+  }
+}, 120_000);
+
+test('the server logs JSON that names routes and not addresses, and keeps its files private', async () => {
+  const dataDir = scratchFolder();
+  const server = operator(dataDir)('main', [], { LOG_LEVEL: 'debug' });
+  const origin = await server.prints(/http:[\d./:]+/);
+  await fetch(`${origin}/api/children/maya?search=Okafor`);
+  await server.prints(/backup made/);
+  server.child.kill('SIGTERM');
+  const { output } = await server.ended;
+  expect(output.match(/^\{.*/gm).map((line) => JSON.parse(line))).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({ msg: 'started', database: 'SQLite', address: origin }),
+      expect.objectContaining({ msg: 'request', route: '/api/children/:id', status: 401 }),
+      expect.objectContaining({ msg: 'stopping', signal: 'SIGTERM' }),
+    ]),
+  );
+  expect(output).not.toMatch(/maya|Okafor/);
+  for (const name of ['club.sqlite', 'club.key']) expect(statSync(join(dataDir, name)).mode & 0o777).toBe(0o600);
+}, 120_000);
+
+test.runIf(existsSync('/dev/full'))('a log that cannot be written does not stop the server', async () => {
+  const env = { DATA_DIR: scratchFolder(), PORT: String(await freePort()), LOG_LEVEL: 'debug', BACKUP_DAYS: '0' };
+  const stdio = ['ignore', openSync('/dev/full', 'w'), 'inherit'];
+  const server = spawn(process.execPath, ['--import', 'tsx', 'backend/src/main.ts'], { env, stdio });
+  onTestFinished(() => void server.kill('SIGKILL'));
+  const health = async () => (await fetch(`http://127.0.0.1:${env.PORT}/api/health`)).status;
+  await expect.poll(health, { timeout: 50_000 }).toBe(200);
+  expect(await health()).toBe(200);
+  server.kill('SIGTERM');
+  expect(await once(server, 'exit')).toEqual([0, null]);
+});
+
+test('the health route answers 503 while the database does not', async () => {
+  const { ctx, nobody } = await emptyClub({ config: { logLevel: 'silent' } });
+  await ctx.db.schema.alterTable('club').renameTo('away').execute();
+  expect(await nobody.get('/health')).toMatchObject({ status: 503, body: { code: 'unavailable' } });
+  await ctx.db.schema.alterTable('away').renameTo('club').execute();
+  expect(await nobody.get('/health')).toMatchObject({ status: 200, body: { status: 'ok' } });
+});
+
+test('test-email reports what the mail server said', async () => {
+  const onRcptTo = ({ address }, _session, done) =>
+    done(address.startsWith('pat') ? null : new Error('No such mailbox'));
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onRcptTo,
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => new Promise((resolve) => smtp.close(resolve)));
+  const env = { SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}` };
+  const send = (to) => operator()('cli', ['test-email', to], env).ended;
+  expect(await Promise.all([send('pat@example.org'), send('sam@example.org')])).toEqual([
+    { code: 0, output: expect.stringContaining('accepted') },
+    { code: 1, output: expect.stringContaining('No such mailbox') },
+  ]);
+});

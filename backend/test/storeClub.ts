@@ -9,10 +9,12 @@ import { ROWS } from './matrix/rows';
 import { CALLERS, PASSWORD, setScene } from './matrix/scene';
 import { knownPassword } from './matrix/steps';
 
+const REFUSED_ADDRESS = 'no.such.mailbox@example.org';
 const READERS = ['guardian', 'coach', 'admin'];
 const { version } = JSON.parse(readFileSync('package.json', 'utf8'));
 const folder = join('backend/test/fixtures/clubs', version);
 const scratch = mkdtempSync(join(tmpdir(), 'club-'));
+let now = Date.now();
 
 async function emptyTables(scene) {
   return Object.entries(await scene.stored()).flatMap(([name, rows]) => (rows.length > 0 ? [] : [name]));
@@ -30,17 +32,26 @@ async function perform(scene, row) {
 
 /** What no single route leaves behind. Answers with the secrets of a member who has two-step sign-in. */
 async function addExtras(scene) {
+  const { club, drafts } = scene;
+  await scene.coach.post('/feedback', { ...drafts.note, strengths: ['Kept going'], focusAreas: ['Look up first'] });
+  // No phone holds this event's reminder, so it is emailed.
+  await scene.coach.post('/events', { ...drafts.event, startAt: club.inHours(2.05), endAt: club.inHours(3) });
+  await scene.admin.post('/users', { email: REFUSED_ADDRESS, role: 'parent' });
+  now += 4 * 60_000;
+  await club.runJobs();
+
   const me = scene.otherCoach;
   await knownPassword(scene, me);
   const { secret } = (await me.post('/two-step/offer')).body;
-  const code = new TOTP({ secret }).generate({ timestamp: scene.club.ctx.now() });
+  const code = new TOTP({ secret }).generate({ timestamp: now });
   const { recoveryCodes } = (await me.post('/two-step/confirm', { code })).body;
   await me.post('/auth/login', { email: me.email, password: PASSWORD });
   await me.post('/auth/login', { email: me.email, password: 'not the password' });
   await me.post('/auth/request-code', { email: me.email });
-  await scene.admin.post('/posts', scene.drafts.post, { 'idempotency-key': 'stored' });
-  const held = { eventId: scene.event.id, childId: scene.maya.id, revision: 1, fireAt: scene.club.inHours(46) };
-  await scene.guardian.put('/reminders/held', { reminders: [held] });
+  await scene.admin.post('/posts', drafts.post, { 'idempotency-key': 'stored' });
+  const held = { eventId: scene.event.id, childId: scene.maya.id, revision: 1, fireAt: club.inHours(46) };
+  await scene.guardian.put('/reminders/held', { reminders: [held], changeMark: 0 });
+  await scene.coach.post('/events', { ...drafts.event, startAt: club.inHours(20), endAt: club.inHours(21) });
   return { email: me.email, password: PASSWORD, secret, recoveryCode: recoveryCodes[0] };
 }
 
@@ -95,13 +106,20 @@ async function readEverything(scene) {
       return reply;
     }
     // These tell of the server, and not of what the club has stored.
-    const ofTheClub = ROWS.filter(([name]) => /^GET \/(?!health|openapi|setup)/.test(name));
+    const ofTheClub = ROWS.filter(([name]) => /^GET \/(?!health|openapi|setup|phrases|club\/time-zones)/.test(name));
     for (const row of ofTheClub) await attempt(scene, { ...scene[reader], get }, row);
   }
   return reads;
 }
 
-const scene = await setScene({}, { dataDir: scratch, databaseUrl: null, backupDays: 0 });
+async function send({ to }) {
+  if (to === REFUSED_ADDRESS) throw Object.assign(new Error(), { command: 'RCPT TO', responseCode: 550 });
+}
+
+const scene = await setScene(
+  { now: () => now, mailer: { send, close() {} } },
+  { dataDir: scratch, databaseUrl: null, backupDays: 0 },
+);
 try {
   const member = await addExtras(scene);
   for (const row of await rowsThatFill(await emptyTables(scene))) await perform(scene, row);
@@ -113,7 +131,7 @@ try {
   writeFileSync(join(folder, 'club.sql'), dump(join(scratch, 'club.sqlite')));
   cpSync(join(scratch, 'club.key'), join(folder, 'club.key'));
   const tokens = Object.fromEntries(READERS.map((name) => [name, scene[name].accessToken]));
-  const access = { now: scene.club.ctx.now(), tokens, refreshToken: scene.guardian.refreshToken, member };
+  const access = { now, tokens, refreshToken: scene.guardian.refreshToken, member };
   writeFileSync(join(folder, 'access.json'), `${JSON.stringify(access, null, 2)}\n`);
   const lines = (await readEverything(scene)).map((read) => `${JSON.stringify(read)}\n`);
   writeFileSync(join(folder, 'reads.jsonl'), lines.join(''));

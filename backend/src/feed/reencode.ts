@@ -1,6 +1,5 @@
 import { MAX_IMAGE_SIDE } from '@academy/contract/posts';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
 import { invalid } from '../platform/refusals';
 
 export interface CleanImage {
@@ -22,6 +21,8 @@ export async function reencode(upload: Buffer): Promise<CleanImage> {
   if (!SIGNATURES.some((signature) => upload.subarray(0, signature.length).equals(signature))) {
     throw invalid('file', 'The image must be a JPEG or PNG file.');
   }
+  // Loaded at the first upload, since it is the largest library that the server has.
+  const { default: sharp } = await import('sharp');
   try {
     const { data, info } = await inTurn(() =>
       sharp(upload, { limitInputPixels: MAX_MEGAPIXELS * 1e6, failOn: 'error' })

@@ -62,7 +62,10 @@ export async function takeBackup(config: StoredConfig, key: string, occasion: Oc
   const order: BackupOrder = { config, key, folder: path + UNFINISHED };
   await mkdir(order.folder, { mode: 0o700 });
   try {
-    const failure = await inWorker<string | null>('backup', { workerData: order });
+    const failure = await inWorker<string | null>('backup', {
+      workerData: order,
+      resourceLimits: { maxYoungGenerationSizeMb: 2 },
+    });
     if (failure !== null) throw new Error(`The backup failed: ${failure}`);
     await rename(order.folder, path);
   } finally {

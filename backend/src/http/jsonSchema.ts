@@ -17,7 +17,6 @@ function keywordsOf(type: string, { name, params = {} }: SchemaDescription['test
   if (name === 'min') return { [least]: params.min };
   if (name === 'max') return { [most]: params.max };
   if (name === 'length') return { [least]: params.length, [most]: params.length };
-  if (name === 'matches') return { pattern: (params.regex as RegExp).source };
   if (name === 'email') return { format: 'email' };
   if (name === 'instant') return { format: 'date-time' };
   return {};
@@ -30,7 +29,10 @@ function isRequired(field: SchemaDescription): boolean {
   return Object.values((field as SchemaObjectDescription).fields).some((each) => isRequired(each as SchemaDescription));
 }
 
-/** What a yup schema accepts, in the JSON Schema of OpenAPI 3.1. Rules that are written as code are left out. */
+/**
+ * What a yup schema accepts, in the JSON Schema of OpenAPI 3.1. Rules that are written as code are left out, and so are
+ * patterns, which apply only after the text has been tidied.
+ */
 export function jsonSchemaOf(described: SchemaDescription): JsonSchema {
   const { type, label, nullable, oneOf, tests } = described;
   const has = (test: string): boolean => tests.some(({ name }) => name === test);

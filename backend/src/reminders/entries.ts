@@ -3,14 +3,13 @@ import { planReminders, type Attendance, type PlannedReminder } from '@academy/c
 import { sql, type Selectable } from 'kysely';
 import { among, groupBy } from '../db/queries';
 import type { Tables } from '../db/tables';
-import type { NewsKind } from '../db/tables/notices';
+import type { NewsKind, Notice } from '../db/tables/notices';
 import { stamp, type Context } from '../platform/context';
 import { gistOf, isHeld, placeKey, readGist, readHeld, type Held } from './held';
 import type { Details } from './news';
 import { EARLY_MS, GRACE_MS } from './rules';
 import { readAttendances } from './sources';
 
-export type Notice = Selectable<Tables['notices']>;
 type User = Selectable<Tables['users']>;
 
 /** One child at one event or session, as things stand, with the notices about it. */

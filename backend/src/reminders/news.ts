@@ -1,9 +1,9 @@
 import type { Instant } from '@academy/contract/fields';
 import { HOUR_MS, MINUTE_MS } from '@academy/contract/time';
-import type { Insertable, Selectable } from 'kysely';
+import type { Insertable } from 'kysely';
 import { among, insertAll } from '../db/queries';
 import type { Tables } from '../db/tables';
-import type { NewsKind } from '../db/tables/notices';
+import type { NewsKind, Notice } from '../db/tables/notices';
 import { stamp, type Context } from '../platform/context';
 import { NEWS_KINDS, readHeld } from './held';
 import { EARLY_MS, GRACE_MS, shift, TAKES_EMAIL } from './rules';
@@ -30,8 +30,6 @@ export interface News {
   /** Null when the children are no longer expected. */
   after: Details | null;
 }
-
-type Notice = Selectable<Tables['notices']>;
 
 export function packDetails({ title, startAt, endAt, venueName, venueAddress }: Details): string {
   return JSON.stringify({ title, startAt, endAt, venueName, venueAddress: venueAddress || undefined });

@@ -5,11 +5,10 @@ import { guardianIdsOf } from '../access/recipients';
 import type { Viewer } from '../access/viewer';
 import { insertAll } from '../db/queries';
 import type { Tables } from '../db/tables';
+import type { Notice } from '../db/tables/notices';
 import { stamp, write, type Context } from '../platform/context';
 import type { Job } from '../platform/jobRunner';
 import { readNoteIds } from '../story/reads';
-
-type Notice = Selectable<Tables['notices']>;
 
 const BATCH_SIZE = 200;
 

@@ -1,6 +1,6 @@
 import type { Instant } from '@academy/contract/fields';
 import type { MailProblem } from '@academy/contract/reach';
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 
 export type NewsKind = 'new' | 'soon' | 'promoted' | 'changed';
 
@@ -38,3 +38,5 @@ export interface NoticeTables {
   /** One row. Every alert up to this one has been checked for being unread. */
   unreadCover: { lastPushId: number };
 }
+
+export type Notice = Selectable<NoticeTables['notices']>;

@@ -54,6 +54,7 @@ describe('reading a file', () => {
       Buffer.from(`\uFEFF${CLEAN.replaceAll(',', '\t')}`, 'utf16le'),
       `sep=|\r${CELLS.map((row) => row.join('|')).join('\r')}`,
       CLEAN.toUpperCase(),
+      [...CELLS, [], []].map((row, index) => [index || 'No.', ...row].join()).join('\n'),
       `\`\`\`csv\n${CLEAN}\n\`\`\`\n`,
       CLEAN.replace('Sam,Tan', 'Ｓａｍ,Tan').replace('Sam,Turner,2016,U10', 'Sam.,Turner,2016,U 10.'),
       CLEAN.toLowerCase().normalize('NFD'),

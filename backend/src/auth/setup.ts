@@ -2,6 +2,7 @@ import type { ClubSetup, SetupChoices } from '@academy/contract/auth';
 import { tokenHash } from '../access/viewer';
 import { recordAct } from '../audit/record';
 import { knownZone, timeZoneNames } from '../club/details';
+import { plainName } from '../db/plainNames';
 import { siteUrl } from '../platform/config';
 import { newId, stamp, type Context } from '../platform/context';
 import { Refusal } from '../platform/refusals';
@@ -52,7 +53,7 @@ export async function setUpClub(
   const history = { createdAt: now, emailProvenAt: now, lastSignInAt: now };
   await tx.db
     .insertInto('users')
-    .values({ id, email, displayName, role: 'admin', status: 'active', ...history })
+    .values({ id, email, displayName, plainName: plainName(displayName), role: 'admin', status: 'active', ...history })
     .execute();
   await recordAct(tx, { action: 'club.set_up', actorId: id, target: { type: 'user', id } });
   return startSignIn(tx, id, device);

@@ -1,16 +1,17 @@
 import type { Account, AccountChange, AccountQuery } from '@academy/contract/directory';
 import type { Paged } from '@academy/contract/http';
 import type { Role } from '@academy/contract/people';
+import { sql } from 'kysely';
 import { checkChangesAccount, checkSeesAccount } from '../access/people';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
-import { among, groupBy } from '../db/queries';
+import { matchingSearch, plainName } from '../db/plainNames';
+import { among, groupBy, pastCursor, toPage } from '../db/queries';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusals';
 import { disconnectThoseOwing } from '../security/twoStep';
 import { announceChange } from './announce';
 import { recordLinks } from './links';
-import { matchesSearch, pageByName } from './listing';
 import { keepAnAdminBesides, liftSuspension, suspendUser } from './suspension';
 
 const USER_COLUMNS = ['id', 'email', 'displayName', 'role', 'status', 'invitedAt', 'lastSignInAt'] as const;
@@ -42,20 +43,27 @@ async function withLinks(ctx: Context, users: AccountRow[]): Promise<Account[]> 
   }));
 }
 
-function hasStatus(user: AccountRow, status: AccountQuery['status']): boolean {
-  return status === 'never_signed_in' ? !user.lastSignInAt : !status || user.status === status;
-}
-
 export async function listAccounts(ctx: Context, query: AccountQuery): Promise<Paged<Account>> {
-  const { role, search, status } = query;
-  const everyone = ctx.db.selectFrom('users').select(USER_COLUMNS);
-  const roles = role === 'staff' ? ['coach', 'admin'] : role && [role];
-  const users = await (roles ? everyone.where(among('role', roles)) : everyone).execute();
-  const matching = users.filter(
-    (user) => hasStatus(user, status) && matchesSearch(search, [user.displayName, user.email]),
-  );
-  const page = pageByName(matching, query, (user) => user.displayName);
-  return { ...page, items: await withLinks(ctx, page.items) };
+  const { role, search, status, cursor, limit } = query;
+  let matching = ctx.db.selectFrom('users').select([...USER_COLUMNS, 'plainName']);
+  if (role) matching = role === 'staff' ? matching.where('role', '<>', 'parent') : matching.where('role', '=', role);
+  if (status === 'never_signed_in') matching = matching.where('lastSignInAt', 'is', null);
+  else if (status) matching = matching.where('status', '=', status);
+  const rows = await matching
+    .where(matchingSearch(search, (word) => sql`("plainName" like ${word} or email like ${word})`))
+    .where(pastCursor(cursor, 'asc', { plainName: 'text', id: 'text' }))
+    .orderBy('plainName')
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  const page = toPage(rows, limit, (user) => [user.plainName, user.id]);
+  return {
+    ...page,
+    items: await withLinks(
+      ctx,
+      page.items.map(({ plainName: _plainName, ...user }) => user),
+    ),
+  };
 }
 
 export async function readAccount(ctx: Context, viewer: Viewer, userId: string): Promise<Account> {
@@ -93,7 +101,11 @@ export async function changeAccount(
   checkChangesAccount(viewer, userId);
   const account = await readAccount(tx, viewer, userId);
   if (displayName && displayName !== account.displayName) {
-    await tx.db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
+    await tx.db
+      .updateTable('users')
+      .set({ displayName, plainName: plainName(displayName) })
+      .where('id', '=', userId)
+      .execute();
     await recordAct(tx, { action: 'user.renamed', actorId: viewer.id, target: { type: 'user', id: userId } });
     await announceChange(tx, [userId]);
   }

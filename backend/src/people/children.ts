@@ -1,29 +1,32 @@
 import type { Child, ChildQuery } from '@academy/contract/directory';
 import type { Paged } from '@academy/contract/http';
 import { childName, type ChildProfile } from '@academy/contract/people';
-import type { Expression, SqlBool } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { checkSeesChild, listedChildren } from '../access/people';
 import { managesSquad } from '../access/standing';
 import type { Viewer } from '../access/viewer';
-import { among, groupBy } from '../db/queries';
+import { matchingSearch } from '../db/plainNames';
+import { ALWAYS, among, groupBy, pastCursor, toPage } from '../db/queries';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusals';
-import { matchesSearch, pageByName } from './listing';
 
 function lookOf(child: Pick<ChildProfile, 'firstName' | 'lastInitial' | 'squadId'>): string {
   return `${child.squadId} ${childName(child).toLowerCase()}`;
 }
 
-async function childrenWhere(ctx: Context, viewer: Viewer, condition: Expression<SqlBool>): Promise<Child[]> {
-  const chosen = ctx.db.selectFrom('children').where(condition);
-  const children = await chosen
+async function childrenWithIds(ctx: Context, viewer: Viewer, ids: string[]): Promise<Child[]> {
+  const children = await ctx.db
+    .selectFrom('children')
     .select(['id', 'firstName', 'lastInitial', 'birthYear', 'squadId', 'archivedAt'])
+    .where(among('id', ids))
+    .orderBy('plainName')
+    .orderBy('id')
     .execute();
   const links = await ctx.db
     .selectFrom('guardianships')
     .innerJoin('users', 'users.id', 'guardianships.userId')
     .select(['childId', 'users.id', 'displayName'])
-    .where('childId', 'in', chosen.select('children.id'))
+    .where(among('childId', ids))
     .orderBy('users.id')
     .execute();
   const staffedSquadIds = [...new Set(children.map((child) => child.squadId))].filter((id) => managesSquad(viewer, id));
@@ -49,16 +52,30 @@ async function childrenWhere(ctx: Context, viewer: Viewer, condition: Expression
   });
 }
 
+function inOwnOrGuardiansName(word: Expression<string>): Expression<SqlBool> {
+  return sql`(children."plainName" like ${word} or exists (
+    select 1 from guardianships join users on users.id = "userId"
+    where "childId" = children.id and users."plainName" like ${word}))`;
+}
+
 export async function listChildren(ctx: Context, viewer: Viewer, query: ChildQuery): Promise<Paged<Child>> {
-  const matching = (await childrenWhere(ctx, viewer, listedChildren(viewer, query.archived))).filter(
-    (child) =>
-      (!query.squadId || child.squadId === query.squadId) &&
-      matchesSearch(query.search, [childName(child), ...child.guardians.map((guardian) => guardian.displayName)]),
-  );
-  return pageByName(matching, query, childName);
+  const rows = await ctx.db
+    .selectFrom('children')
+    .select(['id', 'plainName'])
+    .where(listedChildren(viewer, query.archived))
+    .where(query.squadId ? among('squadId', [query.squadId]) : ALWAYS)
+    .where(matchingSearch(query.search, inOwnOrGuardiansName))
+    .where(pastCursor(query.cursor, 'asc', { plainName: 'text', id: 'text' }))
+    .orderBy('plainName')
+    .orderBy('id')
+    .limit(query.limit + 1)
+    .execute();
+  const page = toPage(rows, query.limit, (child) => [child.plainName, child.id]);
+  const ids = page.items.map((child) => child.id);
+  return { ...page, items: await childrenWithIds(ctx, viewer, ids) };
 }
 
 export async function readChild(ctx: Context, viewer: Viewer, childId: string): Promise<Child> {
   await checkSeesChild(ctx, viewer, childId);
-  return found((await childrenWhere(ctx, viewer, among('children.id', [childId])))[0], 'child');
+  return found((await childrenWithIds(ctx, viewer, [childId]))[0], 'child');
 }

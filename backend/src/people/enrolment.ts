@@ -1,8 +1,10 @@
 import type { Child, ChildChange, NewChild } from '@academy/contract/directory';
+import { childName } from '@academy/contract/people';
 import { checkChangesChild } from '../access/people';
 import { coachIdsOf } from '../access/recipients';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
+import { plainName } from '../db/plainNames';
 import { among, insertAll } from '../db/queries';
 import { newId, type Context } from '../platform/context';
 import { invalid } from '../platform/refusals';
@@ -39,7 +41,7 @@ export async function addChild(tx: Context, viewer: Viewer, child: NewChild): Pr
   await checkDetails(tx, child);
   const { guardianIds, ...profile } = child;
   const id = newId();
-  await insertAll(tx.db, 'children', [{ id, ...profile }]);
+  await insertAll(tx.db, 'children', [{ id, ...profile, plainName: plainName(childName(profile)) }]);
   await recordAct(tx, {
     action: 'child.added',
     actorId: viewer.id,
@@ -64,7 +66,7 @@ export async function changeChild(tx: Context, viewer: Viewer, id: string, chang
   const act = { actorId: viewer.id, target: { type: 'child', id } } as const;
   await tx.db
     .updateTable('children')
-    .set({ firstName, lastInitial, birthYear, squadId })
+    .set({ firstName, lastInitial, birthYear, squadId, plainName: plainName(childName({ firstName, lastInitial })) })
     .where('id', '=', id)
     .execute();
   if (edited) await recordAct(tx, { ...act, action: 'child.edited' });

@@ -2,6 +2,7 @@ import type { Invitation } from '@academy/contract/directory';
 import type { Role, User } from '@academy/contract/people';
 import { recordAct } from '../audit/record';
 import { readClub } from '../club/profile';
+import { plainName } from '../db/plainNames';
 import { queueEmail } from '../outbox/emails';
 import { siteUrl } from '../platform/config';
 import { newId, stamp, type Context } from '../platform/context';
@@ -39,7 +40,7 @@ export async function inviteUser(tx: Context, actorId: string | null, invitation
   const user: User = { id: newId(), email, displayName, role, status: 'invited' };
   await tx.db
     .insertInto('users')
-    .values({ ...user, createdAt: stamp(tx), invitedAt: stamp(tx) })
+    .values({ ...user, plainName: plainName(displayName), createdAt: stamp(tx), invitedAt: stamp(tx) })
     .execute();
 
   await sendInvitation(tx, user.id);

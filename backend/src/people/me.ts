@@ -1,9 +1,11 @@
 import type { Me } from '@academy/contract/people';
 import type { PreferencesChange } from '@academy/contract/preferences';
-import { followedSquadIds, ownChildIds } from '../access/standing';
+import { squadsSeenBy } from '../access/people';
+import { ownChildIds } from '../access/standing';
 import type { Viewer } from '../access/viewer';
 import { describeZone } from '../club/profile';
 import { bit, type Bit } from '../db/columns';
+import { plainName } from '../db/plainNames';
 import { among } from '../db/queries';
 import { queuePush } from '../outbox/pushes';
 import type { Context } from '../platform/context';
@@ -23,7 +25,8 @@ export async function readMe(ctx: Context, viewer: Viewer): Promise<Me> {
   const squads = await db
     .selectFrom('squads')
     .select(['id', 'name', 'ageGroup'])
-    .$if(viewer.role !== 'admin', (all) => all.where(among('id', followedSquadIds(viewer))))
+    .where(squadsSeenBy(viewer))
+    .orderBy('plainName')
     .execute();
 
   return {
@@ -43,15 +46,12 @@ export async function readMe(ctx: Context, viewer: Viewer): Promise<Me> {
       messages: user.notifyMessages === 1,
     },
     children,
-    squads: squads.sort((a, b) => naturalOrder(a.name, b.name)),
+    squads,
     coachedSquadIds: viewer.coachedSquadIds,
     ...(viewer.owesTwoStep && { owesTwoStep: true, children: [], squads: [] }),
     club: { name: club.name, zone: describeZone(club.timeZone, ctx.now()) },
   };
 }
-
-/** Puts U8 before U10. */
-export const naturalOrder = new Intl.Collator('en', { numeric: true }).compare;
 
 function bitIfGiven(value: boolean | undefined): Bit | undefined {
   return value === undefined ? undefined : bit(value);
@@ -60,6 +60,7 @@ function bitIfGiven(value: boolean | undefined): Bit | undefined {
 export async function changePreferences(tx: Context, viewer: Viewer, change: PreferencesChange): Promise<Me> {
   const columns = {
     displayName: change.displayName,
+    plainName: change.displayName && plainName(change.displayName),
     reminderLeadMin: change.reminderLeadMin,
     remindersEnabled: bitIfGiven(change.remindersEnabled),
     reminderEmails: bitIfGiven(change.reminderEmails),

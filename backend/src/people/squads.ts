@@ -1,50 +1,78 @@
 import type { NewSquad, Squad, SquadChange, SquadQuery } from '@academy/contract/directory';
 import type { Paged } from '@academy/contract/http';
-import { checkChangesSquad, seesSquad } from '../access/people';
+import type { SquadLabel } from '@academy/contract/people';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { checkChangesSquad, squadsSeenBy } from '../access/people';
 import { guardianLinks } from '../access/recipients';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
-import { among, groupBy, insertAll } from '../db/queries';
+import { matchingSearch, numberedName } from '../db/plainNames';
+import { among, groupBy, insertAll, pastCursor, toPage } from '../db/queries';
 import { newId, type Context } from '../platform/context';
 import { conflict, found, invalid } from '../platform/refusals';
 import { announceChange } from './announce';
 import { linkChanges, recordLinks, type LinkChanges } from './links';
-import { matchesSearch, pageByName } from './listing';
 
-async function visibleSquads(ctx: Context, viewer: Viewer): Promise<Squad[]> {
-  const squads = await ctx.db.selectFrom('squads').select(['id', 'name', 'ageGroup']).execute();
+async function withPeople(ctx: Context, squads: SquadLabel[]): Promise<Squad[]> {
+  const ofThese = among(
+    'squadId',
+    squads.map((squad) => squad.id),
+  );
   const links = await ctx.db
     .selectFrom('squadCoaches')
     .innerJoin('users', 'users.id', 'squadCoaches.userId')
     .select(['squadId', 'id', 'displayName'])
+    .where(ofThese)
     .orderBy('id')
     .execute();
   const counts = await ctx.db
     .selectFrom('children')
     .select(({ fn }) => ['squadId', fn.countAll().as('players')])
+    .where(ofThese)
     .where('archivedAt', 'is', null)
     .groupBy('squadId')
     .execute();
   const linksOf = groupBy(links, (link) => link.squadId);
   const playersIn = new Map(counts.map((row) => [row.squadId, Number(row.players)]));
-  return squads
-    .filter((squad) => seesSquad(viewer, squad.id))
-    .map((squad) => {
-      const coaches = (linksOf.get(squad.id) ?? []).map(({ id, displayName }) => ({ id, displayName }));
-      return { ...squad, coachIds: coaches.map(({ id }) => id), coaches, playerCount: playersIn.get(squad.id) ?? 0 };
-    });
+  return squads.map(({ id, name, ageGroup }) => {
+    const coaches = (linksOf.get(id) ?? []).map((link) => ({ id: link.id, displayName: link.displayName }));
+    return {
+      id,
+      name,
+      ageGroup,
+      coachIds: coaches.map((coach) => coach.id),
+      coaches,
+      playerCount: playersIn.get(id) ?? 0,
+    };
+  });
+}
+
+/** A word with digits is looked for in the name as typed, because the plain name's numbers are rewritten. */
+function inNameOrCoaches(pattern: Expression<string>, word: string): Expression<SqlBool> {
+  const name = /\d/.test(word) ? sql`lower(name)` : sql`squads."plainName"`;
+  return sql`(${name} like ${pattern} or lower("ageGroup") like ${pattern} or exists (
+    select 1 from "squadCoaches" join users on users.id = "userId"
+    where "squadId" = squads.id and users."plainName" like ${pattern}))`;
 }
 
 export async function listSquads(ctx: Context, viewer: Viewer, query: SquadQuery): Promise<Paged<Squad>> {
-  const matching = (await visibleSquads(ctx, viewer)).filter((squad) =>
-    matchesSearch(query.search, [squad.name, squad.ageGroup, ...squad.coaches.map((coach) => coach.displayName)]),
-  );
-  return pageByName(matching, query, (squad) => squad.name);
+  const rows = await ctx.db
+    .selectFrom('squads')
+    .selectAll()
+    .where(squadsSeenBy(viewer))
+    .where(matchingSearch(query.search, inNameOrCoaches))
+    .where(pastCursor(query.cursor, 'asc', { plainName: 'text', id: 'text' }))
+    .orderBy('plainName')
+    .orderBy('id')
+    .limit(query.limit + 1)
+    .execute();
+  const page = toPage(rows, query.limit, (squad) => [squad.plainName, squad.id]);
+  return { ...page, items: await withPeople(ctx, page.items) };
 }
 
 export async function readSquad(ctx: Context, viewer: Viewer, id: string): Promise<Squad> {
-  const squad = (await visibleSquads(ctx, viewer)).find((candidate) => candidate.id === id);
-  return found(squad, 'squad');
+  const rows = await ctx.db.selectFrom('squads').selectAll().where('id', '=', id).where(squadsSeenBy(viewer)).execute();
+  return found((await withPeople(ctx, rows))[0], 'squad');
 }
 
 async function checkDetails(tx: Context, id: string, { name, coachIds }: NewSquad): Promise<void> {
@@ -78,7 +106,9 @@ async function relink(tx: Context, actorId: string, squadId: string, changes: Li
 export async function addSquad(tx: Context, viewer: Viewer, squad: NewSquad): Promise<Squad> {
   const id = newId();
   await checkDetails(tx, id, squad);
-  await insertAll(tx.db, 'squads', [{ id, name: squad.name, ageGroup: squad.ageGroup }]);
+  await insertAll(tx.db, 'squads', [
+    { id, name: squad.name, ageGroup: squad.ageGroup, plainName: numberedName(squad.name) },
+  ]);
   await recordAct(tx, { action: 'squad.added', actorId: viewer.id, target: { type: 'squad', id } });
   await relink(tx, viewer.id, id, linkChanges([], squad.coachIds));
   await announceChange(tx, squad.coachIds);
@@ -94,7 +124,11 @@ export async function changeSquad(tx: Context, viewer: Viewer, id: string, chang
   const links = linkChanges(before.coachIds, coachIds);
   if (!edited && links.added.length + links.removed.length === 0) return before;
 
-  await tx.db.updateTable('squads').set({ name, ageGroup }).where('id', '=', id).execute();
+  await tx.db
+    .updateTable('squads')
+    .set({ name, ageGroup, plainName: numberedName(name) })
+    .where('id', '=', id)
+    .execute();
   if (edited) await recordAct(tx, { action: 'squad.edited', actorId: viewer.id, target: { type: 'squad', id } });
   await relink(tx, viewer.id, id, links);
   const families = await guardianLinks(tx, { squadIds: [id] });

@@ -112,6 +112,9 @@ export function readLine({ row, cells }: Line, { meanings, thisYear, shortYear }
   if (cells.some((value, index) => meanings[index] !== 'unused' && value.length > 2000)) {
     return { faults: ['It has a cell of more than 2,000 characters.'] };
   }
+  if (!cells.some((value, index) => value && meanings[index] !== 'unused')) {
+    return { faults: [], note: 'Left out, as it has nothing in the columns that are read.' };
+  }
   const status = cell('status');
   if (GONE.test(comparable(status))) return { faults: [], note: `Left out, as the registration is ${quoted(status)}.` };
 

@@ -1,8 +1,10 @@
 import { MAX_GUARDIANS } from '@academy/contract/directory';
+import { childName } from '@academy/contract/people';
 import type { RosterChoices, RosterOutcome } from '@academy/contract/roster';
 import type { Insertable } from 'kysely';
 import { coachIdsOf } from '../access/recipients';
 import { recordActs, type AuditedAct } from '../audit/record';
+import { numberedName, plainName } from '../db/plainNames';
 import { insertAll } from '../db/queries';
 import type { Tables } from '../db/tables';
 import { newId, stamp, type Context } from '../platform/context';
@@ -36,7 +38,10 @@ async function squadFor(run: Run, { squad: name, ageGroup }: Entry): Promise<str
   let id = run.squadIds.get(squadKey(name));
   if (!id) {
     id = newId();
-    await run.tx.db.insertInto('squads').values({ id, name, ageGroup }).execute();
+    await run.tx.db
+      .insertInto('squads')
+      .values({ id, name, ageGroup, plainName: numberedName(name) })
+      .execute();
     run.acts.push({ action: 'squad.added', actorId: run.actorId, target: { type: 'squad', id } });
     run.squadIds.set(squadKey(name), id);
     run.outcome.squadsAdded++;
@@ -58,6 +63,7 @@ function guardianFor(run: Run, email: string): string {
     id,
     email,
     displayName,
+    plainName: plainName(displayName),
     role: 'parent',
     status: 'invited',
     createdAt: stamp(tx),
@@ -82,7 +88,14 @@ async function carryOut(run: Run, { kind, entry, known, emails }: Step): Promise
   if (kind === 'add' || kind === 'addNamesake') {
     const { firstName, lastInitial, birthYear } = entry;
     const squadId = await squadFor(run, entry);
-    run.added.children.push({ id: childId, firstName, lastInitial, birthYear, squadId });
+    run.added.children.push({
+      id: childId,
+      firstName,
+      lastInitial,
+      birthYear,
+      squadId,
+      plainName: plainName(childName(entry)),
+    });
     run.acts.push({ ...act, action: 'child.added', detail: { squadId } });
     run.outcome.childrenAdded++;
   } else run.outcome.otherChanges++;

@@ -24,7 +24,7 @@ export async function clubWithPat(options = {}) {
   async function askCode(send = post, address = email) {
     expect((await send('request-code', { email: address })).status).toBe(200);
     await club.runJobs();
-    return /\d{6}/.exec(club.emails.at(-1).text)[0];
+    return /\d{6}/.exec(club.emails.findLast(({ subject }) => /code/.test(subject)).text)[0];
   }
   const enter = async (send = post, headers = {}) => send('verify-code', { email, code: await askCode(send) }, headers);
   const rows = (table) => club.ctx.db.selectFrom(table).selectAll().execute();

@@ -13,11 +13,13 @@ import { photo } from './matrix/scene';
 import { scratchFolder } from './support/operator';
 import {
   command,
+  comparable,
   emptyPostgres,
   hasPostgres,
   onPostgres,
   onSqlite,
   recordsIn,
+  rowsIn,
   serve,
   storedClub,
 } from './support/storedClubs';
@@ -43,6 +45,7 @@ async function releasedClub() {
     ...stored,
     env,
     keyFile: join(dataDir, 'club.key'),
+    rows: () => rowsIn(databaseUrl ?? dataDir),
     records: () => recordsIn(databaseUrl ?? dataDir),
     alter: (statement) =>
       databaseUrl ? onPostgres(databaseUrl, statement) : onSqlite(dataDir, (db) => db.exec(statement)),
@@ -97,13 +100,17 @@ test.for(['before', 'after'])('a missing, damaged or wrong key is refused %s the
 });
 
 test('new-key brings back a club whose key is lost, and only such a club', async () => {
-  const { env, keyFile, records, start, member } = await releasedClub();
+  const { env, keyFile, rows, start, member } = await releasedClub();
   await expect(command('new-key', env, [], true)).rejects.toThrow('not lost');
   rmSync(keyFile);
   await expect(command('new-key', env)).rejects.toThrow('--confirm');
-  const before = await records();
+  const { children, messages } = await rows();
   await command('new-key', env, [], true);
-  expect(await records()).toMatchObject({ children: before.children, messages: before.messages, recoveryCodes: [] });
+  const after = await rows();
+  for (const [table, kept] of Object.entries({ children, messages })) {
+    expect(comparable(after[table], Object.keys(kept[0]))).toEqual(comparable(kept, Object.keys(kept[0])));
+  }
+  expect(after.recoveryCodes).toEqual([]);
 
   const club = await start();
   await club.server.jobs.runOnce(['send emails']);

@@ -1,8 +1,9 @@
 import { sql, type Expression, type Selectable, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { among } from '../db/queries';
 import type { Tables } from '../db/tables';
 import type { Context } from '../platform/context';
 import { forbidden, found } from '../platform/refusals';
-import { activeUserIds, coachIdsOf, guardianLinks } from './recipients';
+import { activeUserIds, coachIdsOf, guardianLinks, type GuardianLink } from './recipients';
 import type { Viewer } from './viewer';
 
 // These read the links as they stand, so a change of child, squad or role holds at once. `c` is the conversation.
@@ -90,22 +91,34 @@ async function pairingsAsGuardian(ctx: Context, viewer: Viewer): Promise<Pairing
   return pairings;
 }
 
-async function pairingsAsStaff(ctx: Context, viewer: Viewer): Promise<Pairing[]> {
-  const runsClub = viewer.role === 'admin';
-  const squadIds = runsClub
-    ? (await ctx.db.selectFrom('squads').select('id').execute()).map((squad) => squad.id)
-    : viewer.coachedSquadIds;
-  const links = await guardianLinks(ctx, { squadIds });
-  const anyTopicIds = runsClub ? [...(await activeUserIds(ctx, 'parent')), ...links.map((link) => link.userId)] : [];
-  return [
-    ...[...new Set(anyTopicIds)].map((guardianId) => ({ guardianId, staffId: viewer.id, childId: null })),
-    ...links.map((link) => ({ guardianId: link.userId, staffId: viewer.id, childId: link.childId })),
-  ];
+function pairingsAsCoach(viewer: Viewer, links: GuardianLink[]): Pairing[] {
+  return links.map((link) => ({ guardianId: link.userId, staffId: viewer.id, childId: link.childId }));
 }
 
-/** Every conversation that the viewer may start. Each joins one guardian to one member of staff. */
-export async function allowedPairings(ctx: Context, viewer: Viewer): Promise<Pairing[]> {
-  const pairings = [...(await pairingsAsGuardian(ctx, viewer)), ...(await pairingsAsStaff(ctx, viewer))];
+/** An admin may write to any parent or guardian, about a child of theirs or about anything else. */
+async function pairingsAsAdmin(ctx: Context, viewer: Viewer, userIds: string[]): Promise<Pairing[]> {
+  const links = await guardianLinks(ctx, { userIds });
+  const parents = await ctx.db
+    .selectFrom('users')
+    .select(['id', 'role', 'status'])
+    .where(among('id', userIds))
+    .execute();
+  const parentIds = parents.filter((user) => user.role === 'parent' && user.status === 'active').map(({ id }) => id);
+  const anyTopicIds = new Set([...parentIds, ...links.map((link) => link.userId)]);
+  const anyTopic = [...anyTopicIds].map((guardianId) => ({ guardianId, staffId: viewer.id, childId: null }));
+  return [...anyTopic, ...pairingsAsCoach(viewer, links)];
+}
+
+/**
+ * The conversations that the viewer may start. Each joins one guardian to one member of staff. An admin could start
+ * thousands, so theirs as staff are worked out only with `candidateIds`.
+ */
+export async function allowedPairings(ctx: Context, viewer: Viewer, candidateIds: string[]): Promise<Pairing[]> {
+  const asStaff =
+    viewer.role === 'admin'
+      ? await pairingsAsAdmin(ctx, viewer, candidateIds)
+      : pairingsAsCoach(viewer, await guardianLinks(ctx, { squadIds: viewer.coachedSquadIds }));
+  const pairings = [...(await pairingsAsGuardian(ctx, viewer)), ...asStaff];
   return pairings.filter((pairing) => pairing.guardianId !== pairing.staffId);
 }
 

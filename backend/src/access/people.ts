@@ -1,5 +1,5 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { among } from '../db/queries';
+import { ALWAYS, among } from '../db/queries';
 import type { Context } from '../platform/context';
 import { notFound } from '../platform/refusals';
 import { admit, followedSquadIds, ownChildIds, seesChild } from './standing';
@@ -12,6 +12,11 @@ export function listedChildren(viewer: Viewer, archived = false): Expression<Sql
   if (viewer.role === 'admin') return current;
   const own = among('children.id', ownChildIds(viewer));
   return sql`${current} and (${own} or ${among('children.squadId', viewer.coachedSquadIds)})`;
+}
+
+/** A condition on `squads`. */
+export function squadsSeenBy(viewer: Viewer): Expression<SqlBool> {
+  return viewer.role === 'admin' ? ALWAYS : among('squads.id', followedSquadIds(viewer));
 }
 
 export function seesSquad(viewer: Viewer, squadId: string): boolean {

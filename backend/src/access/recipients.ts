@@ -8,17 +8,23 @@ export interface GuardianLink {
   squadId: string;
 }
 
-/** The guardians who may be told about these children, or about the children in these squads. */
+/** Who may be told about which child: for these children, these squads or these guardians. */
 export function guardianLinks(
   ctx: Context,
-  of: { childIds: string[] } | { squadIds: string[] },
+  of: { childIds: string[] } | { squadIds: string[] } | { userIds: string[] },
 ): Promise<GuardianLink[]> {
+  const chosen =
+    'childIds' in of
+      ? among('children.id', of.childIds)
+      : 'userIds' in of
+        ? among('userId', of.userIds)
+        : among('squadId', of.squadIds);
   return ctx.db
     .selectFrom('children')
     .innerJoin('guardianships', 'guardianships.childId', 'children.id')
     .innerJoin('users', 'users.id', 'guardianships.userId')
     .select(['userId', 'childId', 'squadId'])
-    .where('childIds' in of ? among('children.id', of.childIds) : among('squadId', of.squadIds))
+    .where(chosen)
     .where('archivedAt', 'is', null)
     .where('users.status', '<>', 'suspended')
     .execute();

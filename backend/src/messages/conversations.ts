@@ -82,7 +82,7 @@ export async function readConversation(ctx: Context, viewer: Viewer, id: string)
 /** Two people have one conversation for each child, so starting it again answers with the same one. */
 export async function startConversation(tx: Context, viewer: Viewer, input: NewConversation): Promise<Conversation> {
   const pairing = found(
-    (await allowedPairings(tx, viewer)).find(
+    (await allowedPairings(tx, viewer, [input.withUserId])).find(
       (each) => otherParty(viewer, each) === input.withUserId && (!input.childId || each.childId === input.childId),
     ),
     'person',

@@ -7,11 +7,14 @@ function distinct(ids: (string | null)[]): string[] {
   return [...new Set(ids.filter((id) => id !== null))];
 }
 
+/** In order of name. */
 export async function correspondentsById(ctx: Context, ids: (string | null)[]): Promise<Map<string, Correspondent>> {
   const users = await ctx.db
     .selectFrom('users')
     .select(['id', 'displayName', 'role'])
     .where(among('id', distinct(ids)))
+    .orderBy('plainName')
+    .orderBy('id')
     .execute();
   return new Map(users.map((user) => [user.id, user]));
 }
@@ -23,14 +26,4 @@ export async function childNamesById(ctx: Context, ids: (string | null)[]): Prom
     .where(among('id', distinct(ids)))
     .execute();
   return new Map(children.map((child) => [child.id, childName(child)]));
-}
-
-/** The names that the word filter has to let through. */
-export async function clubNames(ctx: Context): Promise<string[]> {
-  const rows = await ctx.db
-    .selectFrom('users')
-    .select('displayName as name')
-    .union(ctx.db.selectFrom('children').select('firstName as name'))
-    .execute();
-  return rows.map((row) => row.name);
 }

@@ -2,12 +2,12 @@ import { BLOCKED_MESSAGE, type Message, type MessageBlocked, type NewMessage } f
 import { assertMaySend, memberIdsOf, visibleConversation, type ConversationRow } from '../access/messages';
 import type { Viewer } from '../access/viewer';
 import type { Tables } from '../db/tables';
-import { breaksMessagingRules } from '../moderation/filter';
 import { fileReport } from '../moderation/reports';
+import { isBlocked } from '../moderation/screening';
 import { queuePush } from '../outbox/pushes';
 import { newId, stamp, write, type Context } from '../platform/context';
 import { conflict, Refusal } from '../platform/refusals';
-import { clubNames, correspondentsById } from './directory';
+import { correspondentsById } from './directory';
 
 type MessageRow = Tables['messages'];
 
@@ -64,7 +64,7 @@ async function storeOnce(tx: Context, viewer: Viewer, input: NewMessage, blocked
 
 /** Sending the same `clientId` again stores nothing more, and answers with what became of the first. */
 export async function sendMessage(ctx: Context, viewer: Viewer, input: NewMessage): Promise<Message> {
-  const blocked = breaksMessagingRules(input.text, await clubNames(ctx));
+  const blocked = await isBlocked(ctx, input.text);
   const row = await write(ctx, (tx) => storeOnce(tx, viewer, input, blocked));
   // The refusals come after the commit, so that a blocked message stays in the queue.
   if (row.status === 'removed') throw conflict('removed', 'That message was sent, and the club has since removed it.');

@@ -10,7 +10,7 @@ import { readRules } from './rules';
 /** One adult and the children linked to them, archived ones included. */
 export interface Family {
   adult: Selectable<Tables['users']>;
-  children: (Tables['children'] & { hasOtherGuardian: boolean })[];
+  children: (Selectable<Tables['children']> & { hasOtherGuardian: boolean })[];
 }
 
 export async function readFamily(ctx: Context, userId: string): Promise<Family> {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { io } from 'socket.io-client';
 import { startSignIn } from '../../src/auth/signIns';
+import { numberedName, plainName } from '../../src/db/plainNames';
 import { readConfig } from '../../src/platform/config';
 import { newId, stamp, write } from '../../src/platform/context';
 import { createClubServer } from '../../src/server';
@@ -75,13 +76,19 @@ export async function startClub({ config = {}, parts = {}, startAt = undefined, 
     const now = stamp(ctx);
     const known = { status: 'active', createdAt: now, emailProvenAt: now };
     const row = { id, role, email: `${id}@example.org`, displayName: `Test ${role}`, ...known, ...columns };
-    await ctx.db.insertInto('users').values(row).execute();
+    await ctx.db
+      .insertInto('users')
+      .values({ ...row, plainName: plainName(row.displayName) })
+      .execute();
     return signIn(id);
   }
 
   async function addSquad(name, coaches = []) {
     const squad = { id: newId(), name, ageGroup: name };
-    await ctx.db.insertInto('squads').values(squad).execute();
+    await ctx.db
+      .insertInto('squads')
+      .values({ ...squad, plainName: numberedName(name) })
+      .execute();
     for (const { id } of coaches)
       await ctx.db.insertInto('squadCoaches').values({ squadId: squad.id, userId: id }).execute();
     return squad;
@@ -89,7 +96,10 @@ export async function startClub({ config = {}, parts = {}, startAt = undefined, 
 
   async function addChild(firstName, squad, guardians = []) {
     const child = { id: newId(), firstName, lastInitial: 'O', birthYear: 2017, squadId: squad.id };
-    await ctx.db.insertInto('children').values(child).execute();
+    await ctx.db
+      .insertInto('children')
+      .values({ ...child, plainName: plainName(`${firstName} O.`) })
+      .execute();
     for (const { id } of guardians)
       await ctx.db.insertInto('guardianships').values({ childId: child.id, userId: id }).execute();
     return child;

@@ -1,5 +1,6 @@
 import { sql, type Kysely } from 'kysely';
-import { addIndex, isSqlite } from '../columns';
+import { addIndex, defaulting, isSqlite } from '../columns';
+import { numberedName, plainName } from '../plainNames';
 
 const copyTimes = (rows: string): string => `update "eventSquads"
   set ("eventStartAt", "eventEndAt") = (select "startAt", "endAt" from events where id = "eventSquads"."eventId")
@@ -37,7 +38,29 @@ async function copyEventTimesToLinks(db: Kysely<unknown>): Promise<void> {
   await addIndex(db, 'eventSquads', 'squadId', 'eventEndAt', 'eventStartAt', 'eventId');
 }
 
+async function addPlainNames(db: Kysely<unknown>): Promise<void> {
+  const names = [
+    ['users', sql`"displayName"`, plainName],
+    ['children', sql`"firstName" || ' ' || "lastInitial" || '.'`, plainName],
+    ['squads', sql`name`, numberedName],
+  ] as const;
+  for (const [table, shown, toPlain] of names) {
+    await db.schema.alterTable(table).addColumn('plainName', 'text', defaulting('')).execute();
+    const { rows } = await sql<{
+      id: string;
+      name: string;
+    }>`select id, ${shown} as name from ${sql.table(table)}`.execute(db);
+    for (const { id, name } of rows) {
+      await sql`update ${sql.table(table)} set "plainName" = ${toPlain(name)} where id = ${id}`.execute(db);
+    }
+    await addIndex(db, table, 'plainName', 'id');
+  }
+  for (const filter of ['role', 'status', 'lastSignInAt']) await addIndex(db, 'users', filter, 'plainName', 'id');
+  await sql`create index children_archived on children ("plainName", id) where "archivedAt" is not null`.execute(db);
+}
+
 export async function up(db: Kysely<unknown>): Promise<void> {
+  await addPlainNames(db);
   await copyEventTimesToLinks(db);
   for (const table of ['events', 'sessions']) {
     await sql`create index ${sql.id(`${table}_overnight`)} on ${sql.table(table)} ("endAt", "startAt")

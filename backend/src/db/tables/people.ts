@@ -18,6 +18,8 @@ export interface PeopleTables {
     id: string;
     email: string;
     displayName: string;
+    /** Whatever writes a name writes this too, as it does for children and squads. */
+    plainName: Generated<string>;
     role: Role;
     status: AccountStatus;
     createdAt: Instant;
@@ -35,12 +37,13 @@ export interface PeopleTables {
     notifyFeedback: Generated<Bit>;
     notifyMessages: Generated<Bit>;
   };
-  squads: { id: string; name: string; ageGroup: string };
+  squads: { id: string; name: string; ageGroup: string; plainName: Generated<string> };
   squadCoaches: { squadId: string; userId: string };
   children: {
     id: string;
     firstName: string;
     lastInitial: string;
+    plainName: Generated<string>;
     birthYear: number;
     squadId: string;
     /** An archived child has left: only admins see them, and nothing is sent about them. */

@@ -116,6 +116,16 @@ async function addRecords(club, { admin, coach, guardian, maya, u10 }) {
   };
 }
 
+/** Gives these people one of every kind of record. `tag` keeps a second scene's names apart from the first's. */
+export async function furnish(club, people, tag = '') {
+  const records = await addRecords(club, people);
+  const emptySquad = await club.addSquad(`U7${tag}`);
+  const invited = await made(people.admin.post('/users', { email: `invited${tag}@example.org`, role: 'parent' }));
+  await club.runJobs();
+  const device = { id: people.guardian.signInId };
+  return { club, ...people, ...records, emptySquad, invited, device, phrase: { id: 'early-tech-s1' } };
+}
+
 /** Every table but the audit log, which cannot be rewritten. */
 async function readTables(db) {
   const names = (await db.introspection.getTables()).map(({ name }) => name).filter((name) => name !== 'audit');
@@ -146,22 +156,8 @@ export async function setScene(parts = {}, config = {}) {
   const now = Date.now();
   const club = await startClub({ config, parts: { newCode: () => CODE, now: () => now, ...parts } });
   const people = await addPeople(club);
-  const records = await addRecords(club, people);
-  const emptySquad = await club.addSquad('U7');
-  const invited = await made(people.admin.post('/users', { email: 'invited@example.org', role: 'parent' }));
-  await club.runJobs();
+  const scene = await furnish(club, people);
   const stored = () => readTables(club.ctx.db);
   const original = await stored();
-  const device = { id: people.guardian.signInId };
-  return {
-    club,
-    ...people,
-    ...records,
-    emptySquad,
-    invited,
-    device,
-    phrase: { id: 'early-tech-s1' },
-    stored,
-    reset: () => writeTables(club.ctx.db, original),
-  };
+  return { ...scene, stored, reset: () => writeTables(club.ctx.db, original) };
 }

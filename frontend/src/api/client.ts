@@ -1,3 +1,4 @@
+import { SEARCH_HEADER } from '@academy/contract/directory';
 import { RETRY_KEY_HEADER } from '@academy/contract/http';
 import { isAxiosError, type AxiosRequestConfig } from 'axios';
 import { accessToken, renewAccessToken } from '@/session/tokens';
@@ -31,8 +32,14 @@ async function change<Answer>(method: string, url: string, data?: object): Promi
   }
 }
 
+/** A search may be a name or an email, which must stay out of addresses and so out of proxies' logs. */
+function get<Answer>(url: string, query: object = {}): Promise<Answer> {
+  const { search, ...params } = query as { search?: string };
+  return authorised({ url, params, headers: search ? { [SEARCH_HEADER]: encodeURIComponent(search) } : {} });
+}
+
 export const api = {
-  get: <Answer>(url: string, params?: object): Promise<Answer> => authorised({ url, params }),
+  get,
   post: <Answer>(url: string, data?: object): Promise<Answer> => change('POST', url, data),
   put: <Answer>(url: string, data?: object): Promise<Answer> => change('PUT', url, data),
   patch: <Answer>(url: string, data?: object): Promise<Answer> => change('PATCH', url, data),

@@ -7,6 +7,9 @@ import { pageColumn } from './Page';
 import { Column } from './Stack';
 import { Blank, LastUpdated, NotLoaded, shownData, type BlankProps } from './states';
 
+/** About a phone's screenful. The rest follow once these are on show. */
+const FIRST_ROWS = 5;
+
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   /** `previous` lets a row start a new group. */
@@ -38,6 +41,7 @@ export function PagedList<Item extends { id: string | number }>({
       testID={testID}
       tabIndex={0}
       data={items}
+      initialNumToRender={FIRST_ROWS}
       keyExtractor={(item) => String(item.id)}
       renderItem={({ item, index }) => renderItem(item, items?.[index - 1])}
       contentContainerStyle={pageColumn}

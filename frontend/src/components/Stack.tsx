@@ -8,12 +8,14 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', grow, style, ...rest }: StackProps): ReactElement {
-  return <View style={[{ gap: space[gap] }, grow && styles.grow, style]} {...rest} />;
+  return <View style={[gaps[gap], grow && styles.grow, style]} {...rest} />;
 }
 
 export function Row({ wrap, style, ...rest }: StackProps & { wrap?: boolean }): ReactElement {
   return <Column gap="sm" style={[styles.row, wrap && styles.wrap, style]} {...rest} />;
 }
+
+const gaps = StyleSheet.create(Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])));
 
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },

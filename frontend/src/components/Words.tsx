@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { typeScale } from './theme';
 
 interface WordsProps extends TextProps {
@@ -13,7 +13,8 @@ const HEADINGS: Record<string, object> = {
 };
 
 export function Words({ kind = 'body', color, style, ...rest }: WordsProps): ReactElement {
-  return (
-    <Text {...HEADINGS[kind]} style={[typeScale[kind], { flexShrink: 1 }, !!color && { color }, style]} {...rest} />
-  );
+  return <Text {...HEADINGS[kind]} style={[styles[kind], styles.shrink, !!color && { color }, style]} {...rest} />;
 }
+
+// On the web a registered style is compiled once, and a plain object on every render.
+const styles = StyleSheet.create({ ...typeScale, shrink: { flexShrink: 1 } });

@@ -1,5 +1,5 @@
 import type { Me } from '@academy/contract/people';
-import { useQuery } from '@tanstack/react-query';
+import { useIsRestoring, useQuery } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { Redirect, Stack, usePathname } from 'expo-router';
 import { useEffect, useMemo, type ReactElement } from 'react';
@@ -18,13 +18,16 @@ import { MeContext } from '@/session/useMe';
 import { OfflineCopies } from './OfflineCopies';
 import { SideRail } from './SideRail';
 
-function ClubFrame(): ReactElement {
+function ClubFrame(): ReactElement | null {
   const wide = useIsWide();
   const pathname = usePathname();
   const welcomed = useFirstRun((state) => state.done);
+  const restoring = useIsRestoring();
   const { data: account } = useQuery({ queryKey: ['people', 'me'], queryFn: () => api.get<Me>('/users/me') });
   useEffect(() => account && updateMe(account), [account]);
   useEffect(() => keepSocketOpen(), []);
+  // Restoring takes a moment, and drawing every screen empty first would take longer.
+  if (restoring) return null;
 
   return (
     <View style={styles.frame}>

@@ -1,13 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import { useSession } from '@/session/store';
+// After Expo has installed its script loader, and before the rest, so that the routed app is on its way meanwhile.
+import './chooseFirstScreen';
 import { BrowserRoot } from './BrowserRoot';
-import { loadRoutedApp } from './routedApp';
-
-/** The routes that work without a sign-in, other than the sign-in itself. */
-const PUBLIC_PATHS = ['/setup'];
-
-if (useSession.getState().me || PUBLIC_PATHS.includes(location.pathname)) loadRoutedApp();
-else history.replaceState(null, '', '/sign-in');
 
 registerRootComponent(BrowserRoot);

@@ -124,3 +124,13 @@ test('pushes that come together cause one refetch, of the first page once the re
   await expect(page.getByTestId('feed').getByText('Three', { exact: true })).toBeVisible();
   expect(refetches).toEqual([expect.not.stringContaining('cursor')]);
 });
+
+test('a search stays out of the address', async ({ cast, open }) => {
+  const page = await open(cast.admin, '/people');
+  await expect(page.getByTestId('account-row').nth(1)).toBeVisible();
+  const addresses = [];
+  page.on('request', (request) => addresses.push(decodeURIComponent(request.url())));
+  await page.getByRole('searchbox').or(page.getByRole('textbox')).fill(cast.parent.email);
+  await expect(page.getByTestId('account-row')).toHaveCount(1);
+  expect(addresses.join()).not.toContain(cast.parent.email);
+});

@@ -1,9 +1,9 @@
 import type { FeedbackVisibility } from '@academy/contract/feedback';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { among } from '../db/queries';
+import { ALWAYS, among } from '../db/queries';
 import { forbidden, notFound } from '../platform/refusals';
-import { seesSquad } from './people';
-import { managesSquad, ownChildIds } from './standing';
+import { ownOrCoached, seesSquad } from './people';
+import { managesSquad } from './standing';
 import type { Viewer } from './viewer';
 
 interface Placed {
@@ -27,14 +27,13 @@ function inSquads(squadIds: string[]): Expression<SqlBool> {
 
 /** A condition on `children`: those whose shared feedback the viewer reads. */
 export function readablePlayers(viewer: Viewer): Expression<SqlBool> {
-  if (viewer.role === 'admin') return sql`1 = 1`;
-  return sql`(${among('children.id', ownChildIds(viewer))} or ${inSquads(viewer.coachedSquadIds)})`;
+  return viewer.role === 'admin' ? ALWAYS : ownOrCoached(viewer);
 }
 
 /** A condition on `feedback` joined to `children`. A draft is its author's alone, and only while they coach the child. */
 export function readableFeedback(viewer: Viewer): Expression<SqlBool> {
   const ownNote = sql`feedback."coachId" = ${viewer.id} and ${inSquads(writableSquadIds(viewer))}`;
-  return sql`(${readablePlayers(viewer)} and (feedback.visibility = 'shared' or (${ownNote})))`;
+  return sql`(${readablePlayers(viewer)} and case feedback.visibility when 'shared' then 1 = 1 else ${ownNote} end)`;
 }
 
 export function writesFeedbackFor(viewer: Viewer, child: Placed): boolean {

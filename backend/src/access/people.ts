@@ -5,13 +5,19 @@ import { notFound } from '../platform/refusals';
 import { admit, followedSquadIds, ownChildIds, seesChild } from './standing';
 import type { Viewer } from './viewer';
 
+/** A condition on `children`: the current ones whom the viewer looks after or coaches. */
+export function ownOrCoached(viewer: Viewer): Expression<SqlBool> {
+  const ownIds = ownChildIds(viewer);
+  if (viewer.coachedSquadIds.length === 0) return among('children.id', ownIds);
+  // As a list of ids, which SQLite looks up where an `or` would make it read every child.
+  return sql`children.id in (select id from children where ${among('id', ownIds)}
+    union all select id from children where ${among('squadId', viewer.coachedSquadIds)} and "archivedAt" is null)`;
+}
+
 /** The rows of `children` that belong in the viewer's lists. */
 export function listedChildren(viewer: Viewer, archived = false): Expression<SqlBool> {
-  if (archived) return viewer.role === 'admin' ? sql`children."archivedAt" is not null` : sql`1 = 0`;
-  const current = sql<SqlBool>`children."archivedAt" is null`;
-  if (viewer.role === 'admin') return current;
-  const own = among('children.id', ownChildIds(viewer));
-  return sql`${current} and (${own} or ${among('children.squadId', viewer.coachedSquadIds)})`;
+  if (viewer.role !== 'admin') return archived ? sql`1 = 0` : ownOrCoached(viewer);
+  return archived ? sql`children."archivedAt" is not null` : sql`children."archivedAt" is null`;
 }
 
 /** A condition on `squads`. */

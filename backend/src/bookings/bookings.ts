@@ -13,16 +13,18 @@ import { alertFamilies, refreshFamilies } from './notices';
 import { readSession } from './sessionQueries';
 import { giveUpPlace } from './waitlist';
 
-/** By session, and within one in the order they were made. */
+/** By session, and within one in the order they were made. SQLite reads a cross join from its leading table. */
 async function bookingsWhere(
   ctx: Context,
   viewer: Viewer,
   conditions: Expression<SqlBool>[],
   limit: number,
+  leadingTable: 'bookings' | 'sessions' = 'bookings',
 ): Promise<Booking[]> {
   const rows = await ctx.db
-    .selectFrom('bookings')
-    .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
+    .selectFrom(leadingTable)
+    .crossJoin(leadingTable === 'sessions' ? 'bookings' : 'sessions')
+    .whereRef('sessions.id', '=', 'bookings.sessionId')
     .innerJoin('children', 'children.id', 'bookings.childId')
     .leftJoin('users', 'users.id', 'bookings.guardianId')
     .selectAll('bookings')
@@ -41,10 +43,11 @@ async function bookingsWhere(
 
 export async function listBookings(ctx: Context, viewer: Viewer, query: BookingsQuery): Promise<Paged<Booking>> {
   const conditions = [pastCursor(query.cursor, 'asc', { startAt: 'text', 'bookings.id': 'text' })];
-  if (query.sessionId) conditions.push(among('sessionId', [query.sessionId]));
+  if (query.sessionId) conditions.push(among('sessions.id', [query.sessionId]));
   if (query.mine) conditions.push(ofOwnChildren(viewer), sql`"endAt" > ${stamp(ctx)}`);
   if (query.sessionId || query.mine) conditions.push(sql`bookings.status <> 'cancelled'`);
-  const bookings = await bookingsWhere(ctx, viewer, conditions, query.limit + 1);
+  const leadingTable = viewer.role === 'admin' && !query.mine ? 'sessions' : 'bookings';
+  const bookings = await bookingsWhere(ctx, viewer, conditions, query.limit + 1, leadingTable);
   return toPage(bookings, query.limit, (booking) => [booking.session.startAt, booking.id]);
 }
 

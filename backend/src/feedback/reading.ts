@@ -1,12 +1,18 @@
 import type { Feedback, FeedbackQuery, FeedbackVersion } from '@academy/contract/feedback';
 import type { Paged, PageQuery } from '@academy/contract/http';
 import type { PointGuide } from '@academy/contract/phrases';
+import { sql, type Selectable } from 'kysely';
 import { deletesFeedback, editsFeedback, readableFeedback, readsEarlierVersions } from '../access/feedback';
 import type { Viewer } from '../access/viewer';
 import { among, pastCursor, toPage } from '../db/queries';
+import type { Tables } from '../db/tables';
 import type { Context } from '../platform/context';
 import { forbidden, found } from '../platform/refusals';
 import { toContent } from './content';
+
+type NoteRow = Selectable<Tables['feedback']> &
+  Pick<Tables['children'], 'firstName' | 'lastInitial' | 'squadId' | 'archivedAt'> &
+  Record<'displayName' | 'eventTitle' | 'eventStartAt', string | null>;
 
 /** Every read of a note comes through here, so none can skip the access rule. */
 async function findNotes(
@@ -14,24 +20,23 @@ async function findNotes(
   viewer: Viewer,
   filter: FeedbackQuery & { ids?: string[] },
 ): Promise<Feedback[]> {
-  let query = ctx.db
-    .selectFrom('feedback')
-    .innerJoin('children', 'children.id', 'feedback.childId')
-    .leftJoin('users', 'users.id', 'feedback.coachId')
-    .leftJoin('events', 'events.id', 'feedback.eventId')
-    .selectAll('feedback')
-    .select(['firstName', 'lastInitial', 'squadId', 'archivedAt', 'displayName'])
-    .select(['events.title as eventTitle', 'events.startAt as eventStartAt'])
-    .where(readableFeedback(viewer))
-    .where(pastCursor(filter.cursor, 'desc', { 'feedback.datedAt': 'text', 'feedback.id': 'text' }))
-    .orderBy('feedback.datedAt', 'desc')
-    .orderBy('feedback.id', 'desc')
-    .limit(filter.limit);
-  if (filter.ids) query = query.where(among('feedback.id', filter.ids));
-  if (filter.childId) query = query.where('feedback.childId', '=', filter.childId);
-  if (filter.type) query = query.where('feedback.type', '=', filter.type);
+  const conditions = [readableFeedback(viewer)];
+  if (filter.cursor)
+    conditions.push(pastCursor(filter.cursor, 'desc', { 'feedback.datedAt': 'text', 'feedback.id': 'text' }));
+  if (filter.ids) conditions.push(among('feedback.id', filter.ids));
+  if (filter.childId) conditions.push(sql`feedback."childId" = ${filter.childId}`);
+  if (filter.type) conditions.push(sql`feedback.type = ${filter.type}`);
+  const { rows } = await sql<NoteRow>`
+    select feedback.*, "firstName", "lastInitial", "squadId", "archivedAt", "displayName",
+      events.title as "eventTitle", events."startAt" as "eventStartAt"
+    from feedback
+    join children on children.id = feedback."childId"
+    left join users on users.id = feedback."coachId"
+    left join events on events.id = feedback."eventId"
+    where ${sql.join(conditions, sql` and `)}
+    order by feedback."datedAt" desc, feedback.id desc limit ${filter.limit}`.execute(ctx.db);
 
-  return (await query.execute()).map((row) => ({
+  return rows.map((row) => ({
     id: row.id,
     childId: row.childId,
     child: { firstName: row.firstName, lastInitial: row.lastInitial },

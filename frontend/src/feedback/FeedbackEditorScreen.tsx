@@ -1,9 +1,10 @@
 import type { CoachedPlayer, SquadSheet } from '@academy/contract/coaching';
 import type { StoryNote } from '@academy/contract/playerStory';
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Page } from '@/components/Page';
 import { Blank, NotLoaded, shownData, type Loadable } from '@/components/states';
+import { useRouteIds } from '@/components/useRouteIds';
 import { MissingScreen } from '@/shell/onlyFor';
 import { useNote } from '@/story/queries';
 import { unlistedKey } from './drafts';
@@ -57,7 +58,7 @@ function ForNote({ id }: { id: string }): ReactElement {
 }
 
 export function FeedbackEditorScreen(): ReactElement {
-  const { id, childId } = useLocalSearchParams<{ id?: string; childId?: string }>();
+  const { id, childId } = useRouteIds<{ id?: string; childId?: string }>();
   if (id) return <ForNote key={id} id={id} />;
   return childId ? <ForPlayer key={childId} childId={childId} /> : <MissingScreen />;
 }

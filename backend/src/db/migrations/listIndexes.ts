@@ -59,17 +59,35 @@ async function addPlainNames(db: Kysely<unknown>): Promise<void> {
   await sql`create index children_archived on children ("plainName", id) where "archivedAt" is not null`.execute(db);
 }
 
+/** Without an index, erasing one person reads every row that might mention them. */
+const MENTIONS = {
+  bookings: 'guardianId',
+  conversationReads: 'conversationId',
+  conversations: 'childId',
+  emailedDetails: 'childId',
+  events: 'createdBy',
+  feedback: 'coachId',
+  images: 'uploaderId',
+  posts: 'authorId',
+  pushes: 'childId',
+  reports: 'reporterId',
+  rsvps: 'guardianId',
+};
+
 export async function up(db: Kysely<unknown>): Promise<void> {
   await addPlainNames(db);
   await copyEventTimesToLinks(db);
+  for (const [table, column] of Object.entries(MENTIONS)) await addIndex(db, table, column);
   for (const table of ['events', 'sessions']) {
     await sql`create index ${sql.id(`${table}_overnight`)} on ${sql.table(table)} ("endAt", "startAt")
       where substr("startAt", 1, 10) <> substr("endAt", 1, 10)`.execute(db);
   }
   await addIndex(db, 'sessions', 'allSquads', 'id');
-
   await db.schema.dropIndex('posts_pinned_createdAt_id').execute();
   await addIndex(db, 'posts', 'pinned', 'id');
   await addIndex(db, 'posts', 'wholeClub', 'pinned', 'id');
   await addIndex(db, 'images', 'status');
+  await addIndex(db, 'feedback', 'datedAt', 'id');
+  await addIndex(db, 'children', 'firstName', 'id');
+  await addIndex(db, 'users', 'deletionRequestedAt');
 }

@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { build } from 'esbuild';
 
-export async function buildServer(): Promise<void> {
+export async function buildServer(outdir = 'dist/server'): Promise<void> {
   const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as { dependencies: object };
   await build({
     entryPoints: ['main', 'demo', 'cli', 'workers/*'].map((name) => `backend/src/${name}.ts`),
     outbase: 'backend/src',
-    outdir: 'dist/server',
+    outdir,
     bundle: true,
     // Without it, the libraries of a module that is imported lazily would still load at start.
     splitting: true,

@@ -6,6 +6,7 @@ import { feedJobs } from './feed/jobs';
 import { hostingJobs } from './hosting/jobs';
 import { buildHttpApp } from './http/app';
 import { attachSockets } from './live/attach';
+import { relayThrough } from './live/relay';
 import { liveOver, serveSockets } from './live/sockets';
 import { socketSweepJob } from './live/sweep';
 import { moderationJobs } from './moderation/jobs';
@@ -14,6 +15,7 @@ import { emailDeliveryJob } from './outbox/emailDelivery';
 import { mailerFor, type Mailer } from './outbox/mailer';
 import { pushDeliveryJob, socketPushAdapter, type PushAdapter } from './outbox/pushDelivery';
 import { tidyOutboxJob } from './outbox/tidy';
+import { createAllowance } from './platform/allowance';
 import type { Config } from './platform/config';
 import type { Context } from './platform/context';
 import { createJobRunner, type JobRunner } from './platform/jobRunner';
@@ -51,9 +53,11 @@ export async function createClubServer(config: Config, parts: ServerParts = {}):
     pushDeliveryJob(parts.pushAdapter ?? socketPushAdapter),
     emailDeliveryJob(mailer),
   ]);
-  const app = await buildHttpApp(ctx, routes);
-  const closeSockets = await attachSockets(io, app.server, ctx, pool);
-  serveSockets(io, ctx, chatEvents);
+  const spend = createAllowance(ctx.now);
+  const app = await buildHttpApp(ctx, routes, spend);
+  const closeRelay = pool && (await relayThrough(pool, io, ctx.log));
+  const closeSockets = attachSockets(io, app.server, ctx);
+  const finishEvents = serveSockets(io, ctx, chatEvents, spend);
 
   return {
     ctx,
@@ -65,9 +69,9 @@ export async function createClubServer(config: Config, parts: ServerParts = {}):
       return address;
     },
     async close() {
-      await closeSockets();
-      await app.close();
+      await Promise.all([app.close(), finishEvents().then(closeSockets)]);
       await jobs.stop();
+      closeRelay?.();
       mailer.close();
       await ctx.db.destroy();
     },

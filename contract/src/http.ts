@@ -13,6 +13,9 @@ export interface ErrorBody {
   fields?: Record<string, string>;
 }
 
+/** The codes of failures that say nothing against the request, which may succeed if it is sent again later. */
+export const PASSING_FAULTS = ['server_error', 'unavailable', 'storage_full', 'busy', 'too_many_requests'];
+
 /** The acknowledgement of a socket event. */
 export type SocketReply<Result> = { ok: true; result: Result } | ({ ok: false } & ErrorBody);
 

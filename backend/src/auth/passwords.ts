@@ -9,6 +9,7 @@ import { among } from '../db/queries';
 import { queueEmail } from '../outbox/emails';
 import { stamp, write, type Context } from '../platform/context';
 import { invalid } from '../platform/refusals';
+import { takingTurns } from '../platform/turns';
 import { confirmByCode } from './codes';
 import { isCommonPassword } from './commonPasswords';
 import { endSignInsWhere, FRESH_MS } from './signIns';
@@ -16,6 +17,8 @@ import { forgiveAttempt, spendAttempt, type Caller } from './throttles';
 
 // The library's algorithm is Argon2id unless told otherwise.
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
+// Hashes run on Node's four shared threads, which also read the web app's files.
+const inTurn = takingTurns({ atOnce: 2, mayWait: 500 });
 
 interface StoredPassword {
   hash: string;
@@ -24,8 +27,8 @@ interface StoredPassword {
 
 /** Takes as long with no password on record, so that the time tells nothing. */
 export async function passwordMatches(stored: StoredPassword | undefined, password: string): Promise<boolean> {
-  if (stored) return verify(stored.hash, stored.normalised ? password.normalize('NFKC') : password);
-  await hash(password, COST);
+  if (stored) return inTurn(() => verify(stored.hash, stored.normalised ? password.normalize('NFKC') : password));
+  await inTurn(() => hash(password, COST));
   return false;
 }
 
@@ -85,7 +88,7 @@ export async function setPassword(
   }
   await confirmOwner(ctx, viewer, { email, network }, change);
 
-  const row = { userId, hash: await hash(change.password, COST), normalised: 0 as const };
+  const row = { userId, hash: await inTurn(() => hash(change.password, COST)), normalised: 0 as const };
   await write(ctx, async (tx) => {
     // The sign-in may have ended during the hashing.
     await viewerOfSignIn(tx, signInId);

@@ -4,7 +4,7 @@ import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../platform/config';
-import { reusingStatements } from './statements';
+import { YieldingSqliteDriver } from './sqliteDriver';
 import type { Tables } from './tables';
 
 export const DATABASE_FILE = 'club.sqlite';
@@ -26,14 +26,21 @@ export interface Connection {
 export function openSqlite(file: string): Connection {
   const sqlite = new Sqlite(file);
   for (const pragma of PRAGMAS) sqlite.pragma(pragma);
-  return { db: new Kysely({ dialect: new SqliteDialect({ database: reusingStatements(sqlite) }) }), pool: null };
+  const dialect = new SqliteDialect({ database: sqlite });
+  dialect.createDriver = () => new YieldingSqliteDriver(sqlite);
+  return { db: new Kysely({ dialect }), pool: null };
 }
 
 export async function openPostgres(connectionString: string, log: Logger): Promise<Connection> {
   const { default: pg } = await import('pg');
   // Counts and row numbers are bigint, which pg would hand back as text.
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   pool.on('error', (err) => log.warn({ err }, 'lost a database connection'));
   // A connection that drops while it is lent out fails its query, and would also crash the process unheard.
   pool.on('connect', (client) => client.on('error', () => undefined));

@@ -37,5 +37,12 @@ export function reusingStatements(sqlite: Sqlite.Database): SqliteDatabase {
     // SQLite plans a statement afresh on every run if its limit is a bare parameter.
     memoMethod: (text) => withPlainRows(sqlite.prepare(text.replaceAll('limit ?', 'limit ? + 0'))),
   });
-  return { prepare: (text) => statements.memo(text), close: () => void sqlite.close() };
+  return {
+    prepare: (text) => statements.memo(text),
+    close: () => void sqlite.close(),
+    // Without it, Kysely rolls back what a full disk has rolled back already, and that error hides the cause.
+    get inTransaction() {
+      return sqlite.inTransaction;
+    },
+  };
 }

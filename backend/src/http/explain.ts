@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import { noteOutage } from '../platform/outages';
 import { Refusal } from '../platform/refusals';
 
 export const BODY_LIMIT_BYTES = 256 * 1024;
@@ -18,6 +19,8 @@ export function explain(error: unknown, log: Logger): Refusal {
     const message = FRAMEWORK_REFUSALS[code] ?? 'The request could not be read.';
     return new Refusal(statusCode, statusCode === 413 ? 'too_large' : 'invalid', message);
   }
+  const outage = noteOutage(error, log);
+  if (outage) return outage;
   log.error({ err: error }, 'request failed');
   return new Refusal(500, 'server_error', 'Something went wrong on the club’s server. Try again.');
 }

@@ -2,8 +2,11 @@ import { RETRY_KEY_HEADER } from '@academy/contract/http';
 import { errorCodes, type FastifyInstance, type FastifyRequest } from 'fastify';
 import { admit } from '../access/standing';
 import { viewerOfToken, type Viewer } from '../access/viewer';
+import { networkOf } from '../auth/network';
+import type { Spend } from '../platform/allowance';
 import { write, type Context } from '../platform/context';
 import { unauthenticated } from '../platform/refusals';
+import { takingTurns } from '../platform/turns';
 import { answerOnce } from './answerOnce';
 import type { Route } from './route';
 import { assertPlain, parse } from './validate';
@@ -34,7 +37,9 @@ function acceptForms(app: FastifyInstance, routes: Route[]): void {
   );
 }
 
-export function mountRoutes(app: FastifyInstance, ctx: Context, routes: Route[]): void {
+export function mountRoutes(app: FastifyInstance, ctx: Context, routes: Route[], spend: Spend): void {
+  // An upload that is waiting has not been read, so it takes no memory.
+  const uploadsInTurn = takingTurns({ atOnce: 8, mayWait: 100 });
   acceptForms(app, routes);
   app.decorateRequest('viewer', null);
   for (const route of routes) {
@@ -45,6 +50,8 @@ export function mountRoutes(app: FastifyInstance, ctx: Context, routes: Route[])
       async onRequest(request, reply) {
         reply.header('cache-control', 'no-store');
         request.viewer = await identify(ctx, route, request);
+        if (request.viewer) spend(request.viewer.id);
+        else if (route.method !== 'GET') spend(networkOf(request));
       },
       async handler(request, reply) {
         assertPlain(request.params);
@@ -55,9 +62,10 @@ export function mountRoutes(app: FastifyInstance, ctx: Context, routes: Route[])
           body: route.body && parse(route.body, request.body),
           query: route.query && parse(route.query, { ...(request.query as object) }),
         };
+        const alone = (): Promise<unknown> => route.handle({ ...call, ctx, viewer: request.viewer });
         const result =
           route.method === 'GET' || route.ownTransaction
-            ? await route.handle({ ...call, ctx, viewer: request.viewer })
+            ? await (request.viewer && request.isMultipart() ? uploadsInTurn(alone) : alone())
             : await write(ctx, async (tx) => {
                 // Access may have changed while the body arrived or the write waited its turn.
                 const viewer = await identify(tx, route, request);

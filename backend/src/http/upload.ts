@@ -1,6 +1,10 @@
+import type { IncomingMessage } from 'node:http';
 import type { FastifyRequest } from 'fastify';
 import { invalid, Refusal } from '../platform/refusals';
 import { assertPlain } from './validate';
+
+/** What a form may hold besides its file. */
+const FIELD_BYTES = 512 * 1024;
 
 export interface Upload {
   bytes: Buffer;
@@ -8,12 +12,7 @@ export interface Upload {
   fields: Record<string, string>;
 }
 
-/** Reads a multipart form with one file, named `file`. */
-export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Upload> {
-  const message = `The file is larger than ${maxBytes / 1024 / 1024} MB.`;
-  const tooLarge = new Refusal(413, 'too_large', message, { file: message });
-  if (Number(request.headers['content-length']) > maxBytes + 512 * 1024) throw tooLarge;
-
+async function readParts(request: FastifyRequest, maxBytes: number, tooLarge: Refusal): Promise<Upload> {
   let bytes: Buffer | undefined;
   const fields: [string, string][] = [];
   try {
@@ -32,4 +31,28 @@ export async function readUpload(request: FastifyRequest, maxBytes: number): Pro
   const upload = { bytes, fields: Object.fromEntries(fields) };
   assertPlain(upload.fields);
   return upload;
+}
+
+/** The parser waits for the end of the form, even from a sender who has gone or never stops, and would keep its turn. */
+function neverEnding(raw: IncomingMessage, maxBytes: number, tooLarge: Refusal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    const cutShort = (): void => reject(invalid('file', 'The upload was cut short.'));
+    if (raw.destroyed) cutShort();
+    let received = 0;
+    raw.on('error', cutShort).on('data', (chunk: Buffer) => {
+      received += chunk.length;
+      if (received <= maxBytes) return;
+      raw.unpipe().resume();
+      reject(tooLarge);
+    });
+  });
+}
+
+/** Reads a multipart form with one file, named `file`. */
+export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Upload> {
+  const message = `The file is larger than ${maxBytes / 1024 / 1024} MB.`;
+  const tooLarge = new Refusal(413, 'too_large', message, { file: message });
+  const maxFormBytes = maxBytes + FIELD_BYTES;
+  if (Number(request.headers['content-length']) > maxFormBytes) throw tooLarge;
+  return Promise.race([readParts(request, maxBytes, tooLarge), neverEnding(request.raw, maxFormBytes, tooLarge)]);
 }

@@ -46,3 +46,8 @@ export async function readMailHealth(ctx: Context): Promise<MailHealth> {
   const whenWell = ctx.config.smtpUrl ? 'working' : 'not_set_up';
   return { ...health, waiting, state: health.failingSince ? 'failing' : whenWell };
 }
+
+export async function mailIsFailing(ctx: Context): Promise<boolean> {
+  const { failingSince } = await ctx.db.selectFrom('mailHealth').select('failingSince').executeTakeFirstOrThrow();
+  return failingSince !== null;
+}

@@ -5,6 +5,7 @@ import { v7 } from 'uuid';
 import type { Tables } from '../db/tables';
 import type { Config } from './config';
 import type { Keys } from './keys';
+import { takingTurns, type InTurn } from './turns';
 
 /** Reaches connected devices, whichever server process they are on. */
 export interface Live {
@@ -39,6 +40,15 @@ export function newId(): string {
   return v7();
 }
 
+const writeQueues = new WeakMap<Kysely<Tables>, InTurn>();
+
+/** Writers wait here and not at the lock, where they would hold every PostgreSQL connection and starve the reads. */
+function writeQueueOf(db: Kysely<Tables>): InTurn {
+  const queue = writeQueues.get(db) ?? takingTurns({ atOnce: 2, mayWait: 2000 });
+  writeQueues.set(db, queue);
+  return queue;
+}
+
 /**
  * Runs `work` as the club's only writer, on both databases and across processes, so a check followed by a write
  * cannot race. Everything else waits for it: keep hashing, images and the network outside.
@@ -46,10 +56,12 @@ export function newId(): string {
 export async function write<Result>(ctx: Context, work: (tx: Context) => Promise<Result>): Promise<Result> {
   if (ctx.db.isTransaction) return work(ctx);
   const committed: (() => void)[] = [];
-  const result = await ctx.db.transaction().execute(async (db) => {
-    await db.updateTable('writeLock').set({ id: 1 }).execute();
-    return work({ ...ctx, db, afterCommit: (action) => void committed.push(action) });
-  });
+  const result = await writeQueueOf(ctx.db)(() =>
+    ctx.db.transaction().execute(async (db) => {
+      await db.updateTable('writeLock').set({ id: 1 }).execute();
+      return work({ ...ctx, db, afterCommit: (action) => void committed.push(action) });
+    }),
+  );
   for (const action of committed) action();
   return result;
 }

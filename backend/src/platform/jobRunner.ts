@@ -1,4 +1,5 @@
 import type { Context } from './context';
+import { noteOutage } from './outages';
 
 /** Work that every server process repeats. It reads first and writes only when something is due. */
 export interface Job {
@@ -36,7 +37,9 @@ export function createJobRunner(ctx: Context, jobs: Job[]): JobRunner {
   }
 
   function inBackground(job: Job): void {
-    request(job).catch((err: unknown) => ctx.log.error({ err, job: job.name }, 'job failed'));
+    request(job).catch((err: unknown) => {
+      if (!noteOutage(err, ctx.log)) ctx.log.error({ err, job: job.name }, 'job failed');
+    });
   }
 
   return {

@@ -38,6 +38,11 @@ export function conflict(code: string, message: string): Refusal {
   return new Refusal(409, code, message);
 }
 
+/** For work that has to wait its turn, when too much is waiting already. */
+export function busy(): Refusal {
+  return new Refusal(503, 'busy', 'The club’s server is busy. Try again in a moment.');
+}
+
 export function found<Row>(row: Row | null | undefined, what: string): Row {
   if (row === null || row === undefined) throw notFound(what);
   return row;

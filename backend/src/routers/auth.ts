@@ -8,6 +8,7 @@ import { dropRefreshCookie, tokenToRefresh } from '../auth/refreshCookie';
 import { refreshSignIn } from '../auth/signIns';
 import { readClub } from '../club/profile';
 import { route } from '../http/route';
+import { mailIsFailing } from '../outbox/mailHealth';
 
 const countingFailures = { admits: 'anyone', ownTransaction: true } as const;
 
@@ -24,7 +25,7 @@ export const authRoutes = [
     { summary: 'Ask for a sign-in code by email', ...countingFailures, body: codeRequest },
     async ({ ctx, body, request }) => {
       await requestCode(ctx, entrant(request, body.email));
-      return { expiresInMin: CODE_LIFE_MIN };
+      return { expiresInMin: CODE_LIFE_MIN, mailDelayed: (await mailIsFailing(ctx)) || undefined };
     },
   ),
   route(

@@ -1,4 +1,4 @@
-import type { SocketReply } from '@academy/contract/http';
+import { PASSING_FAULTS, type SocketReply } from '@academy/contract/http';
 import type { Message, NewMessage } from '@academy/contract/messages';
 import { SECOND_MS } from '@academy/contract/time';
 import { useReachability } from '@/api/reachability';
@@ -24,7 +24,7 @@ export async function sendMessage({ conversationId, text, clientId, childId }: O
   keepUnsent({ ...message, childId });
   const reply = await transmit(message);
   if (reply?.ok) return receiveMessage(reply.result);
-  if (!reply || reply.code === 'server_error') {
+  if (!reply || PASSING_FAULTS.includes(reply.code)) {
     markUnsent(clientId, 'failed');
     return toast(reply?.message ?? commonText('offline'));
   }

@@ -12,6 +12,29 @@ const NATIVE = [
   '@react-native-firebase/*',
 ];
 
+const NOT_ON_PHONES = 'A phone lacks this. Put it in a .web twin, or do without.';
+const BROWSER_GLOBALS = [
+  'window',
+  'document',
+  'navigator',
+  'location',
+  'localStorage',
+  'sessionStorage',
+  'crypto',
+  'Intl',
+];
+const NEWER_THAN_HERMES = [
+  'toSorted',
+  'groupBy',
+  'fromAsync',
+  'union',
+  'intersection',
+  'difference',
+  'isSubsetOf',
+  'toArray',
+  'arrayBuffer',
+];
+
 const forbid = (files, group, message, ignores = []) => ({
   files,
   ignores,
@@ -40,6 +63,17 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['frontend/{app,src}/**', 'contract/src/**'],
+    ignores: ['**/*.web.*', 'frontend/src/shell/{BrowserRoot.tsx,routedApp.ts,chooseFirstScreen.ts}'],
+    rules: {
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS.map((name) => ({ name, message: NOT_ON_PHONES }))],
+      'no-restricted-properties': [
+        'error',
+        ...NEWER_THAN_HERMES.map((property) => ({ property, message: NOT_ON_PHONES })),
+      ],
     },
   },
   // Jest tests load app modules only once the server's address is known.

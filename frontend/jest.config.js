@@ -22,6 +22,7 @@ module.exports = {
     displayName: platform,
     testMatch: ['<rootDir>/test/native/*.test.ts'],
     setupFiles: ['<rootDir>/test/native/fakes/install.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/native/fakes/runtime.js'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       // Jest has no native networking, so requests leave through Node's.

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Medallion } from '@/components/Badges';
 import { Card } from '@/components/Card';
@@ -8,6 +8,8 @@ import { Column, Row } from '@/components/Stack';
 import { corner, palette, space } from '@/components/theme';
 import { useIsWide } from '@/components/useIsWide';
 import { Words } from '@/components/Words';
+import { FormScroller } from '@/device/FormScroller';
+import { AboveKeyboard } from '@/device/keyboard';
 import { useAuthText } from './text';
 
 const PROMISES = [
@@ -73,17 +75,14 @@ export function Entrance({ children, ...heading }: Heading & { children: ReactNo
   return (
     <View style={styles.screen}>
       {wide && <SidePanel {...heading} />}
-      <KeyboardAvoidingView behavior="padding" role="main" style={[styles.fill, { marginTop: insets.top }]}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.scroller, { paddingBottom: insets.bottom }]}
-        >
+      <AboveKeyboard role="main" style={[styles.fill, { marginTop: insets.top }]}>
+        <FormScroller contentContainerStyle={[styles.scroller, { paddingBottom: insets.bottom }]}>
           <Column gap="xl" style={styles.column}>
             {!wide && <Masthead {...heading} />}
             <Card style={styles.card}>{children}</Card>
           </Column>
-        </ScrollView>
-      </KeyboardAvoidingView>
+        </FormScroller>
+      </AboveKeyboard>
     </View>
   );
 }

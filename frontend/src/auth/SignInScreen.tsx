@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Toggle } from '@/components/forms/Toggle';
 import { credentials } from '@/device/credentials';
+import { useBackButton } from '@/device/useBackButton';
 import { SecondStep } from '@/security/SecondStep';
 import { Entrance } from './Entrance';
 import { usePublicRecord } from './requests';
@@ -14,6 +15,7 @@ export function SignInScreen(): ReactElement {
   const club = usePublicRecord<{ name: string }>('/auth/club');
   const [place, setPlace] = useState<{ step: StepName; email: string; ticket?: string }>({ step: 'email', email: '' });
   const [keep, setKeep] = useState(false);
+  useBackButton(place.step !== 'email' || !!place.ticket, () => setPlace({ step: 'email', email: place.email }));
   const Step = STEPS[place.step];
   const keepToggle = credentials.keepingIsOptional && (
     <Toggle testID="keep-signed-in" label={t('keep')} hint={t('keepHint')} value={keep} onChange={setKeep} />

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScroller } from '@/device/FormScroller';
+import { AboveKeyboard, useIsKeyboardOpen } from '@/device/keyboard';
 import { useCommonText } from '@/text/common';
 import { IconButton } from './Button';
 import { Column, Row } from './Stack';
@@ -32,10 +34,11 @@ export function goBack(): void {
 export function Page({ title, overline, tab, action, footer, scroll = true, children }: PageProps): ReactElement {
   const t = useCommonText();
   const insets = useSafeAreaInsets();
+  const typing = useIsKeyboardOpen();
   const shortcuts = !useIsWide() && tab;
   return (
-    <KeyboardAvoidingView behavior="padding" role="main" style={styles.page}>
-      <View style={[styles.page, { paddingTop: insets.top, paddingBottom: tab ? 0 : insets.bottom }]}>
+    <AboveKeyboard role="main" style={styles.page}>
+      <View style={[styles.page, { paddingTop: insets.top, paddingBottom: tab || typing ? 0 : insets.bottom }]}>
         <View style={[pageColumn, styles.header]}>
           {shortcuts && (
             <Row gap="xs">
@@ -72,9 +75,9 @@ export function Page({ title, overline, tab, action, footer, scroll = true, chil
           </Row>
         </View>
         {scroll ? (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={pageColumn}>
+          <FormScroller tabIndex={0} contentContainerStyle={pageColumn}>
             {children}
-          </ScrollView>
+          </FormScroller>
         ) : (
           children
         )}
@@ -84,7 +87,7 @@ export function Page({ title, overline, tab, action, footer, scroll = true, chil
           </View>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -1,10 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { Modal, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { FormScroller } from '@/device/FormScroller';
+import { AboveKeyboard } from '@/device/keyboard';
 import { useCommonText } from '@/text/common';
 import { Button } from './Button';
 import { Card } from './Card';
 import { palette, space } from './theme';
+import { ToastHost } from './toast';
 import { Words } from './Words';
 
 export function Dialog({
@@ -16,16 +20,19 @@ export function Dialog({
   onClose: () => void;
   children: ReactNode;
 }): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const clearOfBars = { paddingTop: top + space.xl, paddingBottom: bottom + space.xl };
   return (
     <Modal transparent visible aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+      <AboveKeyboard style={styles.scrim}>
+        <FormScroller contentContainerStyle={[styles.centre, clearOfBars]}>
           <Card style={styles.dialog}>
             <Words kind="heading">{title}</Words>
             {children}
           </Card>
-        </ScrollView>
-      </KeyboardAvoidingView>
+        </FormScroller>
+      </AboveKeyboard>
+      <ToastHost inDialog />
     </Modal>
   );
 }
@@ -76,6 +83,6 @@ export function QuestionHost(): ReactElement | null {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: palette.scrim },
-  centre: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: space.xl },
+  centre: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', paddingHorizontal: space.xl },
   dialog: { width: '100%', maxWidth: 440, padding: space.xl },
 });

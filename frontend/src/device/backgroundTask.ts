@@ -2,6 +2,7 @@ import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { wipeIfOutOfTouch } from '@/session/retention';
 import { reportCrash } from './crashReports';
+import { rereadNetwork } from './network';
 
 /** The shortest that Android allows. Both systems choose the real time. */
 const INTERVAL_MIN = 15;
@@ -11,6 +12,7 @@ export function repeatInBackground(name: string, work: () => Promise<void>): voi
   defineTask(name, () =>
     Promise.resolve()
       .then(wipeIfOutOfTouch)
+      .then(rereadNetwork)
       .then(work)
       .then(
         () => BackgroundTaskResult.Success,

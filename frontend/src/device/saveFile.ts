@@ -1,21 +1,15 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { onWipe } from '@/session/store';
+import { SHARED_FOLDER } from './temporaryFiles';
 
-let shared: File | null = null;
+const SHEET_OPENS_MS = 1000;
 
-function discard(): void {
-  if (shared?.exists) shared.delete();
-  shared = null;
-}
-
-onWipe(discard);
-
-/** Opens the share sheet. The copy stays until the next one or sign-out, as the chosen app may read it later. */
+/** Opens the share sheet. The copy outlasts it, as the chosen app may read it later. */
 export async function saveFile(name: string, mimeType: string, content: Uint8Array | string): Promise<void> {
-  discard();
-  shared = new File(Paths.cache, name);
-  shared.create({ overwrite: true });
-  shared.write(content);
-  await shareAsync(shared.uri, { mimeType, dialogTitle: name });
+  const file = new File(Paths.cache, SHARED_FOLDER, name);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(content);
+  // A refusal comes at once. On iOS no answer ever comes if the user chooses an app and then cancels in it.
+  const opened = new Promise((resolve) => setTimeout(resolve, SHEET_OPENS_MS));
+  await Promise.race([shareAsync(file.uri, { mimeType, dialogTitle: name }), opened]);
 }

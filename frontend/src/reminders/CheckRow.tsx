@@ -16,9 +16,9 @@ interface CheckRowProps {
 
 export function CheckRow({ icon, tone, title, detail, action, testID }: CheckRowProps): ReactElement {
   return (
-    <Row gap="md" testID={testID} style={styles.row}>
+    <Row wrap gap="md" testID={testID} style={styles.row}>
       <Icon name={icon} color={tones[tone].ink} />
-      <Column gap="xs" grow>
+      <Column gap="xs" style={styles.words}>
         <Words kind="label">{title}</Words>
         <Words kind="small">{detail}</Words>
       </Column>
@@ -28,5 +28,7 @@ export function CheckRow({ icon, tone, title, detail, action, testID }: CheckRow
 }
 
 const styles = StyleSheet.create({
-  row: { borderTopWidth: 1, borderTopColor: palette.line, paddingTop: space.md },
+  row: { justifyContent: 'flex-end', borderTopWidth: 1, borderTopColor: palette.line, paddingTop: space.md },
+  // With large text or a narrow phone, the button drops below and leaves the words their room.
+  words: { flexGrow: 1, flexBasis: 160 },
 });

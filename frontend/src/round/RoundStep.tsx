@@ -1,13 +1,15 @@
 import { POINT_KINDS, type PointKind } from '@academy/contract/phrases';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Pill } from '@/components/Badges';
 import { Button, IconButton } from '@/components/Button';
 import { Page, pageColumn } from '@/components/Page';
 import { Column, Row } from '@/components/Stack';
 import { Blank } from '@/components/states';
 import { Words } from '@/components/Words';
+import { FormScroller } from '@/device/FormScroller';
+import { useIsKeyboardOpen } from '@/device/keyboard';
 import { DiscardButton, DraftStatus, RivalChoice } from '@/feedback/DraftState';
 import { faultsOf } from '@/feedback/noteContent';
 import { BodyField, TitleField, TypeField } from '@/feedback/NoteFields';
@@ -103,13 +105,14 @@ export function RoundStep({ overline, steps, step, goTo }: RoundStepProps): Reac
   const t = useRoundText();
   const { player, draft, state, standing } = step;
   const scroller = useRef<ScrollView>(null);
+  const typing = useIsKeyboardOpen();
   const index = steps.indexOf(step);
   const [previous, next] = [steps[index - 1], steps[index + 1]];
   const onward = state === 'blank' ? 'skip' : 'next';
   const footer = (
     <Column gap="sm">
       {state !== 'shared' && <DraftStatus draft={draft} />}
-      <Progress steps={steps} current={step} />
+      {!typing && <Progress steps={steps} current={step} />}
       <Row>
         <IconButton
           testID="round-previous"
@@ -136,7 +139,7 @@ export function RoundStep({ overline, steps, step, goTo }: RoundStepProps): Reac
       footer={footer}
       scroll={false}
     >
-      <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={pageColumn}>
+      <FormScroller ref={scroller} tabIndex={0} contentContainerStyle={pageColumn}>
         {!!standing && standing !== 'going' && (
           <Row>
             <Pill label={t(standing)} {...ANSWER_LOOKS[standing]} />
@@ -149,7 +152,7 @@ export function RoundStep({ overline, steps, step, goTo }: RoundStepProps): Reac
           ) : (
             <StepFields step={step} scrollTo={(y) => scroller.current?.scrollTo({ y })} />
           ))}
-      </ScrollView>
+      </FormScroller>
     </Page>
   );
 }

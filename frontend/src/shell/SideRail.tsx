@@ -1,6 +1,7 @@
 import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Medallion } from '@/components/Badges';
 import { Tap } from '@/components/Button';
 import { Icon } from '@/components/Icon';
@@ -16,8 +17,15 @@ export function SideRail(): ReactElement {
   const t = useCommonText();
   const me = useMe();
   const pathname = usePathname();
+  const { top, bottom } = useSafeAreaInsets();
+  const clearOfBars = { marginTop: top, marginBottom: bottom };
   return (
-    <ScrollView role="navigation" aria-label={t('mainMenu')} style={styles.rail} contentContainerStyle={styles.content}>
+    <ScrollView
+      role="navigation"
+      aria-label={t('mainMenu')}
+      style={[styles.rail, clearOfBars]}
+      contentContainerStyle={styles.content}
+    >
       <Words kind="strong" color={palette.onNavy} style={styles.club}>
         {me.club.name}
       </Words>

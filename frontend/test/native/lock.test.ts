@@ -1,14 +1,10 @@
-import { act, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
-import { onServer, openApp, press } from './support';
+import { screen } from 'expo-router/testing-library';
+import { become, onServer, openApp, press } from './support';
 
-const become = (state) =>
-  act(async () => {
-    for (const [event, listener] of AppState.addEventListener.mock.calls) if (event === 'change') listener(state);
-  });
+const BEGUN = { type: 'reflection', title: '', strengths: [], focusAreas: [] };
 
 test('with the lock on, coming back shows nothing until the owner is confirmed', async () => {
-  const { coach } = await onServer('cast');
+  const { coach, maya } = await onServer('cast');
   await openApp(coach, '/settings');
   await press('app-lock');
   await become('background');
@@ -17,7 +13,7 @@ test('with the lock on, coming back shows nothing until the owner is confirmed',
   await press('unlock');
   expect(screen.queryByTestId('unlock')).toBeNull();
 
-  require('@/feedback/keptDrafts').keepDraft('child', { body: 'Good pressing' });
+  require('@/feedback/keptDrafts').keepDraft(maya.id, { ...BEGUN, body: 'Good pressing' });
   await press('sign-out');
   await screen.findByText(/You have 1 unsaved feedback draft\./);
   await press('confirm-no');

@@ -1,3 +1,4 @@
+import { seedDemoClub } from '../../../backend/src/demo/seed';
 import { startClub } from '../../../backend/test/support/club';
 
 // The real server, in a process of its own because Jest's presets replace Node's globals.
@@ -5,6 +6,8 @@ const club = await startClub({ backgroundJobs: true });
 const actions = {
   url: () => club.url,
   cast: () => club.cast(),
+  demo: () => seedDemoClub(club.ctx),
+  signIn: (userId) => club.signIn(userId),
   heldBy: (userId) =>
     club.ctx.db
       .selectFrom('heldReminders')

@@ -1,22 +1,7 @@
 import { screen, waitFor } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
+import { files } from './fakes/files';
 import { actAs, onServer, openApp, press } from './support';
-
-const mockFiles = new Map();
-const mockShare = jest.fn();
-jest.mock('expo-sharing', () => ({ shareAsync: (...details) => mockShare(...details) }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'cache' },
-  File: function (folder, name) {
-    const uri = `${folder}/${name}`;
-    return {
-      uri,
-      exists: true,
-      create() {},
-      write: (bytes) => mockFiles.set(uri, bytes),
-      delete: () => mockFiles.delete(uri),
-    };
-  },
-}));
 
 test('a guardian hands the season report to the share sheet, then reads the new note', async () => {
   const { coach, parent, maya } = await onServer('cast');
@@ -25,10 +10,10 @@ test('a guardian hands the season report to the share sheet, then reads the new 
   await openApp(parent, '/player');
 
   await press('season-report');
-  await waitFor(() => expect(mockShare).toHaveBeenCalled());
-  const [uri, { mimeType }] = mockShare.mock.calls[0];
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri, { mimeType }] = shareAsync.mock.calls[0];
   expect([uri, mimeType]).toEqual([expect.stringMatching(/Maya-season-\d{4}-\d\d\.pdf$/), 'application/pdf']);
-  expect(Buffer.from(mockFiles.get(uri)).toString('latin1')).toMatch(/^%PDF-[^]*%%EOF\n$/);
+  expect(Buffer.from(files.get(uri)).toString('latin1')).toMatch(/^%PDF-[^]*%%EOF\n$/);
 
   await press('new-note');
   await screen.findByText('Try this next');

@@ -78,7 +78,15 @@ export function launch(path = '/') {
   renderRouter(join(__dirname, '../../app'), { initialUrl: path });
 }
 
+/** Tells the app that it has been put away (`background`) or brought back (`active`). */
+export const become = (state) =>
+  act(async () => {
+    for (const [event, listener] of AppState.addEventListener.mock.calls) if (event === 'change') listener(state);
+  });
+
 beforeAll(async () => {
+  // A real server answers when it likes, so no test can promise React that every update falls inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   process.env.EXPO_PUBLIC_API_URL = await onServer('url');
   AppState.currentState = 'active';
 });

@@ -24,7 +24,14 @@ beforeAll(async () => {
   symlinkSync(join(frontend, '../node_modules'), join(copy, 'node_modules'));
   await promisify(execFile)(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
     cwd: copy,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', APP_ID: 'uk.example.rovers' },
+    env: {
+      ...process.env,
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      APP_ID: 'uk.example.rovers',
+      APP_BUILD: '7',
+    },
   });
   manifest = await parse('android/app/src/main/AndroidManifest.xml');
 }, 180_000);
@@ -83,7 +90,19 @@ test('iOS is told at launch to leave the app’s files out of backups', () => {
   );
 });
 
-test('a club’s own app id reaches both projects', () => {
+test('Android stays upright, opens the app’s links, and hands Back to the app', () => {
+  const activity = AndroidConfig.Manifest.getMainActivity(manifest);
+  expect(activity.$).toMatchObject({
+    'android:screenOrientation': 'portrait',
+    'android:windowSoftInputMode': 'adjustResize',
+  });
+  expect(AndroidConfig.Scheme.getSchemesFromManifest(manifest)).toContain('academy');
+  expect(AndroidConfig.Manifest.getMainApplication(manifest).$['android:enableOnBackInvokedCallback']).toBe('false');
+});
+
+test('a club’s own app id and build number reach both projects', () => {
+  expect(read('android/app/build.gradle')).toContain('versionCode 7');
+  expect(plist.parse(read('ios/Academy/Info.plist')).CFBundleVersion).toBe('7');
   expect(read('android/app/build.gradle')).toContain("applicationId 'uk.example.rovers'");
   expect(read('ios/Academy.xcodeproj/project.pbxproj')).toContain('uk.example.rovers');
 });

@@ -2,7 +2,13 @@
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('react-native-nitro-modules', () => ({}));
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('expo-file-system', () => require('./files').fileSystem);
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 jest.mock('@react-native-community/netinfo', () => require('./phone').netInfo);
 jest.mock('expo-notifications', () => require('./phone').notifications);
 jest.mock('expo-secure-store', () => require('./phone').secureStore);

@@ -21,6 +21,7 @@ const asNew = () => ({
   exactAlarms: false,
   /** What the user does on a page of Android's settings before coming back. */
   onSettingsPage() {},
+  isConnected: true,
   lastResponse: null,
   isFull: false,
   /** Every request to schedule, and the id of every cancellation. */
@@ -40,6 +41,7 @@ const phone = {
     pending.delete('test-reminder');
   },
   setAirplaneMode(on) {
+    phone.isConnected = !on;
     for (const listener of networkListeners) listener({ isConnected: !on });
   },
   /** Brings a pending notification's time forward to now. */
@@ -75,6 +77,7 @@ function readPermission() {
 
 exports.netInfo = {
   configure() {},
+  refresh: async () => phone.setAirplaneMode(!phone.isConnected),
   addEventListener: (listener) => void networkListeners.add(listener),
 };
 

@@ -1,6 +1,6 @@
 import type { CoachedPlayer, SquadSheet } from '@academy/contract/coaching';
 import type { StoryNote } from '@academy/contract/playerStory';
-import { useNavigation } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Page } from '@/components/Page';
 import { Blank, NotLoaded, shownData, type Loadable } from '@/components/states';

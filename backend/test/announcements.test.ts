@@ -224,6 +224,14 @@ test('a promotion, a moved session and a cancelled one get the same cover', asyn
   expect(await subjectsAt(FIRE, squadParent)).toHaveLength(1);
 });
 
+test('news of an event that runs past its first day gives the day on which it ends', async () => {
+  const { addEvent, mailAt } = await scene(NOON);
+  await addEvent();
+  await addEvent({ title: 'Tour', endAt: '2027-10-26T14:00:00Z' });
+  const [{ text }] = await mailAt(SOON_AFTER);
+  expect(text.match(/^Ends .*$/gm).sort()).toEqual(['Ends Tue 26 Oct, 15:00', 'Ends at 11:00']);
+});
+
 test('a family promoted a moment before the session is cancelled is told of the cancellation', async () => {
   const { admin, parent, squadParent, maya, zoe, subjectsAt } = await scene(NOON);
   const { body: session } = await admin.post('/sessions', { title: 'Camp', capacity: 1, ...lasting(START) });

@@ -2,6 +2,25 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
 import { heard, send, threadClub } from './support/chat';
 
+test('a conversation is unread while its newest message is the other member’s and has not been on screen', async () => {
+  const { parent, coach, admin, parentSocket, coachSocket, id } = await threadClub();
+  const unreadFor = async (user) => (await user.get('/conversations?scope=club')).body.items[0].unread;
+  const marks = () => Promise.all([parent, coach, admin].map(unreadFor));
+  expect(await marks()).toEqual([false, false, false]);
+  await send(coachSocket, id, 'Boots?');
+  await send(coachSocket, id, 'And socks?');
+  await parent.put(`/conversations/${id}/read`, { seq: 1 });
+  expect(await marks()).toEqual([true, false, false]);
+  await parent.put(`/conversations/${id}/read`, { seq: 2 });
+  expect(await marks()).toEqual([false, false, false]);
+
+  const { result: reply } = await send(parentSocket, id, 'Both packed');
+  expect(await marks()).toEqual([false, true, false]);
+  const report = (await coach.post('/reports', { messageId: reply.id, reason: 'Sent by mistake' })).body;
+  await admin.patch(`/reports/${report.id}`, { action: 'remove' });
+  expect(await marks()).toEqual([false, false, false]);
+});
+
 describe('starting a conversation', () => {
   test('a parent is offered their child’s coaches and the admins, and nobody else', async () => {
     const { parent, squadParent, otherCoach, maya, zoe, coach } = await threadClub();

@@ -30,6 +30,8 @@ export interface Conversation {
   canSend: boolean;
   /** The newest message, for members only: a silent admin has to open the thread, which is recorded. */
   preview: string | null;
+  /** Whether the newest message is from the other member, and the caller has not had it on screen. */
+  unread: boolean;
   activeAt: Instant;
 }
 

@@ -32,7 +32,7 @@ export async function announceShared(tx: Context, note: Feedback): Promise<void>
     childId: note.childId,
     alert: {
       title: `New feedback for ${childName(note.child)}`,
-      body: 'Open the app to read it together.',
+      body: 'A note from the coach, to read together.',
       path: `/feedback/${note.id}`,
     },
   });

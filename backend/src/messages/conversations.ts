@@ -17,23 +17,44 @@ import { childNamesById, correspondentsById } from './directory';
 
 const PREVIEW_LENGTH = 120;
 
-async function previewsOf(ctx: Context, ids: string[]): Promise<Map<string, string | null>> {
+type Newest = Pick<Conversation, 'preview' | 'unread'>;
+
+const NOTHING_TO_SHOW: Newest = { preview: null, unread: false };
+
+/** Replying counts as reading, so only the newest message decides what is unread. */
+async function newestOf(ctx: Context, viewer: Viewer, ids: string[]): Promise<Map<string, Newest>> {
   const rows = await ctx.db
-    .selectFrom('conversations')
-    .select((eb) => [
-      'id',
-      eb
+    .selectFrom('conversations as c')
+    .select((eb) => {
+      const newest = eb
         .selectFrom('messages')
-        .select('text')
-        .whereRef('conversationId', '=', 'conversations.id')
+        .whereRef('conversationId', '=', 'c.id')
         .where('status', '=', 'delivered')
         .orderBy('seq', 'desc')
-        .limit(1)
-        .as('text'),
-    ])
-    .where(among('id', ids))
+        .limit(1);
+      const mark = eb
+        .selectFrom('conversationReads')
+        .whereRef('conversationId', '=', 'c.id')
+        .where('userId', '=', viewer.id);
+      return [
+        'c.id',
+        newest.select('text').as('text'),
+        newest.select('seq').as('seq'),
+        newest.select('senderId').as('senderId'),
+        mark.select('seq').as('readUpTo'),
+      ];
+    })
+    .where(among('c.id', ids))
     .execute();
-  return new Map(rows.map(({ id, text }) => [id, text && [...text].slice(0, PREVIEW_LENGTH).join('')]));
+  return new Map(
+    rows.map(({ id, text, seq, senderId, readUpTo }) => [
+      id,
+      {
+        preview: text && [...text].slice(0, PREVIEW_LENGTH).join(''),
+        unread: senderId !== viewer.id && (seq ?? 0) > (readUpTo ?? 0),
+      },
+    ]),
+  );
 }
 
 async function present(ctx: Context, viewer: Viewer, rows: ConversationRow[]): Promise<Conversation[]> {
@@ -42,8 +63,9 @@ async function present(ctx: Context, viewer: Viewer, rows: ConversationRow[]): P
     ctx,
     rows.map((row) => row.childId),
   );
-  const previews = await previewsOf(
+  const newest = await newestOf(
     ctx,
+    viewer,
     rows.filter((row) => isMember(viewer, row)).map((row) => row.id),
   );
   return rows.map((row) => ({
@@ -54,7 +76,7 @@ async function present(ctx: Context, viewer: Viewer, rows: ConversationRow[]): P
     childId: row.childId,
     childName: childNames.get(row.childId) ?? null,
     canSend: isMember(viewer, row) && Boolean(row.open),
-    preview: previews.get(row.id) ?? null,
+    ...(newest.get(row.id) ?? NOTHING_TO_SHOW),
     activeAt: row.activeAt,
   }));
 }

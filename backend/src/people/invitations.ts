@@ -18,8 +18,8 @@ export async function sendInvitation(tx: Context, userId: string): Promise<void>
     toUnprovenAddress: true,
     subject: `You are invited to ${club.name}`,
     text: [
-      `${club.name} has invited you to its club app.`,
-      `Sign in with this email address at ${siteUrl(tx.config)} and we will send you a code.`,
+      `${club.name} has invited you to its club app, for the schedule, reminders, coaching feedback and messages.`,
+      `To sign in, open this link and enter this email address. We will send you a code, so you need no password.\n${siteUrl(tx.config)}`,
       'If you were not expecting this, you can ignore it.',
     ].join('\n\n'),
   });

@@ -1,9 +1,10 @@
-import { showClubTime } from '@academy/contract/clubTime';
+import { clubDay, showClubTime } from '@academy/contract/clubTime';
 import { wordReminder } from '@academy/contract/reminderWording';
 import type { ClubZone } from '@academy/contract/time';
 import type { NewsKind } from '../db/tables/notices';
 import type { Letter } from '../outbox/emails';
 import type { Entry } from './entries';
+import type { Details } from './news';
 
 export interface Paragraph {
   label: string;
@@ -23,12 +24,18 @@ const STALE_PHONE = 'Your phone may still ring with the old reminder. Open the a
 export const WAITING: Paragraph = {
   label: 'Waiting for you',
   headline: 'something unread in the club app',
-  lines: ['For privacy, it can be read only there.'],
+  lines: ['To keep it private, we never put it in an email.'],
   path: '/notifications',
 };
 
 function whenAndWhere({ startAt, venueName }: NonNullable<Entry['was']>, zone: ClubZone): string {
   return `${showClubTime(startAt, zone, 'dayTime')}, ${venueName}`;
+}
+
+function wordEnd({ startAt, endAt }: Details, zone: ClubZone): string {
+  return clubDay(startAt, zone) === clubDay(endAt, zone)
+    ? `Ends at ${showClubTime(endAt, zone, 'time')}`
+    : `Ends ${showClubTime(endAt, zone, 'dayTime')}`;
 }
 
 /** It says only what they knew already, since they may no longer see the event or the child. */
@@ -56,7 +63,7 @@ export function wordEntry(entry: Entry, zone: ClubZone): Paragraph {
   const hasMoved = was && whenAndWhere(was, zone) !== whenAndWhere(attendance, zone);
   const lines = [
     change && hasMoved && `Was: ${whenAndWhere(was, zone)}`,
-    change && `Ends at ${showClubTime(occasion.endAt, zone, 'time')}`,
+    change && wordEnd(occasion, zone),
     occasion.venueAddress,
     kitNote,
     corrects && STALE_PHONE,

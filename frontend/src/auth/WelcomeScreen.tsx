@@ -19,12 +19,12 @@ export function WelcomeScreen(): ReactElement {
   const t = useAuthText();
   const me = useMe();
   const rules = useFirstRunRules();
-  const done = useFirstRun((state) => state.done);
+  const { done, leadsTo } = useFirstRun();
   const [asksExactAlarms, setAsksExactAlarms] = useState(false);
   useFocusEffect(
     useCallback(() => {
-      if (done) router.replace('/');
-    }, [done]),
+      if (done) router.replace(leadsTo);
+    }, [done, leadsTo]),
   );
 
   async function askPermission(): Promise<void> {

@@ -46,13 +46,14 @@ export function Standing({ name, position }: { name: string; position: number | 
 export function CancelBookingButton({ booking }: { booking: Booking }): ReactElement {
   const t = useBookingsText();
   const cancelling = useAction(['bookings'], () => api.patch(`/bookings/${booking.id}`, { status: 'cancelled' }));
+  const act = booking.position === null ? 'cancelBooking' : 'leaveWaitlist';
 
   async function cancel(): Promise<void> {
     const question = {
-      title: t('cancelBookingTitle', { name: booking.childName }),
-      message: t('cancelBookingBody'),
-      confirmLabel: t('cancelBooking'),
-      cancelLabel: t('keepBooking'),
+      title: t(`${act}Title`, { name: booking.childName }),
+      message: t(`${act}Body`),
+      confirmLabel: t(act),
+      cancelLabel: t(`${act}Keep`),
     };
     if (await askFirst(question)) cancelling.mutate();
   }
@@ -61,7 +62,7 @@ export function CancelBookingButton({ booking }: { booking: Booking }): ReactEle
     <Button
       testID={`cancel-booking-${booking.id}`}
       look="secondary"
-      label={t('cancelBooking')}
+      label={t(act)}
       busy={cancelling.isPending}
       onPress={() => void cancel()}
     />

@@ -2,6 +2,7 @@ import type { PostImage } from '@academy/contract/posts';
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isUnreachable } from '@/api/failures';
 import { Button } from '@/components/Button';
 import { corner, palette } from '@/components/theme';
 import { showBlob } from '@/device/showBlob';
@@ -45,17 +46,17 @@ export function Picture({ size, label, uri, children }: PictureProps): ReactElem
 /** Downloads through the API client, which carries the bearer token and renews it. */
 export function StoredPicture({ image, label }: { image: PostImage; label: string }): ReactElement {
   const t = useFeedText();
-  const { data: blob, isError, refetch } = useImageBlob(image.id);
+  const { data: blob, error, refetch } = useImageBlob(image.id);
   const [shown, setShown] = useState<{ blob: Blob; uri: string }>();
   useEffect(() => blob && showBlob(blob, (uri) => setShown({ blob, uri })), [blob]);
   return (
     <Picture size={image} label={label} uri={shown?.blob === blob ? shown?.uri : undefined}>
-      {isError && (
+      {error && (
         <Button
           testID="retry-image"
           look="plain"
-          icon="image"
-          label={t('imageFailed')}
+          icon={isUnreachable(error) ? 'wifi-off' : 'image'}
+          label={t(isUnreachable(error) ? 'imageOffline' : 'imageFailed')}
           onPress={() => void refetch()}
         />
       )}

@@ -42,6 +42,7 @@ export const { useText: useFeedText } = defineText('feed', {
   imageOf: 'Image for {{title}}',
   chosenImage: 'The chosen image',
   imageFailed: 'The image could not be loaded. Try again',
+  imageOffline: 'The image will load when you are back online',
   imagePending: 'Image hidden from families until an admin approves it',
   pendingHeading: 'Images to approve',
   pendingHint: 'Approve a photo of a child only if the club holds consent.',

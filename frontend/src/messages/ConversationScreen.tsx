@@ -9,7 +9,6 @@ import { Blank, LastUpdated, NotLoaded, shownData } from '@/components/states';
 import { space } from '@/components/theme';
 import { useRouteIds } from '@/components/useRouteIds';
 import { Words } from '@/components/Words';
-import { useMarkThreadRead } from '@/reach/useMarkThreadRead';
 import { useMe } from '@/session/useMe';
 import { captionsOf } from './captions';
 import { Composer } from './Composer';
@@ -17,6 +16,7 @@ import { MessageList } from './MessageList';
 import { useMessagesText } from './text';
 import { useThread } from './threadCache';
 import { forgetUnsent, useUnsent, type Unsent } from './unsent';
+import { useMarkThreadRead } from './useMarkThreadRead';
 
 function OpenConversation({ id }: { id: string }): ReactElement {
   const t = useMessagesText();

@@ -26,6 +26,7 @@ export function MessageList({ conversationId, members, thread, unsent, onEdit }:
   const me = useMe();
   const time = useClubTime();
   const [reporting, setReporting] = useState<Message | null>(null);
+  const [reasons, setReasons] = useState<Record<string, string>>({});
   const earlier = useAction([], () => loadEarlier(conversationId));
 
   function renderMessage(message: Message | Unsent): ReactElement {
@@ -60,7 +61,16 @@ export function MessageList({ conversationId, members, thread, unsent, onEdit }:
           ) : null
         }
       />
-      {reporting && <ReportDialog message={reporting} onClose={() => setReporting(null)} />}
+      {reporting && (
+        <ReportDialog
+          message={reporting}
+          draft={reasons[reporting.id] ?? ''}
+          onClose={(draft) => {
+            setReasons({ ...reasons, [reporting.id]: draft });
+            setReporting(null);
+          }}
+        />
+      )}
     </>
   );
 }

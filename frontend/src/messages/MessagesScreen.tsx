@@ -1,6 +1,7 @@
 import type { Conversation, ConversationsQuery } from '@academy/contract/messages';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { usePaged } from '@/api/usePaged';
 import { Medallion, Pill } from '@/components/Badges';
 import { Button } from '@/components/Button';
@@ -9,6 +10,7 @@ import { Chips } from '@/components/Chips';
 import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
 import { Column, Row } from '@/components/Stack';
+import { palette } from '@/components/theme';
 import { Words } from '@/components/Words';
 import { useClubTime } from '@/session/useClubTime';
 import { useMe } from '@/session/useMe';
@@ -21,26 +23,31 @@ const SCOPES = ['mine', 'club'] as const;
 function ConversationCard({ conversation }: { conversation: Conversation }): ReactElement {
   const t = useMessagesText();
   const time = useClubTime();
-  const { id, preview, activeAt } = conversation;
+  const { id, preview, unread, activeAt } = conversation;
   const myId = useMe().id;
   const { title, detail } = captionsOf(conversation, myId);
   const stuck = useUnsent(({ all }) => all.some((each) => each.conversationId === id && each.state !== 'sending'));
   return (
-    <Card testID="conversation" onPress={() => router.push(`/conversations/${id}`)}>
+    <Card testID="conversation" style={unread && styles.unread} onPress={() => router.push(`/conversations/${id}`)}>
       <Row gap="md">
         <Medallion name={title} icon={conversation.memberIds.includes(myId) ? undefined : 'users'} />
         <Column gap="xs" grow>
           <Words kind="strong">{title}</Words>
           {!!detail && <Words kind="small">{detail}</Words>}
         </Column>
-        <Words kind="tag">{time.recent(activeAt)}</Words>
       </Row>
-      {!!preview && <Words numberOfLines={1}>{preview}</Words>}
-      {stuck && (
-        <Row>
-          <Pill tone="bad" icon="alert-circle" label={t('notSent')} />
+      <Column gap="xs">
+        {!!preview && (
+          <Words kind={unread ? 'strong' : 'body'} numberOfLines={2}>
+            {preview}
+          </Words>
+        )}
+        <Row wrap>
+          {unread && <Pill testID="unread" tone="caution" icon="mail" label={t('unread')} />}
+          {stuck && <Pill tone="bad" icon="alert-circle" label={t('notSent')} />}
+          <Words kind="small">{time.recent(activeAt)}</Words>
         </Row>
-      )}
+      </Column>
     </Card>
   );
 }
@@ -51,12 +58,7 @@ export function MessagesScreen(): ReactElement {
   const [scope, setScope] = useState<ConversationsQuery['scope']>('mine');
   const conversations = usePaged<Conversation>('messages', '/conversations', { scope });
   const start = (
-    <Button
-      testID="new-message"
-      icon="edit"
-      label={t('newMessage')}
-      onPress={() => router.push('/conversations/new')}
-    />
+    <Button testID="new-message" label={t('newMessage')} onPress={() => router.push('/conversations/new')} />
   );
   const scopes = SCOPES.map((value) => ({ value, label: t(value) }));
   return (
@@ -75,3 +77,5 @@ export function MessagesScreen(): ReactElement {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ unread: { borderColor: palette.action } });

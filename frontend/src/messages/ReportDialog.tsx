@@ -12,27 +12,35 @@ import { Words } from '@/components/Words';
 import { useCommonText } from '@/text/common';
 import { useMessagesText } from './text';
 
-export function ReportDialog({ message, onClose }: { message: Message; onClose: () => void }): ReactElement {
+interface ReportDialogProps {
+  message: Message;
+  /** What was typed when this message's dialog was last closed. */
+  draft: string;
+  onClose: (draft: string) => void;
+}
+
+export function ReportDialog({ message, draft, onClose }: ReportDialogProps): ReactElement {
   const t = useMessagesText();
   const common = useCommonText();
   const editor = useEditor({
     schema: reportReason,
-    initial: { reason: '' },
+    initial: { reason: draft },
     async save({ reason }) {
       await api.post('/reports', { messageId: message.id, reason });
-      onClose();
+      onClose('');
       toast(t('reported'));
     },
   });
+  const leave = (): void => onClose(editor.form.getValues('reason'));
   return (
-    <Dialog title={t('reportTitle')} onClose={onClose}>
+    <Dialog title={t('reportTitle')} onClose={leave}>
       <Words kind="small" numberOfLines={3}>
         {message.text}
       </Words>
       <TextField multiline control={editor.control} name="reason" label={t('reason')} hint={t('reasonHint')} />
       {!!editor.refusal && <Notice tone="bad" icon="alert-circle" message={editor.refusal} />}
       <Button testID="send-report" label={t('sendReport')} busy={editor.busy} onPress={editor.submit} />
-      <Button testID="cancel-report" look="secondary" label={common('cancel')} onPress={onClose} />
+      <Button testID="cancel-report" look="secondary" label={common('cancel')} onPress={leave} />
     </Dialog>
   );
 }

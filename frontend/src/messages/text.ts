@@ -10,6 +10,7 @@ export const { useText: useMessagesText, text: messagesText } = defineText('mess
   noneHint: 'Choose New message to start one.',
   noneInClub: 'Conversations between families and staff appear here.',
   pair: '{{first}} and {{second}}',
+  unread: 'New',
   formerMember: 'Former member',
   about: '{{role}} · about {{child}}',
   aboutChild: 'About {{child}}',

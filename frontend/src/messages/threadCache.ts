@@ -42,7 +42,7 @@ async function syncAgain(conversationId: string): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: keyOf(conversationId) });
 }
 
-function refreshLists(): void {
+export function refreshLists(): void {
   void queryClient.invalidateQueries({ queryKey: ['messages', 'list', '/conversations'] });
 }
 

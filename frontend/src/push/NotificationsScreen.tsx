@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePaged } from '@/api/usePaged';
 import { Medallion, Pill } from '@/components/Badges';
-import { RowCard } from '@/components/Card';
-import type { Glyph } from '@/components/Icon';
+import { Card } from '@/components/Card';
+import { Icon, type Glyph } from '@/components/Icon';
 import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
-import { Column } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
 import { useClubTime } from '@/session/useClubTime';
 import { openPath } from './openPath';
@@ -36,19 +36,18 @@ export function NotificationsScreen(): ReactElement {
     return (
       <Column>
         {startsDay && <Words kind="overline">{time.show(createdAt, 'longDay')}</Words>}
-        <RowCard
-          testID="notification"
-          title={title}
-          detail={body}
-          leading={<Medallion icon={push.sentBy === 'phone' ? 'bell' : ICONS[push.topic]} />}
-          trailing={
-            <Column gap="xs" style={styles.aside}>
-              <Words kind="tag">{time.show(createdAt, 'time')}</Words>
-              {push.sentBy === 'email' && <Pill label={t('emailed')} />}
-            </Column>
-          }
-          onPress={path ? () => openPath(path) : undefined}
-        />
+        <Card testID="notification" style={styles.card} onPress={path ? () => openPath(path) : undefined}>
+          <Medallion icon={push.sentBy === 'phone' ? 'bell' : ICONS[push.topic]} />
+          <Column gap="xs" grow>
+            <Words kind="strong">{title}</Words>
+            {!!body && <Words>{body}</Words>}
+            <Row wrap>
+              <Words kind="small">{time.show(createdAt, 'time')}</Words>
+              {push.sentBy === 'email' && <Pill icon="mail" label={t('emailed')} />}
+            </Row>
+          </Column>
+          {!!path && <Icon name="chevron-right" />}
+        </Card>
       </Column>
     );
   }
@@ -66,5 +65,5 @@ export function NotificationsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  aside: { alignItems: 'flex-end' },
+  card: { flexDirection: 'row', alignItems: 'center' },
 });

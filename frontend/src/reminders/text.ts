@@ -14,6 +14,9 @@ export const { useText: useReminderText, text: reminderText } = defineText('remi
   not_going: 'No reminder: not going',
   passed: 'The reminder time has passed',
   permissionOff: 'Reminders are off — enable in Settings',
+  whyOff: 'Notifications are not allowed on this device. Tap the notice above to allow them.',
+  whyOffEmailed:
+    'Notifications are not allowed on this device. Tap the notice above to allow them. Email is still your backup.',
   allowInBrowser: 'Allow notifications in this browser’s site settings, beside the address bar.',
   byEmail: 'By email',
   notHeld: 'Not on this phone',

@@ -56,8 +56,16 @@ export function EventFacts({ event }: { event: ClubEvent }): ReactElement {
           </Words>
         </Fact>
       </Tap>
-      {!!event.notes && <Fact icon="clipboard" title={t('kitNotes')} detail={event.notes} />}
       {event.status === 'scheduled' && <Fact icon="clock" title={t('deadline')} detail={deadline} />}
+    </Card>
+  );
+}
+
+export function KitNotes({ notes }: { notes: string }): ReactElement {
+  const t = useScheduleText();
+  return (
+    <Card testID="kit-notes">
+      <Fact icon="clipboard" title={t('kitNotes')} detail={notes} />
     </Card>
   );
 }

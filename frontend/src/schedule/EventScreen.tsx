@@ -17,7 +17,7 @@ import { useNow } from '@/reminders/useNow';
 import { useMe } from '@/session/useMe';
 import { AttendanceCard } from './AttendanceCard';
 import { mayChange, seesAttendance, squadNames } from './describe';
-import { EventFacts } from './EventFacts';
+import { EventFacts, KitNotes } from './EventFacts';
 import { useClubEvent } from './queries';
 import { RsvpCard } from './RsvpCard';
 import { useScheduleText } from './text';
@@ -65,6 +65,8 @@ function EventBody({ event }: { event: ClubEvent }): ReactElement {
       )}
       <EventFacts event={event} />
       {cards}
+      {/* Notes can be long, and must not push the answers out of reach. */}
+      {!!event.notes && <KitNotes notes={event.notes} />}
       <EventRoundButton event={event} />
       {seesAttendance(event, me) && (
         <>

@@ -24,7 +24,7 @@ export const { useText: useScheduleText } = defineText('schedule', {
   openVenue: 'Open in maps: {{venue}}',
   noMapApp: 'No map app could be opened on this device.',
   kitNotes: 'Kit and notes',
-  atTheStart: 'At the start',
+  atTheStart: 'When it starts',
   answerFor: 'RSVP for {{name}}',
   deadlinePassed: DEADLINE_PASSED,
   messageCoach: 'Message the coach',

@@ -55,6 +55,7 @@ function LinkedChildren(): ReactElement | null {
           title={childName(child)}
           detail={squads.find((squad) => squad.id === child.squadId)?.name}
           leading={<Medallion name={childName(child)} tone="good" />}
+          onPress={() => router.push(`/players/${child.id}`)}
         />
       ))}
     </>
@@ -68,7 +69,7 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <Page title={common('settings')} overline={me.club.name}>
-      <RemindersOffBanner />
+      <RemindersOffBanner explained />
       <RowCard
         title={me.displayName}
         detail={`${common(me.role)}\n${me.email}`}

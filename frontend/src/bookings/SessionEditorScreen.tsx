@@ -4,18 +4,19 @@ import {
   newSession,
   type BookableSession,
   type NewSession,
-  type SessionChange,
 } from '@academy/contract/bookings';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
 import { useRecord } from '@/api/usePaged';
+import { changedFields } from '@/components/forms/changedFields';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { EditorPage } from '@/components/forms/EditorPage';
 import { TextField } from '@/components/forms/TextField';
 import { TimeField } from '@/components/forms/TimeField';
 import { useEditor } from '@/components/forms/useEditor';
+import { useFollowStart } from '@/components/forms/useFollowStart';
 import { Page } from '@/components/Page';
 import { Blank, NotLoaded, shownData } from '@/components/states';
 import { useRouteIds } from '@/components/useRouteIds';
@@ -30,13 +31,6 @@ const orderedSession = newSession.test(
 
 const BLANK: Partial<NewSession> = { title: '', description: '', venueName: '', squadIds: [], status: 'open' };
 
-/** Sending only what was edited keeps a change that another admin made meanwhile. */
-function editsTo(initial: Partial<NewSession>, values: NewSession): SessionChange {
-  return Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => String(value) !== String(initial[name as keyof NewSession])),
-  );
-}
-
 function SessionForm({ session }: { session?: BookableSession }): ReactElement {
   const t = useBookingsText();
   const common = useCommonText();
@@ -48,12 +42,13 @@ function SessionForm({ session }: { session?: BookableSession }): ReactElement {
     schema: orderedSession,
     initial,
     async save(values) {
-      if (session) await api.patch(`/sessions/${session.id}`, editsTo(initial, values));
+      if (session) await api.patch(`/sessions/${session.id}`, changedFields(initial, values));
       else await api.post('/sessions', values);
       void refreshTopics('bookings');
     },
   });
   const { control } = editor;
+  useFollowStart(editor.form);
 
   return (
     <EditorPage

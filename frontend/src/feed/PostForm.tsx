@@ -1,8 +1,9 @@
 import type { Me } from '@academy/contract/people';
-import { newPost, POST_TYPES, type NewPost, type Post, type PostChange } from '@academy/contract/posts';
+import { newPost, POST_TYPES, type NewPost, type Post } from '@academy/contract/posts';
 import { useState, type ReactElement } from 'react';
 import { refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
+import { changedFields } from '@/components/forms/changedFields';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { EditorPage } from '@/components/forms/EditorPage';
 import { TextField } from '@/components/forms/TextField';
@@ -20,16 +21,6 @@ function startingValues(me: Me, post?: Post): NewPost {
   }
   const audience = { all: me.role === 'admin', squadIds: me.coachedSquadIds.length === 1 ? me.coachedSquadIds : [] };
   return { type: 'announcement', title: '', body: '', imageFileId: null, audience, pinned: false };
-}
-
-/** Only these are sent, so that a save does not undo what someone else changed meanwhile. */
-function changedFields(before: NewPost, after: NewPost): PostChange {
-  const comparable = (values: NewPost, name: keyof NewPost): unknown =>
-    name === 'audience' ? values.audience.all || values.audience.squadIds.join() : values[name];
-  const names = (Object.keys(after) as (keyof NewPost)[]).filter(
-    (name) => comparable(before, name) !== comparable(after, name),
-  );
-  return Object.fromEntries(names.map((name) => [name, after[name]])) as PostChange;
 }
 
 export function PostForm({ post }: { post?: Post }): ReactElement {

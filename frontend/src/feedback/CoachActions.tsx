@@ -3,21 +3,17 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Stack';
-import { usePhrases } from '@/phrases/queries';
 import { unlistedKey } from './drafts';
-import { useDraftSync } from './draftSync';
 import { useKeptDrafts } from './keptDrafts';
 import { findPlayer, useCoachedSheets } from './squadSheets';
 import { StageChoice } from './StageChoice';
 import { useFeedbackText } from './text';
 
-/** What a player's own coach can do from their page. It also loads what the editor needs offline. */
+/** What a player's own coach can do from their page. */
 export function CoachActions({ player: { id } }: { player: Pick<Player, 'id'> }): ReactElement {
   const t = useFeedbackText();
   const kept = useKeptDrafts();
   const player = findPlayer(useCoachedSheets().data, id)?.player;
-  usePhrases();
-  useDraftSync();
   return (
     <Column gap="xs">
       <Button

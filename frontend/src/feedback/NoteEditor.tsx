@@ -12,7 +12,7 @@ import { toast } from '@/components/toast';
 import { useAction } from '@/components/useAction';
 import { draftOf } from './drafts';
 import { DiscardButton, DraftStatus, RivalChoice } from './DraftState';
-import { saveDrafts, useDraftSync } from './draftSync';
+import { saveDrafts } from './draftSync';
 import { useEditorText } from './editorText';
 import { keepDraft, readKeptDrafts, useKeptDrafts } from './keptDrafts';
 import { BLANK_NOTE, faultsOf, isComplete, tidied, type Faults } from './noteContent';
@@ -52,7 +52,6 @@ export function NoteEditor({ sheet, player, draftKey, opened }: NoteEditorProps)
   const reviewed = (opened?.reviewedTargets ?? []).map(({ targetId, text }) => ({ id: targetId, text }));
   const open = player.openTargets.filter(({ setAt }) => !shared || setAt < shared.datedAt);
   const targets = [...reviewed, ...open.filter(({ text }) => !reviewed.some((target) => target.text === text))];
-  useDraftSync();
 
   const sharing = useSharing(sheet, goBack);
   const warningsFor = useShareWarnings(sheet);

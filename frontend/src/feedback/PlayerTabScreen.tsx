@@ -4,24 +4,17 @@ import { Chips } from '@/components/Chips';
 import { Page } from '@/components/Page';
 import { Blank } from '@/components/states';
 import { PhrasesLink } from '@/phrases/PhrasesLink';
-import { usePhrases } from '@/phrases/queries';
 import { useMe } from '@/session/useMe';
 import { PlayerNotes } from '@/story/PlayerNotes';
 import { ClubCoverage } from './ClubCoverage';
 import { useCoverageText } from './coverageText';
-import { useDraftSync } from './draftSync';
 import { SquadPlayers } from './SquadPlayers';
-import { useCoachedSheets } from './squadSheets';
 
 /** Guardians pick a child, coaches a squad, and admins see the club. Staff who are parents get both in one picker. */
 export function PlayerTabScreen(): ReactElement {
   const t = useCoverageText();
   const me = useMe();
   const [pickedId, setPickedId] = useState<string>();
-  // Opening the tab readies a coach's device for a round with any of their squads, whichever is on show.
-  useCoachedSheets();
-  usePhrases(me.role === 'coach');
-  useDraftSync();
 
   const isParent = me.role === 'parent';
   const isAdmin = me.role === 'admin';

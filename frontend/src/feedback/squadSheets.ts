@@ -1,14 +1,13 @@
 import type { CoachedPlayer, RecentEvent, SquadSheet } from '@academy/contract/coaching';
 import type { Feedback } from '@academy/contract/feedback';
 import { useQueries, useQuery, type Query } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { queryClient } from '@/api/cache';
 import { api } from '@/api/client';
 import { shownData, type Loadable } from '@/components/states';
 import { useMe } from '@/session/useMe';
-import { dropDraftsAbout, readKeptDrafts } from './keptDrafts';
 
 const SHEETS = ['feedback', 'sheet'] as const;
+const BURST_MS = 300;
 
 function sheetQuery(squadId: string): { queryKey: unknown[]; queryFn(): Promise<SquadSheet> } {
   return {
@@ -21,20 +20,12 @@ export function useSquadSheet(squadId: string): Loadable<SquadSheet> {
   return useQuery(sheetQuery(squadId));
 }
 
-/** Every squad that the user writes to. Using this is what puts them on the device for a pitch with no signal. */
+/** Every squad that the user writes to. */
 export function useCoachedSheets(): Loadable<SquadSheet[]> & { data: SquadSheet[]; isSettled: boolean } {
   const me = useMe();
   const queries = useQueries({ queries: (me.role === 'coach' ? me.coachedSquadIds : []).map(sheetQuery) });
   const data = queries.flatMap((query) => shownData(query) ?? []);
   const isSettled = queries.every((query) => query.isSuccess && !query.isFetching);
-  const isFresh = queries.length > 0 && isSettled && queries.every((query) => query.isFetchedAfterMount);
-  const coachedIds = isFresh ? data.flatMap(({ players }) => players.map(({ id }) => id)).join() : '';
-  // A former coach loses sight of a child, and that includes what they had begun to type.
-  useEffect(() => {
-    if (!coachedIds) return;
-    const gone = Object.values(readKeptDrafts()).filter(({ childId }) => !coachedIds.includes(childId));
-    if (gone.length > 0) dropDraftsAbout(gone.map(({ childId }) => childId));
-  }, [coachedIds]);
   return {
     data,
     isSettled,
@@ -42,6 +33,14 @@ export function useCoachedSheets(): Loadable<SquadSheet[]> & { data: SquadSheet[
     dataUpdatedAt: Math.min(...queries.map((query) => query.dataUpdatedAt)),
     refetch: () => Promise.all(queries.map((query) => query.refetch())),
   };
+}
+
+let refreshTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** A squad's answers come in a burst, and share one refetch. */
+export function refreshSheets(): void {
+  clearTimeout(refreshTimer);
+  refreshTimer = setTimeout(() => void queryClient.invalidateQueries({ queryKey: SHEETS }), BURST_MS);
 }
 
 function changePlayer(childId: string, change: (player: CoachedPlayer) => CoachedPlayer): void {

@@ -2,7 +2,6 @@ import type { ClubEvent } from '@academy/contract/events';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { splitEvents, useCoachedSheets } from '@/feedback/squadSheets';
-import { usePhrases } from '@/phrases/queries';
 import { useNow } from '@/reminders/useNow';
 import { useMe } from '@/session/useMe';
 import { useRoundText } from './text';
@@ -10,7 +9,6 @@ import { openRound } from './useRound';
 
 function RoundButtons({ eventId, now }: { eventId: string; now: number }): ReactElement[] {
   const t = useRoundText();
-  usePhrases();
   return useCoachedSheets().data.flatMap((sheet) =>
     splitEvents(sheet, now)
       .past.filter(({ id }) => id === eventId)

@@ -3,7 +3,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Page } from '@/components/Page';
 import { Blank, NotLoaded } from '@/components/states';
-import { useDraftSync } from '@/feedback/draftSync';
 import { useCoachedSheets } from '@/feedback/squadSheets';
 import { RoundPreview } from './RoundPreview';
 import { RoundStep } from './RoundStep';
@@ -23,7 +22,6 @@ function Round({ sheet, event }: { sheet: SquadSheet; event: RecentEvent | undef
   const asked = useLocalSearchParams<{ at?: string }>().at;
   const [at, setAt] = useState(() => asked ?? steps.find((step) => !isDone(step))?.player.id ?? PREVIEW);
   const [heldIds, setHeldIds] = useState<string[]>([]);
-  useDraftSync();
 
   function goTo(step?: Step): void {
     const target = step?.player.id ?? PREVIEW;

@@ -1,22 +1,17 @@
-import {
-  EVENT_KINDS,
-  newEvent,
-  timeOrderProblem,
-  type ClubEvent,
-  type EventChange,
-  type NewEvent,
-} from '@academy/contract/events';
+import { EVENT_KINDS, newEvent, timeOrderProblem, type ClubEvent } from '@academy/contract/events';
 import { managedSquads } from '@academy/contract/people';
 import { MAX_LEAD_MIN } from '@academy/contract/preferences';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
+import { changedFields } from '@/components/forms/changedFields';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { EditorPage } from '@/components/forms/EditorPage';
 import { TextField } from '@/components/forms/TextField';
 import { TimeField } from '@/components/forms/TimeField';
 import { useEditor } from '@/components/forms/useEditor';
+import { useFollowStart } from '@/components/forms/useFollowStart';
 import { Notice } from '@/components/Notice';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
@@ -30,13 +25,6 @@ const orderedEvent = newEvent.test((event, { createError }) => {
   const problem = event.startAt && event.endAt ? timeOrderProblem(event) : null;
   return !problem || createError({ path: problem.field, message: problem.message });
 });
-
-/** Sending only what was edited keeps a change that someone else made meanwhile. */
-function editsTo(original: ClubEvent, values: NewEvent): EventChange {
-  const differs = ([name, value]: [string, unknown]): boolean =>
-    JSON.stringify(value) !== JSON.stringify(original[name as keyof NewEvent]);
-  return Object.fromEntries(Object.entries(values).filter(differs));
-}
 
 export function EventForm({ event }: { event?: ClubEvent }): ReactElement {
   const t = useScheduleText();
@@ -56,12 +44,13 @@ export function EventForm({ event }: { event?: ClubEvent }): ReactElement {
           squadIds: squads.length === 1 ? squads.map(({ value }) => value) : [],
         },
     async save(values) {
-      if (original) await api.patch(`/events/${original.id}`, editsTo(original, values));
+      if (original) await api.patch(`/events/${original.id}`, changedFields<typeof values>(original, values));
       else await api.post('/events', values);
       void refreshTopics('events');
     },
   });
   const { control } = editor;
+  useFollowStart(editor.form);
 
   function leadLabel(minutes: number): string {
     if (minutes === 0) return t('atTheStart');

@@ -10,6 +10,7 @@ import { offlineCacheOf } from '@/api/offlineCache';
 import { keepSocketOpen } from '@/api/socket';
 import { QuestionHost } from '@/components/dialogs';
 import { useIsWide } from '@/components/useIsWide';
+import { CoachSync } from '@/feedback/CoachSync';
 import { ClubSync } from '@/push/ClubSync';
 import { OwedTwoStepScreen } from '@/security/OwedTwoStepScreen';
 import { useFirstRun } from '@/session/firstRun';
@@ -37,6 +38,7 @@ function ClubFrame(): ReactElement | null {
       </View>
       {!welcomed && pathname !== '/welcome' && <Redirect href="/welcome" />}
       <ClubSync />
+      <CoachSync />
       <OfflineCopies />
       <QuestionHost />
     </View>

@@ -29,6 +29,7 @@ test('an admin finds an open invitation, corrects it, resends it and withdraws i
 test('an admin moves a squad, archives and restores a child, and reads it in the log', async ({ cast, open }, info) => {
   const page = await open(cast.admin, '/people');
   await control(page, 'people-section-children').click();
+  await control(page, 'people-tools').click();
   await control(page, 'open-move').click();
   await expect(control(page, 'move-child')).toHaveCount(2);
   await control(page, 'move-all').click();
@@ -37,6 +38,7 @@ test('an admin moves a squad, archives and restores a child, and reads it in the
   await control(page, 'move').click();
   await control(page, 'confirm-yes').click();
   await expect(shown(page, 'This squad has no children.')).toBeVisible();
+  await control(page, 'back').click();
   await control(page, 'back').click();
 
   await control(page, 'child-row').filter({ hasText: 'U14 · Amara' }).click();

@@ -121,12 +121,13 @@ test('an admin gives a squad a coach, deletes it, and changes the club’s name 
   await control(admin, 'confirm-yes').click();
   await expect(control(admin, 'squad-row')).toHaveCount(2);
 
-  await control(admin, 'club-details').click();
+  await control(admin, 'people-tools').click();
+  await control(admin, 'open-club').click();
   await fillIn(admin, { name: 'Harbour FC' });
-  await control(admin, 'zone-search').fill('new york');
+  await control(admin, 'field-time-zone').fill('new york');
   await admin.getByRole('radio', { name: 'America/New York' }).click();
   await control(admin, 'save').click();
-  await expect(admin).toHaveURL(/people$/);
+  await expect(admin).toHaveURL(/tools$/);
   await admin.goto('/settings');
   await expect(shown(admin, 'Harbour FC')).toBeVisible();
   expect((await cast.parent.get('/club')).body.zone.name).toBe('America/New_York');

@@ -43,8 +43,8 @@ test('a guardian turns emails off from one, and an admin sees that nothing reach
     .set({ failingSince: club.inHours(-1), problem: 'unreachable' })
     .execute();
   const page = await open(cast.admin, '/people');
-  await expect(control(page, 'open-reach')).toContainText('Email is failing');
-  await control(page, 'open-reach').click();
+  await expect(control(page, 'mail-failing')).toContainText('Email is failing');
+  await control(page, 'mail-failing').click();
   await expect(control(page, 'mail-health')).toContainText('The mail server has not answered since');
   await expect(control(page, 'unreached-family')).toContainText([/Maya O.*Amara Okafor.*Turned emails off/]);
   await control(page, 'fix-reach').click();

@@ -15,11 +15,9 @@ test('an admin matches a column, imports a roster, invites its guardians and lat
   cast,
   open,
 }, info) => {
-  const page = await open(cast.admin, '/people');
+  const page = await open(cast.admin, '/people/tools');
+  await page.getByTestId('open-import').click();
   const picture = (name) => page.screenshot({ path: info.outputPath(`${name}.png`) });
-  await page.getByTestId('open-roster-import').waitFor();
-  await picture('people');
-  await page.getByTestId('open-roster-import').click();
   const download = page.waitForEvent('download');
   await page.getByTestId('roster-template').click();
   expect(readFileSync(await (await download).path(), 'utf8')).toMatch(/^\uFEFFFirst name,/);
@@ -43,16 +41,17 @@ test('an admin matches a column, imports a roster, invites its guardians and lat
 
   await choose(page, PORTAL.replace(', m.tan@example.net', ''));
   await expect(page.getByTestId('roster-import')).toBeDisabled();
-  await page.getByRole('switch', { name: 'Unlink m.tan@example.net from Sam T.' }).click();
+  await page.getByRole('checkbox', { name: 'Unlink m.tan@example.net from Sam T.' }).click();
+  await page.getByTestId('back').last().click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
   await page.setViewportSize(DESKTOP);
   await picture('ticks');
   await page.getByRole('button', { name: 'Import 1 change' }).click();
-  await expect(shown(page, 'Other changes: 1.')).toBeVisible();
+  await expect(shown(page, '1 other change')).toBeVisible();
 });
 
 test('a file from Excel for Mac is read once the admin has picked the right spelling', async ({ cast, open }, info) => {
-  const page = await open(cast.admin, '/people');
-  await page.getByTestId('open-roster-import').click();
+  const page = await open(cast.admin, '/people/import');
   await choose(page, iconv.encode(PORTAL.replace('\uFEFF', '').replace('Zoë', 'Chloë'), 'macintosh'));
   await expect(shown(page, 'Which of these is spelt right?')).toBeVisible();
   await page.screenshot({ path: info.outputPath('spelling.png') });

@@ -65,10 +65,21 @@ test('a coach who owes two-step sign-in is warned of drafts before signing out',
   await expect(page.getByTestId('send-code')).toBeVisible();
 });
 
+test('an admin ends someone’s sign-ins', async ({ cast, open }) => {
+  const parent = await open(cast.parent, '/settings');
+  await parent.getByTestId('linked-child').waitFor();
+  const admin = await open(cast.admin, `/people/adult?id=${cast.parent.id}`);
+  await admin.getByTestId('end-sign-ins').click();
+  await admin.getByTestId('confirm-yes').click();
+  await expect(shown(admin, '0 devices signed in')).toBeVisible();
+  await expect(parent.getByTestId('send-code')).toBeVisible();
+});
+
 test('an admin requires it of coaches, then resets one', async ({ cast, open }, info) => {
   const coach = await open(cast.coach, '/settings');
   const admin = await open(cast.admin, '/settings/security', { viewport: DESKTOP });
   await admin.getByTestId('require-of-coaches').click();
+  await admin.getByTestId('confirm-yes').click();
   await expect(shown(coach, 'One more step.')).toBeVisible();
   await admin.screenshot({ path: info.outputPath('admin.png') });
   await enrol(coach, info, 'coach');

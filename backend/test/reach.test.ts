@@ -52,7 +52,7 @@ test('an admin sees each family that nothing reaches, and why', async () => {
       (family) => `${family.children[0].name} ${family.guardians[0]?.obstacle}`,
     );
 
-  const always = ['Ada O. never_signed_in', 'Ben O. suspended', 'Cy O. address_unproven', 'Di O. undefined'];
+  const always = ['Ada O. not_invited', 'Ben O. suspended', 'Cy O. address_unproven', 'Di O. undefined'];
   expect(await unreached()).toEqual(always);
   jumpTo('2027-10-27T09:01:00Z');
   expect(await unreached()).toEqual([...always, 'Maya O. emails_off']);

@@ -2,7 +2,8 @@ import { object } from 'yup';
 import { wholeNumber, type Instant } from './fields';
 
 /** Why neither a phone nor an email can reach a guardian. */
-export type Obstacle = 'never_signed_in' | 'suspended' | 'address_unproven' | 'emails_off' | 'address_refused';
+export type Obstacle =
+  'not_invited' | 'never_signed_in' | 'suspended' | 'address_unproven' | 'emails_off' | 'address_refused';
 
 export interface GuardianReach {
   id: string;

@@ -14,6 +14,7 @@ import { REPORT_LIFE_MS } from './rules';
 function obstacleOf(ctx: Context): Expression<Obstacle | null> {
   return sql`case
     when users.status = 'suspended' then 'suspended'
+    when users.status = 'invited' and users."invitedAt" is null then 'not_invited'
     when users.status = 'invited' then 'never_signed_in'
     when exists (select 1 from "signIns" s join "phoneSyncs" p on p."signInId" = s.id
       where s."userId" = users.id and s."expiresAt" > ${stamp(ctx)} and p."syncedAt" > ${stamp(ctx, -REPORT_LIFE_MS)})

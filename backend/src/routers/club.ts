@@ -1,5 +1,6 @@
 import { clubChange } from '@academy/contract/directory';
 import { changeClub, timeZoneNames } from '../club/details';
+import { readFirstSteps } from '../club/firstSteps';
 import { readClub } from '../club/profile';
 import { route } from '../http/route';
 
@@ -9,6 +10,11 @@ export const clubRoutes = [
     items: timeZoneNames(),
     nextCursor: null,
   })),
+  route(
+    'GET /club/first-steps',
+    { summary: 'See what a new club has yet to do', admits: 'admins' },
+    ({ ctx, viewer }) => readFirstSteps(ctx, viewer.id),
+  ),
   route(
     'PATCH /club',
     { summary: 'Change the club’s name or time zone', admits: 'admins', body: clubChange },

@@ -1,10 +1,11 @@
 import type { AuditEntry } from '@academy/contract/audit';
+import { ROSTER_COUNTS } from '@/roster/text';
 import { ACTS, TERMS, type useAuditText } from './text';
 
 type Text = ReturnType<typeof useAuditText>;
 
 const GONE = { user: 'goneUser', child: 'goneChild', squad: 'goneSquad' } as const;
-const COUNTS = ['childrenAdded', 'guardiansAdded', 'squadsAdded', 'otherChanges', 'children', 'deviceCount'] as const;
+const COUNTS = [...ROSTER_COUNTS, 'children', 'deviceCount'] as const;
 
 export function nameIn(t: Text, entry: AuditEntry, type: keyof typeof GONE, id: unknown): string {
   return entry.names[String(id)] ?? t(GONE[type]);

@@ -1,3 +1,4 @@
+import { ROSTER_COUNT_WORDS } from '@/roster/text';
 import { defineText } from '@/text/defineText';
 
 /** One for each action, with its dot written as an underscore. */
@@ -74,14 +75,7 @@ export const { useText: useAuditText } = defineText('audit', {
   about: 'about {{child}}',
   nowRequired: 'Now required',
   nowOptional: 'Now optional',
-  childrenAdded_one: '{{count}} new child',
-  childrenAdded_other: '{{count}} new children',
-  guardiansAdded_one: '{{count}} new guardian',
-  guardiansAdded_other: '{{count}} new guardians',
-  squadsAdded_one: '{{count}} new squad',
-  squadsAdded_other: '{{count}} new squads',
-  otherChanges_one: '{{count}} other change',
-  otherChanges_other: '{{count}} other changes',
+  ...ROSTER_COUNT_WORDS,
   children_one: 'with {{count}} child',
   children_other: 'with {{count}} children',
   deviceCount_one: '{{count}} device',

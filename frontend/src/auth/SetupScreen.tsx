@@ -1,29 +1,20 @@
 import { clubSetup, type SetupChoices } from '@academy/contract/auth';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { failureWords, refusalOf } from '@/api/failures';
 import { Button } from '@/components/Button';
-import { Chips } from '@/components/Chips';
 import { TextField } from '@/components/forms/TextField';
 import { useEditor } from '@/components/forms/useEditor';
 import { Notice } from '@/components/Notice';
 import { Waiting } from '@/components/states';
 import { Words } from '@/components/Words';
+import { TimeZoneField } from '@/people/TimeZoneField';
 import { useCommonText } from '@/text/common';
 import { Entrance } from './Entrance';
 import { EmailField } from './fields';
 import { signInAt, usePublicRecord } from './requests';
 import { Submit } from './Submit';
 import { useAuthText } from './text';
-
-const MATCHES_SHOWN = 5;
-
-function matchingZones(timeZones: string[], typed: string): string[] {
-  const sought = typed.trim().toLowerCase().replaceAll(' ', '_');
-  if (!sought || timeZones.includes(typed)) return [];
-  return timeZones.filter((zone) => `/${zone.toLowerCase()}`.includes(`/${sought}`)).slice(0, MATCHES_SHOWN);
-}
 
 function SetupForm({ token, timeZones }: SetupChoices & { token: string }): ReactElement {
   const t = useAuthText();
@@ -32,30 +23,12 @@ function SetupForm({ token, timeZones }: SetupChoices & { token: string }): Reac
     initial: { clubName: '', timeZone: 'Europe/London', displayName: '', email: '' },
     save: (values) => signInAt('/setup', { ...values, token }, false),
   });
-  const { control, form } = editor;
-  const timeZone = useWatch({ control, name: 'timeZone' });
-  const matches = matchingZones(timeZones, timeZone);
+  const { control } = editor;
   return (
     <>
       <Words kind="heading">{t('clubHeading')}</Words>
       <TextField control={control} name="clubName" label={t('clubName')} autoCapitalize="words" />
-      <TextField
-        control={control}
-        name="timeZone"
-        label={t('timeZone')}
-        hint={t('timeZoneHint')}
-        autoCorrect={false}
-        selectTextOnFocus
-      />
-      {matches.length > 0 && (
-        <Chips
-          testID="time-zone"
-          label={t('timeZoneMatches')}
-          choices={matches.map((zone) => ({ value: zone, label: zone.replaceAll('_', ' ') }))}
-          value={timeZone}
-          onChoose={(zone) => form.setValue('timeZone', zone, { shouldValidate: true })}
-        />
-      )}
+      <TimeZoneField control={control} name="timeZone" zones={timeZones} />
       <Words kind="heading">{t('adminHeading')}</Words>
       <TextField control={control} name="displayName" label={t('yourName')} autoComplete="name" />
       <EmailField

@@ -5,6 +5,7 @@ import { usePaged } from '@/api/usePaged';
 import { Button } from '@/components/Button';
 import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
+import { FirstStepsCard } from '@/firstSteps/FirstStepsCard';
 import { RemindersOffBanner } from '@/reminders/RemindersOffBanner';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
@@ -22,7 +23,12 @@ export function FeedScreen(): ReactElement {
       <PagedList
         testID="feed"
         query={posts}
-        header={<RemindersOffBanner />}
+        header={
+          <>
+            <FirstStepsCard />
+            <RemindersOffBanner />
+          </>
+        }
         renderItem={(post) => <PostCard post={post} />}
         empty={{ icon: 'inbox', title: t('empty'), hint: t('emptyHint') }}
       />

@@ -4,8 +4,10 @@ import { childName } from '@academy/contract/people';
 import { useState, type ReactElement } from 'react';
 import { api } from '@/api/client';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Card } from '@/components/Card';
 import { askFirst, Dialog } from '@/components/dialogs';
-import { Toggle } from '@/components/forms/Toggle';
+import { TickBox } from '@/components/forms/TickBox';
 import { Notice } from '@/components/Notice';
 import { Column } from '@/components/Stack';
 import { toast } from '@/components/toast';
@@ -32,7 +34,7 @@ function ArchiveDialog({ child, onClose }: { child: Child; onClose: () => void }
   return (
     <Dialog title={t('archiveQuestion', { name: childName(child) })} onClose={onClose}>
       <Words>{t('archiveEffect')}</Words>
-      <Toggle
+      <TickBox
         testID="end-access"
         label={t('endAccess')}
         hint={t('endAccessHint')}
@@ -45,11 +47,11 @@ function ArchiveDialog({ child, onClose }: { child: Child; onClose: () => void }
   );
 }
 
-export function ArchiveSection({ child }: { child: Child }): ReactElement {
+export function ArchivedNotice({ child }: { child: Child }): ReactElement | null {
   const t = useMembershipText();
   const time = useClubTime();
-  const [asking, setAsking] = useState(false);
   const restoring = useAction(['people', 'events', 'feedback'], () => api.post(`/children/${child.id}/restore`));
+  if (!child.archivedAt) return null;
 
   async function restore(): Promise<void> {
     const title = t('restoreQuestion', { name: childName(child) });
@@ -59,24 +61,29 @@ export function ArchiveSection({ child }: { child: Child }): ReactElement {
 
   return (
     <Column>
+      <Notice tone="caution" icon="archive" message={t('archivedOn', { when: time.show(child.archivedAt, 'date') })} />
+      <ButtonRow>
+        <Button
+          testID="restore-child"
+          look="secondary"
+          icon="rotate-ccw"
+          label={t('restore')}
+          busy={restoring.isPending}
+          onPress={() => void restore()}
+        />
+      </ButtonRow>
+    </Column>
+  );
+}
+
+export function ArchiveSection({ child }: { child: Child }): ReactElement {
+  const t = useMembershipText();
+  const [asking, setAsking] = useState(false);
+  return (
+    <Card>
       <Words kind="heading">{t('leaving')}</Words>
-      {child.archivedAt ? (
-        <>
-          <Notice
-            tone="caution"
-            icon="archive"
-            message={t('archivedOn', { when: time.show(child.archivedAt, 'date') })}
-          />
-          <Button
-            testID="restore-child"
-            look="secondary"
-            icon="rotate-ccw"
-            label={t('restore')}
-            busy={restoring.isPending}
-            onPress={() => void restore()}
-          />
-        </>
-      ) : (
+      <Words kind="small">{t('leavingHint')}</Words>
+      <ButtonRow>
         <Button
           testID="archive-child"
           look="danger"
@@ -84,8 +91,8 @@ export function ArchiveSection({ child }: { child: Child }): ReactElement {
           label={t('archive')}
           onPress={() => setAsking(true)}
         />
-      )}
+      </ButtonRow>
       {asking && <ArchiveDialog child={child} onClose={() => setAsking(false)} />}
-    </Column>
+    </Card>
   );
 }

@@ -1,18 +1,21 @@
 import { distinctChildName, type Child } from '@academy/contract/directory';
 import { MAX_MOVED } from '@academy/contract/membership';
 import type { SquadLabel } from '@academy/contract/people';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { api } from '@/api/client';
 import { usePaged } from '@/api/usePaged';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chips } from '@/components/Chips';
 import { askFirst } from '@/components/dialogs';
-import { Toggle } from '@/components/forms/Toggle';
-import { Notice } from '@/components/Notice';
+import { TickBox } from '@/components/forms/TickBox';
 import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
 import { Column, Row } from '@/components/Stack';
+import { Blank } from '@/components/states';
+import { space } from '@/components/theme';
 import { toast } from '@/components/toast';
 import { useAction } from '@/components/useAction';
 import { Words } from '@/components/Words';
@@ -24,7 +27,8 @@ export function MoveScreen(): ReactElement {
   const t = useMembershipText();
   const common = useCommonText();
   const { squads } = useMe();
-  const [fromId, setFromId] = useState(squads[0]?.id ?? '');
+  const [chosenFromId, setFromId] = useState<string>();
+  const fromId = chosenFromId ?? squads[0]?.id ?? '';
   const [toId, setToId] = useState<string | null>(null);
   const [picked, setPicked] = useState<string[]>([]);
   const query = usePaged<Child>('people', '/children', { squadId: fromId || null, limit: MAX_MOVED });
@@ -33,7 +37,9 @@ export function MoveScreen(): ReactElement {
   const choices = squads.map(({ id, name }) => ({ value: id, label: name }));
   const destination = squads.find(({ id }) => id === toId && id !== fromId);
   const ready = destination && childIds.length > 0;
-  const label = ready ? t('move', { count: childIds.length, squad: destination.name }) : t('chooseFirst');
+  const label = ready
+    ? t('move', { count: childIds.length, squad: destination.name })
+    : t(destination ? 'chooseChildren' : 'chooseSquad');
   const moving = useAction(['people', 'events', 'feedback'], async (squad: SquadLabel) => {
     await api.post('/children/move', { childIds, squadId: squad.id });
     toast(t('moved', { squad: squad.name }));
@@ -49,6 +55,14 @@ export function MoveScreen(): ReactElement {
     if (ready && (await askFirst(question))) moving.mutate(destination, { onSuccess: () => setPicked([]) });
   }
 
+  if (squads.length < 2) {
+    const add = <Button testID="add-squad-first" label={t('addSquad')} onPress={() => router.push('/people/squad')} />;
+    return (
+      <Page title={t('moveChildren')} overline={common('people')}>
+        <Blank icon="flag" title={t('twoSquadsFirst')} hint={t('twoSquadsFirstHint')} action={add} />
+      </Page>
+    );
+  }
   return (
     <Page
       title={t('moveChildren')}
@@ -63,11 +77,11 @@ export function MoveScreen(): ReactElement {
         query={query}
         empty={{ icon: 'flag', title: t('emptySquad'), hint: t('emptySquadHint') }}
         renderItem={(child) => (
-          <Card>
-            <Toggle
+          <Card style={styles.child}>
+            <TickBox
               testID="move-child"
               label={distinctChildName(child)}
-              hint={String(child.birthYear)}
+              hint={t('born', { year: child.birthYear })}
               value={picked.includes(child.id)}
               onChange={(on) => setPicked(on ? [...picked, child.id] : picked.filter((id) => id !== child.id))}
             />
@@ -75,7 +89,7 @@ export function MoveScreen(): ReactElement {
         )}
         header={
           <>
-            {squads.length < 2 && <Notice tone="caution" message={t('twoSquadsFirst')} />}
+            <Words kind="small">{t('oldestFirst')}</Words>
             <Words kind="label">{t('from')}</Words>
             <Chips testID="move-from" label={t('from')} choices={choices} value={fromId} onChoose={setFromId} />
             <Words kind="label">{t('to')}</Words>
@@ -103,3 +117,5 @@ export function MoveScreen(): ReactElement {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ child: { paddingVertical: space.sm } });

@@ -4,11 +4,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { api } from '@/api/client';
 import { Medallion, Pill } from '@/components/Badges';
-import { Button } from '@/components/Button';
+import { Button, IconButton } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { askFirst } from '@/components/dialogs';
 import { Column, Row } from '@/components/Stack';
 import { corner, palette, space } from '@/components/theme';
+import { toast } from '@/components/toast';
 import { useAction } from '@/components/useAction';
 import { Words } from '@/components/Words';
 import { useClubTime } from '@/session/useClubTime';
@@ -33,11 +35,12 @@ export function ReportCard({ report }: { report: QueuedReport }): ReactElement {
   const sentAt = time.recent(message.createdAt);
   const reportedAt = time.recent(report.createdAt);
   const decision = useAction(['moderation', 'messages', 'people'], (action: ReportAction) =>
-    api.patch(`/reports/${report.id}`, { action }),
+    api.patch(`/reports/${report.id}`, { action }).then(() => toast(t(`${action}Done`, { name }))),
   );
 
   async function decide(action: ReportAction): Promise<void> {
-    const question = { title: t(`${action}Title`, { name }), message: t(`${action}Body`), confirmLabel: t(action) };
+    const act = answer && action === 'remove' ? 'removeAnswer' : action;
+    const question = { title: t(`${act}Title`, { name }), message: t(`${act}Body`), confirmLabel: t(action) };
     if (await askFirst({ ...question, destructive: action !== 'dismiss' })) decision.mutate(action);
   }
 
@@ -49,6 +52,14 @@ export function ReportCard({ report }: { report: QueuedReport }): ReactElement {
           <Words kind="strong">{name}</Words>
           <Words kind="small">{author ? t('sent', { role: common(author.role), time: sentAt }) : sentAt}</Words>
         </Column>
+        {author && (
+          <IconButton
+            testID="report-author"
+            icon="user"
+            label={t('openAccount', { name })}
+            onPress={() => router.push(`/people/adult?id=${author.id}`)}
+          />
+        )}
       </Row>
       <Row wrap>
         {message.status === 'delivered' && <Pill tone="caution" icon="flag" label={t('reported')} />}
@@ -68,7 +79,17 @@ export function ReportCard({ report }: { report: QueuedReport }): ReactElement {
           <Words selectable>{report.reason}</Words>
         </Column>
       )}
-      <Row wrap>
+      {message.status === 'blocked' && report.status === 'open' && <Words kind="small">{t('blockedHint')}</Words>}
+      <ButtonRow>
+        {!!source && (
+          <Button
+            testID="report-thread"
+            look="secondary"
+            icon="eye"
+            label={t(answer ? 'openNote' : 'openThread')}
+            onPress={() => router.push(source)}
+          />
+        )}
         {actionsFor(report).map((action) => (
           <Button
             key={action}
@@ -79,15 +100,7 @@ export function ReportCard({ report }: { report: QueuedReport }): ReactElement {
             onPress={() => void decide(action)}
           />
         ))}
-        {!!source && (
-          <Button
-            testID="report-thread"
-            look="plain"
-            label={t(answer ? 'openNote' : 'openThread')}
-            onPress={() => router.push(source)}
-          />
-        )}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

@@ -1,25 +1,22 @@
-import type { Account, AccountChange } from '@academy/contract/directory';
-import { childName, ROLES, type Role } from '@academy/contract/people';
+import type { Account } from '@academy/contract/directory';
+import { childName } from '@academy/contract/people';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { api } from '@/api/client';
 import { useRecord } from '@/api/usePaged';
 import { Medallion } from '@/components/Badges';
-import { Button } from '@/components/Button';
-import { RowCard } from '@/components/Card';
-import { Chips } from '@/components/Chips';
-import { askFirst } from '@/components/dialogs';
+import { Card, RowCard } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
+import { Column, Row } from '@/components/Stack';
 import { Loaded } from '@/components/states';
-import { useAction } from '@/components/useAction';
 import { useRouteIds } from '@/components/useRouteIds';
 import { Words } from '@/components/Words';
 import { InvitationSection } from '@/membership/InvitationSection';
-import { FamilyDataSection } from '@/privacy/FamilyDataSection';
+import { DeletionNotice, FamilyDataSection } from '@/privacy/FamilyDataSection';
 import { AccountSignIns } from '@/security/AccountSignIns';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
+import { AccountAccess } from './AccountAccess';
 import { RenameButton } from './Rename';
 import { StatusPill } from './rows';
 import { usePeopleText } from './text';
@@ -28,6 +25,8 @@ function Links({ account }: { account: Account }): ReactElement {
   const t = usePeopleText();
   const { squads } = useMe();
   const coached = squads.filter((squad) => account.coachedSquadIds.includes(squad.id));
+  if (account.role !== 'admin' && account.children.length + coached.length === 0)
+    return <Notice message={t(`noLinks_${account.role}`)} />;
   return (
     <>
       {account.children.length > 0 && <Words kind="heading">{t('guardianOf')}</Words>}
@@ -57,71 +56,39 @@ function Links({ account }: { account: Account }): ReactElement {
 
 function AccountDetails({ account }: { account: Account }): ReactElement {
   const t = usePeopleText();
-  const common = useCommonText();
-  const change = useAction(['people'], (fields: AccountChange) => api.patch(`/users/${account.id}`, fields));
-  const name = account.displayName;
-  const suspended = account.status === 'suspended';
-
-  async function changeRole(role: Role): Promise<void> {
-    if (role === account.role) return;
-    const question = {
-      title: t('roleQuestion', { name }),
-      message: t(`becomes_${role}`),
-      confirmLabel: t('changeRole'),
-    };
-    if (await askFirst({ ...question, destructive: false })) change.mutate({ role });
-  }
-
-  async function suspend(): Promise<void> {
-    const question = { title: t('suspendQuestion', { name }), message: t('suspendEffect'), confirmLabel: t('suspend') };
-    if (await askFirst(question)) change.mutate({ status: 'suspended' });
-  }
-
-  async function lift(): Promise<void> {
-    const question = { title: t('liftQuestion', { name }), message: t('liftEffect'), confirmLabel: t('lift') };
-    if (await askFirst({ ...question, destructive: false })) change.mutate({ status: 'active' });
-  }
-
+  const { id, displayName: name } = account;
   return (
     <>
-      <RowCard
-        title={name}
-        detail={account.email}
-        leading={<Medallion name={name} />}
-        trailing={<RenameButton userId={account.id} displayName={name} />}
-      />
-      {suspended && <Notice testID="suspended-notice" tone="bad" icon="slash" message={t('suspendedNotice')} />}
-      <Words kind="heading">{t('role')}</Words>
-      <Chips
-        testID="account-role"
-        label={t('role')}
-        choices={ROLES.map((value) => ({ value, label: common(value) }))}
-        value={account.role}
-        onChoose={(role) => void changeRole(role)}
-      />
-      <Links account={account} />
-      <InvitationSection account={account} />
-      <AccountSignIns userId={account.id} name={name} />
-      <Words kind="heading">{t('access')}</Words>
-      {suspended ? (
-        <Button
-          testID="lift-suspension"
-          look="secondary"
-          icon="unlock"
-          label={t('lift')}
-          busy={change.isPending}
-          onPress={() => void lift()}
-        />
-      ) : (
-        <Button
-          testID="suspend"
-          look="danger"
-          icon="slash"
-          label={t('suspend')}
-          busy={change.isPending}
-          onPress={() => void suspend()}
-        />
+      {account.status === 'suspended' && (
+        <Notice testID="suspended-notice" tone="bad" icon="slash" message={t('suspendedNotice')} />
       )}
+      <DeletionNotice adultId={id} />
+      <Card>
+        <Row gap="md">
+          <Medallion name={name} />
+          <Column gap="xs" grow>
+            <Row wrap>
+              <Words kind="strong">{name}</Words>
+              <StatusPill account={account} />
+            </Row>
+            <Words kind="small" selectable>
+              {account.email}
+            </Words>
+          </Column>
+          <RenameButton userId={id} displayName={name} />
+        </Row>
+        <InvitationSection account={account} />
+      </Card>
+      <Links account={account} />
+      <AccountAccess account={account} />
+      {account.status !== 'invited' && <AccountSignIns userId={id} name={name} />}
+      <RowCard
+        testID="account-audit"
+        title={t('history')}
+        detail={t('historyHint')}
+        leading={<Medallion icon="list" />}
+        onPress={() => router.push(`/people/audit?userId=${id}`)}
+      />
       <FamilyDataSection adult={account} />
     </>
   );
@@ -133,11 +100,7 @@ export function AccountScreen(): ReactElement {
   const { id } = useRouteIds<{ id: string }>();
   const query = useRecord<Account>('people', `/users/${id}`);
   return (
-    <Page
-      title={t('account')}
-      overline={common('people')}
-      action={query.data && <StatusPill status={query.data.status} />}
-    >
+    <Page title={t('account')} overline={common('people')}>
       <Loaded query={query}>{(account) => <AccountDetails account={account} />}</Loaded>
     </Page>
   );

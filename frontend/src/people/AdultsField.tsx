@@ -1,17 +1,21 @@
 import type { Account, NamedAdult } from '@academy/contract/directory';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { usePaged } from '@/api/usePaged';
 import { Medallion } from '@/components/Badges';
-import { IconButton, Tap } from '@/components/Button';
+import { Button, IconButton, Tap } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
+import { FormDialog } from '@/components/forms/FormDialog';
 import { fieldTestId, Labelled, type FieldProps } from '@/components/forms/Labelled';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import { NotLoaded } from '@/components/states';
 import { palette, space } from '@/components/theme';
 import { Words } from '@/components/Words';
+import { InvitationFields, useInvitation } from './invitationForm';
 import { SearchBox, useSettledSearch } from './SearchBox';
 import { usePeopleText } from './text';
 
@@ -22,6 +26,28 @@ interface AdultsFieldProps {
   linked: NamedAdult[];
   searchLabel: string;
   staffOnly?: boolean;
+}
+
+interface InviteDialogProps {
+  role: 'parent' | 'coach';
+  onInvited: (account: Account) => void;
+  onClose: () => void;
+}
+
+function InviteDialog({ role, onInvited, onClose }: InviteDialogProps): ReactElement {
+  const t = usePeopleText();
+  const editor = useInvitation(role, onInvited);
+  return (
+    <FormDialog
+      testID="invite"
+      editor={editor}
+      title={t(`invite_${role}`)}
+      saveLabel={t('inviteAndAdd')}
+      onClose={onClose}
+    >
+      <InvitationFields editor={editor} />
+    </FormDialog>
+  );
 }
 
 /** Holds user ids, picked by search because a club has too many adults to list. */
@@ -39,6 +65,8 @@ export function AdultsField<Values extends FieldValues>({
   const ids: string[] = field.value;
   const [known, setKnown] = useState(linked);
   const [typed, setTyped] = useState('');
+  const [inviting, setInviting] = useState(false);
+  const role = staffOnly ? 'coach' : 'parent';
   const search = useSettledSearch(typed);
   const query = usePaged<Account>('people', '/users', { search, role: staffOnly ? 'staff' : undefined, limit: 30 });
   const candidates = query.data?.filter((account) => !ids.includes(account.id));
@@ -51,6 +79,7 @@ export function AdultsField<Values extends FieldValues>({
     setKnown([...known.filter(({ id }) => id !== adult.id), adult]);
     field.onChange([...ids, adult.id]);
     setTyped('');
+    setInviting(false);
   }
 
   return (
@@ -60,10 +89,17 @@ export function AdultsField<Values extends FieldValues>({
           .filter(({ id }) => ids.includes(id))
           .map(({ id, displayName }) => (
             <Row key={id} gap="md">
-              <Medallion name={displayName} tone="action" />
-              <Column grow>
-                <Words kind="strong">{displayName}</Words>
-              </Column>
+              <Tap
+                testID={`${testID}-open`}
+                aria-label={t('openAccount', { name: displayName })}
+                onPress={() => router.push(`/people/adult?id=${id}`)}
+                style={[styles.candidate, styles.grow]}
+              >
+                <Medallion name={displayName} tone="action" />
+                <Words kind="strong" color={palette.action}>
+                  {displayName}
+                </Words>
+              </Tap>
               <IconButton
                 testID={`${testID}-remove`}
                 icon="x"
@@ -91,11 +127,22 @@ export function AdultsField<Values extends FieldValues>({
         ))}
         {candidates?.length === 0 && !!search && <Words kind="small">{t('noMatch', { search })}</Words>}
         {tooMany && !!search && <Words kind="small">{t('typeForMore')}</Words>}
+        <ButtonRow>
+          <Button
+            testID={`${testID}-invite`}
+            look="secondary"
+            icon="user-plus"
+            label={t(`invite_${role}`)}
+            onPress={() => setInviting(true)}
+          />
+        </ButtonRow>
       </Card>
+      {inviting && <InviteDialog role={role} onInvited={add} onClose={() => setInviting(false)} />}
     </Labelled>
   );
 }
 
 const styles = StyleSheet.create({
   candidate: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  grow: { flex: 1 },
 });

@@ -10,7 +10,7 @@ import { TextField } from '@/components/forms/TextField';
 import { useEditor } from '@/components/forms/useEditor';
 import { Notice } from '@/components/Notice';
 import { useRouteIds } from '@/components/useRouteIds';
-import { ArchiveSection } from '@/membership/ArchiveSection';
+import { ArchivedNotice, ArchiveSection } from '@/membership/ArchiveSection';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
 import { AdultsField } from './AdultsField';
@@ -41,6 +41,7 @@ function ChildForm({ child }: { child?: Child }): ReactElement {
   );
   return (
     <EditorPage editor={editor} title={t(child ? 'editChild' : 'addChild')} overline={common('people')}>
+      {child && <ArchivedNotice child={child} />}
       {squads.length === 0 && <Notice tone="caution" message={t('squadFirst')} action={addSquad} />}
       <TextField control={control} name="firstName" label={t('firstName')} autoCapitalize="words" autoComplete="off" />
       <TextField
@@ -66,7 +67,7 @@ function ChildForm({ child }: { child?: Child }): ReactElement {
         searchLabel={t('findGuardian')}
         linked={child?.guardians ?? []}
       />
-      {child && <ArchiveSection child={child} />}
+      {child && !child.archivedAt && <ArchiveSection child={child} />}
     </EditorPage>
   );
 }

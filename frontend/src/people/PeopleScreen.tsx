@@ -1,18 +1,18 @@
 import type { Account, Child, Squad } from '@academy/contract/directory';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { usePaged } from '@/api/usePaged';
-import { Button, IconButton } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { Chips } from '@/components/Chips';
 import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
-import { Column, Row } from '@/components/Stack';
+import { Row } from '@/components/Stack';
 import type { BlankProps } from '@/components/states';
-import { PeopleTools, type Filters } from '@/membership/PeopleTools';
+import { PeopleFilters, type Filters } from '@/membership/PeopleFilters';
 import { useMembershipText } from '@/membership/text';
-import { ImportLink } from '@/roster/ImportLink';
-import { DeletionRequests } from '@/privacy/DeletionRequests';
 import { useCommonText } from '@/text/common';
+import { NeedsAttention } from './NeedsAttention';
 import { AccountRow, ChildRow, SquadRow } from './rows';
 import { SearchBox, useSettledSearch } from './SearchBox';
 import { usePeopleText } from './text';
@@ -23,6 +23,7 @@ const SECTIONS = {
   squads: { url: '/squads', searchLabel: 'searchSquads', addLabel: 'addSquad', editor: '/people/squad' },
 } as const;
 type Section = keyof typeof SECTIONS;
+const SECTION_NAMES = Object.keys(SECTIONS) as Section[];
 type Entry = Account | Child | Squad;
 
 function rowOf(entry: Entry): ReactElement {
@@ -34,18 +35,30 @@ export function PeopleScreen(): ReactElement {
   const t = usePeopleText();
   const common = useCommonText();
   const membership = useMembershipText();
-  const [section, setSection] = useState<Section>('adults');
+  const asked = useLocalSearchParams().section;
+  const [section, setSection] = useState(SECTION_NAMES.find((name) => name === asked) ?? 'adults');
+  const [filtering, setFiltering] = useState(false);
   const [typed, setTyped] = useState('');
   const [filters, setFilters] = useState<Filters>({});
   const search = useSettledSearch(typed);
   const { url, searchLabel, addLabel, editor } = SECTIONS[section];
   const query = usePaged<Entry>('people', url, { search, ...filters });
+  const count = Object.values(filters).filter(Boolean).length;
+  const action = (
+    <Button
+      testID="import-first"
+      look="secondary"
+      icon="upload"
+      label={t('import')}
+      onPress={() => router.push('/people/import')}
+    />
+  );
   const blanks: Record<Section, BlankProps> = {
     adults: { icon: 'users', title: t('noAdults') },
-    children: { icon: 'user', title: t('noChildren'), hint: t('noChildrenHint') },
-    squads: { icon: 'flag', title: t('noSquads'), hint: t('noSquadsHint') },
+    children: { icon: 'user', title: t('noChildren'), hint: t('noChildrenHint'), action },
+    squads: { icon: 'flag', title: t('noSquads'), hint: t('noSquadsHint'), action },
   };
-  const blank: BlankProps = Object.values(filters).some(Boolean)
+  const blank: BlankProps = count
     ? { icon: 'filter', title: membership('noneFiltered'), hint: membership('noneFilteredHint') }
     : blanks[section];
 
@@ -69,30 +82,46 @@ export function PeopleScreen(): ReactElement {
         empty={search ? { icon: 'search', title: t('noMatch', { search }), hint: t('noMatchHint') } : blank}
         header={
           <>
-            <DeletionRequests />
-            <Row>
-              <Column grow>
-                <Chips
-                  testID="people-section"
-                  label={t('section')}
-                  choices={(Object.keys(SECTIONS) as Section[]).map((value) => ({ value, label: t(value) }))}
-                  value={section}
-                  onChoose={show}
+            <NeedsAttention />
+            <Chips
+              testID="people-section"
+              label={t('section')}
+              choices={SECTION_NAMES.map((value) => ({ value, label: t(value) }))}
+              value={section}
+              onChoose={show}
+            />
+            <Row wrap>
+              <View style={styles.search}>
+                <SearchBox testID="people-search" label={t(searchLabel)} value={typed} onChangeText={setTyped} />
+              </View>
+              {section !== 'squads' && (
+                <Button
+                  testID="people-filter"
+                  look="secondary"
+                  icon={filtering ? 'chevron-up' : 'filter'}
+                  label={count ? membership('filtersOn', { count }) : membership('filter')}
+                  style={styles.button}
+                  onPress={() => setFiltering(!filtering)}
                 />
-              </Column>
-              <IconButton
-                testID="club-details"
-                icon="settings"
-                label={t('club')}
-                onPress={() => router.push('/people/club')}
+              )}
+              <Button
+                testID="people-tools"
+                look="secondary"
+                icon="tool"
+                label={t('tools')}
+                style={styles.button}
+                onPress={() => router.push('/people/tools')}
               />
             </Row>
-            <ImportLink />
-            <SearchBox testID="people-search" label={t(searchLabel)} value={typed} onChangeText={setTyped} />
-            <PeopleTools section={section} filters={filters} onFilter={setFilters} />
+            {filtering && section !== 'squads' && (
+              <PeopleFilters section={section} filters={filters} onFilter={setFilters} />
+            )}
           </>
         }
       />
     </Page>
   );
 }
+
+// The search takes a line of its own on a phone, and nearly all that is spare on a wider screen.
+const styles = StyleSheet.create({ search: { flexGrow: 100, flexShrink: 1, flexBasis: 320 }, button: { flexGrow: 1 } });

@@ -2,12 +2,10 @@ import { renaming } from '@academy/contract/directory';
 import { useState, type ReactElement } from 'react';
 import { refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
-import { Button, IconButton } from '@/components/Button';
-import { Dialog } from '@/components/dialogs';
+import { IconButton } from '@/components/Button';
+import { FormDialog } from '@/components/forms/FormDialog';
 import { TextField } from '@/components/forms/TextField';
 import { useEditor } from '@/components/forms/useEditor';
-import { Notice } from '@/components/Notice';
-import { useCommonText } from '@/text/common';
 import { usePeopleText } from './text';
 
 interface RenameProps {
@@ -18,8 +16,7 @@ interface RenameProps {
 
 function RenameDialog({ userId, displayName, onClose }: RenameProps & { onClose: () => void }): ReactElement {
   const t = usePeopleText();
-  const common = useCommonText();
-  const { control, refusal, busy, submit } = useEditor({
+  const editor = useEditor({
     schema: renaming,
     initial: { displayName },
     async save(values) {
@@ -29,18 +26,15 @@ function RenameDialog({ userId, displayName, onClose }: RenameProps & { onClose:
     },
   });
   return (
-    <Dialog title={t('changeName')} onClose={onClose}>
+    <FormDialog testID="rename" editor={editor} title={t('changeName')} onClose={onClose}>
       <TextField
-        control={control}
+        control={editor.control}
         name="displayName"
         label={t('name')}
         autoCapitalize="words"
-        onSubmitEditing={submit}
+        onSubmitEditing={editor.submit}
       />
-      {!!refusal && <Notice tone="bad" icon="alert-circle" message={refusal} />}
-      <Button testID="rename-save" label={common('save')} busy={busy} onPress={submit} />
-      <Button testID="rename-cancel" look="secondary" label={common('cancel')} onPress={onClose} />
-    </Dialog>
+    </FormDialog>
   );
 }
 

@@ -1,5 +1,5 @@
 import { distinctChildName, type Account, type Child, type NamedAdult, type Squad } from '@academy/contract/directory';
-import { childName, type AccountStatus } from '@academy/contract/people';
+import { childName } from '@academy/contract/people';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Medallion, Pill } from '@/components/Badges';
@@ -16,8 +16,9 @@ const STATUS_TONES = { invited: 'caution', active: 'good', suspended: 'bad' } as
 
 const namesOf = (adults: NamedAdult[]): string => adults.map((adult) => adult.displayName).join(', ');
 
-export function StatusPill({ status }: { status: AccountStatus }): ReactElement {
+export function StatusPill({ account: { status, invitedAt } }: { account: Account }): ReactElement {
   const t = usePeopleText();
+  if (status === 'invited' && !invitedAt) return <Pill label={t('notInvited')} />;
   return <Pill label={t(status)} tone={STATUS_TONES[status]} />;
 }
 
@@ -27,7 +28,7 @@ export function AccountRow({ account }: { account: Account }): ReactElement {
   const standing = [
     common(account.role),
     account.children.map(childName).join(', '),
-    !account.lastSignInAt && membership('never_signed_in'),
+    !!account.invitedAt && !account.lastSignInAt && membership('never_signed_in'),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -38,7 +39,7 @@ export function AccountRow({ account }: { account: Account }): ReactElement {
         <Column gap="xs" grow>
           <Row wrap>
             <Words kind="strong">{account.displayName}</Words>
-            {account.status !== 'active' && <StatusPill status={account.status} />}
+            {account.status !== 'active' && <StatusPill account={account} />}
           </Row>
           <Words kind="small">{`${standing}\n${account.email}`}</Words>
         </Column>
@@ -65,7 +66,11 @@ export function ChildRow({ child }: { child: Child }): ReactElement {
 
 export function SquadRow({ squad }: { squad: Squad }): ReactElement {
   const t = usePeopleText();
-  const details = [squad.ageGroup, t('players', { count: squad.playerCount }), namesOf(squad.coaches)];
+  const details = [
+    squad.ageGroup !== squad.name && squad.ageGroup,
+    t('players', { count: squad.playerCount }),
+    namesOf(squad.coaches),
+  ];
   return (
     <RowCard
       testID="squad-row"

@@ -3,17 +3,19 @@ import type { FamilyData } from '@academy/contract/privacy';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { api } from '@/api/client';
-import { useRecord } from '@/api/usePaged';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Card } from '@/components/Card';
 import { askFirst } from '@/components/dialogs';
 import { Notice } from '@/components/Notice';
-import { Loaded } from '@/components/states';
+import { NotLoaded } from '@/components/states';
 import { toast } from '@/components/toast';
 import { useAction } from '@/components/useAction';
 import { Words } from '@/components/Words';
 import { saveFile } from '@/device/saveFile';
 import { useClubTime } from '@/session/useClubTime';
 import { useMe } from '@/session/useMe';
+import { useFamilyData } from './queries';
 import { usePrivacyText } from './text';
 
 function EraseButton({ adult, family }: { adult: NamedAdult; family: FamilyData }): ReactElement {
@@ -49,34 +51,37 @@ function EraseButton({ adult, family }: { adult: NamedAdult; family: FamilyData 
   );
 }
 
+export function DeletionNotice({ adultId }: { adultId: string }): ReactElement | null {
+  const t = usePrivacyText();
+  const time = useClubTime();
+  const askedAt = useFamilyData(adultId).data?.deletionRequestedAt;
+  if (!askedAt) return null;
+  const message = `${t('theyAsked', { date: time.show(askedAt, 'date') })} ${t('eraseBelow')}`;
+  return <Notice testID="deletion-notice" tone="caution" icon="user-x" message={message} />;
+}
+
 export function FamilyDataSection({ adult }: { adult: NamedAdult }): ReactElement {
   const t = usePrivacyText();
   const me = useMe();
   const time = useClubTime();
-  const query = useRecord<FamilyData>('people', `/families/${adult.id}`);
+  const query = useFamilyData(adult.id);
+  const family = query.data;
   const exporting = useAction([], async () => {
     const records = await api.post(`/families/${adult.id}/export`);
     await saveFile(`family-data-${adult.id.slice(-6)}.json`, 'application/json', JSON.stringify(records, null, 2));
   });
   return (
-    <>
+    <Card>
       <Words kind="heading">{t('familyData')}</Words>
-      <Loaded query={query}>
-        {(family) => (
-          <>
-            {!!family.deletionRequestedAt && (
-              <Notice
-                testID="deletion-notice"
-                tone="caution"
-                icon="user-x"
-                message={t('theyAsked', { date: time.show(family.deletionRequestedAt, 'date') })}
-              />
-            )}
-            <Words kind="small">
-              {family.rulesAcceptedAt
-                ? t('theyAccepted', { date: time.show(family.rulesAcceptedAt, 'date') })
-                : t('notAccepted')}
-            </Words>
+      {family ? (
+        <>
+          <Words kind="small">{t('familyDataHint')}</Words>
+          <Words kind="small">
+            {family.rulesAcceptedAt
+              ? t('theyAccepted', { date: time.show(family.rulesAcceptedAt, 'date') })
+              : t('notAccepted')}
+          </Words>
+          <ButtonRow>
             <Button
               testID="export-family"
               look="secondary"
@@ -86,9 +91,11 @@ export function FamilyDataSection({ adult }: { adult: NamedAdult }): ReactElemen
               onPress={() => exporting.mutate()}
             />
             {adult.id !== me.id && <EraseButton adult={adult} family={family} />}
-          </>
-        )}
-      </Loaded>
-    </>
+          </ButtonRow>
+        </>
+      ) : (
+        <NotLoaded query={query} />
+      )}
+    </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/Button';
+import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
@@ -18,13 +18,7 @@ export function RulesScreen(): ReactElement {
   const query = useRules();
   const acceptance = useAcceptRules();
   const edit = (
-    <Button
-      testID="edit-rules"
-      look="secondary"
-      icon="edit-2"
-      label={t('edit')}
-      onPress={() => router.push('/people/rules')}
-    />
+    <IconButton testID="edit-rules" icon="edit-2" label={t('edit')} onPress={() => router.push('/people/rules')} />
   );
   return (
     <Page title={t('rulesAndWelfare')} overline={me.club.name} action={me.role === 'admin' && edit}>

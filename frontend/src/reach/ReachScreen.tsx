@@ -9,6 +9,7 @@ import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
 import { Column, Row } from '@/components/Stack';
 import { shownData } from '@/components/states';
+import { palette } from '@/components/theme';
 import { Words } from '@/components/Words';
 import { useClubTime } from '@/session/useClubTime';
 import { useMe } from '@/session/useMe';
@@ -79,7 +80,9 @@ function UnreachedFamily({ family: { children, guardians } }: { family: FamilyRe
   );
   return (
     <Card testID="unreached-family">
-      <Words kind="overline">{names.join(', ')}</Words>
+      <Words kind="label" color={palette.quiet}>
+        {names.join(', ')}
+      </Words>
       {fixes.map(({ title, detail, path }) => (
         <Tap key={path} testID="fix-reach" onPress={() => router.push(path)}>
           <Row>
@@ -109,7 +112,11 @@ export function ReachScreen(): ReactElement {
         query={{ data: rows, error, dataUpdatedAt, refetch, hasMore: false, loadMore: () => undefined }}
         header={reach && <Summary reach={reach} />}
         renderItem={({ family }) => <UnreachedFamily family={family} />}
-        empty={{ icon: 'check', title: t('allReached'), hint: t('allReachedHint') }}
+        empty={
+          reach?.familyCount
+            ? { icon: 'check', title: t('allReached'), hint: t('allReachedHint') }
+            : { icon: 'users', title: t('noFamilies'), hint: t('noFamiliesHint') }
+        }
       />
     </Page>
   );

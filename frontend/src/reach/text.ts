@@ -13,7 +13,6 @@ export const { useText: useReachText } = defineText('reach', {
   noGuardian: 'No guardian is linked',
   nobodyToMessage: 'No guardian can be messaged',
 
-  link: 'Reach',
   title: 'Who we reach',
   reached_one: 'A phone or an email reaches {{informed}} of {{count}} family',
   reached_other: 'A phone or an email reaches {{informed}} of {{count}} families',
@@ -21,6 +20,9 @@ export const { useText: useReachText } = defineText('reach', {
   allReached: 'Every family can be reached',
   allReachedHint:
     'A family appears here when none of its guardians has a phone that syncs or an address that we can email.',
+  noFamilies: 'No families yet.',
+  noFamiliesHint: 'Once children are added, this lists any family that would miss the club’s news.',
+  not_invited: 'Has not been invited yet.',
   never_signed_in: 'Has never signed in. Check the address and invite them again.',
   suspended: 'Suspended, so nothing is sent.',
   address_unproven: 'Has yet to sign in with their new address.',
@@ -34,6 +36,9 @@ export const { useText: useReachText } = defineText('reach', {
   lastSent: 'The mail server last accepted an email at {{time}}.',
   nothingSent: 'No email has been sent yet.',
   notSetUpHint: 'Emails appear only on the server’s terminal. Ask whoever hosts the app to add a mail server.',
+  not_set_upWarning:
+    'Email is not set up, so invitations will not arrive. Ask whoever hosts the app to add a mail server.',
+  failingWarning: 'Email is failing, so invitations will wait. Tell whoever hosts the app.',
   unreachable: 'The mail server has not answered since {{time}}.',
   sign_in_refused: 'The mail server has refused the club’s password since {{time}}.',
   rejected: 'The mail server has refused the club’s emails since {{time}}.',

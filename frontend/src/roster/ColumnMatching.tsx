@@ -7,6 +7,7 @@ import { Chips } from '@/components/Chips';
 import { Dialog } from '@/components/dialogs';
 import { Column } from '@/components/Stack';
 import { Words } from '@/components/Words';
+import { useCommonText } from '@/text/common';
 import { useRosterText } from './text';
 
 interface ColumnMatchingProps {
@@ -16,6 +17,7 @@ interface ColumnMatchingProps {
 
 export function ColumnMatching({ columns, onMatch }: ColumnMatchingProps): ReactElement {
   const t = useRosterText();
+  const common = useCommonText();
   const [open, setOpen] = useState<number | null>(null);
   const headingOf = (index: number): string => columns[index]?.heading || t('columnNumber', { number: index + 1 });
 
@@ -52,7 +54,12 @@ export function ColumnMatching({ columns, onMatch }: ColumnMatchingProps): React
             value={columns[open]?.meaning ?? 'unused'}
             onChoose={match}
           />
-          <Button testID="roster-meaning-cancel" look="secondary" label={t('cancel')} onPress={() => setOpen(null)} />
+          <Button
+            testID="roster-meaning-cancel"
+            look="secondary"
+            label={common('cancel')}
+            onPress={() => setOpen(null)}
+          />
         </Dialog>
       )}
     </Column>

@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { Pill } from '@/components/Badges';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { Chips } from '@/components/Chips';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
+import { useCommonText } from '@/text/common';
 import { ColumnMatching } from './ColumnMatching';
 import { Findings } from './Findings';
 import { useRosterText } from './text';
@@ -13,6 +15,7 @@ import type { RosterImport } from './useRosterImport';
 
 export function FileReview({ roster }: { roster: RosterImport }): ReactElement {
   const t = useRosterText();
+  const common = useCommonText();
   const [columnsOpen, setColumnsOpen] = useState(false);
   const { attempt, preview, failure, answer } = roster;
   const mustMatch = preview?.question === 'columns';
@@ -43,7 +46,7 @@ export function FileReview({ roster }: { roster: RosterImport }): ReactElement {
           />
         )}
         {!!failure && <Notice testID="roster-failure" tone="bad" icon="alert-circle" message={failure} />}
-        <Row wrap>
+        <ButtonRow>
           <Button
             testID="roster-choose"
             look="secondary"
@@ -52,7 +55,9 @@ export function FileReview({ roster }: { roster: RosterImport }): ReactElement {
             disabled={roster.importing}
             onPress={() => void roster.chooseFile()}
           />
-          {!!failure && <Button testID="roster-retry" look="plain" label={t('retry')} onPress={() => answer({})} />}
+          {!!failure && (
+            <Button testID="roster-retry" look="plain" label={common('retry')} onPress={() => answer({})} />
+          )}
           {preview && !mustMatch && (
             <Button
               testID="roster-columns"
@@ -61,7 +66,7 @@ export function FileReview({ roster }: { roster: RosterImport }): ReactElement {
               onPress={() => setColumnsOpen(!columnsOpen)}
             />
           )}
-        </Row>
+        </ButtonRow>
       </Card>
       {preview && preview.spellings.length > 0 && (
         <Card>

@@ -2,7 +2,7 @@ import type { RosterChange, RosterPreview, RosterProblem } from '@academy/contra
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Toggle } from '@/components/forms/Toggle';
+import { TickBox } from '@/components/forms/TickBox';
 import { Notice } from '@/components/Notice';
 import { Column } from '@/components/Stack';
 import { Words } from '@/components/Words';
@@ -68,7 +68,7 @@ export function Findings({ preview, ticked, onTick }: FindingsProps): ReactEleme
       );
     }
     return (
-      <Toggle
+      <TickBox
         key={id}
         testID={`roster-tick-${row}`}
         label={t(kind, values)}

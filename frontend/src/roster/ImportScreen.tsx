@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { api } from '@/api/client';
 import { Medallion } from '@/components/Badges';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
-import { Notice } from '@/components/Notice';
+import { useLeaveGuard } from '@/components/forms/EditorPage';
 import { Page } from '@/components/Page';
 import { Row } from '@/components/Stack';
 import { useAction } from '@/components/useAction';
@@ -12,6 +14,7 @@ import { saveFile } from '@/device/saveFile';
 import { useCommonText } from '@/text/common';
 import { FileReview } from './FileReview';
 import { InvitationsCard } from './InvitationsCard';
+import { OutcomeCard } from './OutcomeCard';
 import { useRosterText } from './text';
 import { useRosterImport } from './useRosterImport';
 
@@ -21,14 +24,41 @@ async function saveTemplate(): Promise<void> {
   await saveFile('roster-template.csv', 'text/csv', new Uint8Array(bytes));
 }
 
+function FileChoice({ onChoose }: { onChoose: () => void }): ReactElement {
+  const t = useRosterText();
+  const template = useAction([], saveTemplate);
+  return (
+    <Card>
+      <Row gap="md">
+        <Medallion icon="upload" tone="action" />
+        <Words kind="heading">{t('chooseTitle')}</Words>
+      </Row>
+      <Words>{t('chooseHint')}</Words>
+      <Words kind="small">{`${t('keptHint')} ${t('againHint')}`}</Words>
+      <ButtonRow>
+        <Button testID="roster-choose" label={t('choose')} onPress={onChoose} />
+        <Button
+          testID="roster-template"
+          look="secondary"
+          icon="download"
+          label={t('template')}
+          busy={template.isPending}
+          onPress={() => template.mutate()}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}
+
 export function ImportScreen(): ReactElement {
   const t = useRosterText();
   const common = useCommonText();
   const roster = useRosterImport();
-  const template = useAction([], saveTemplate);
   const { attempt, preview, outcome, ticked } = roster;
+  useLeaveGuard(!!attempt && ticked.length + Object.keys(attempt.choices).length > 0);
   const ready = preview && preview.changes.length > 0 && !preview.problems.some(({ blocking }) => blocking);
   const count = ticked.length + (preview?.changes.filter(({ needsTick }) => !needsTick).length ?? 0);
+  const choose = (): void => void roster.chooseFile();
 
   return (
     <Page
@@ -50,30 +80,21 @@ export function ImportScreen(): ReactElement {
         <FileReview roster={roster} />
       ) : (
         <>
-          {outcome && <Notice tone="good" icon="check" message={t('imported', { ...outcome })} />}
+          {outcome && <OutcomeCard outcome={outcome} />}
           <InvitationsCard />
-          <Card>
-            <Medallion icon="upload" tone="action" />
-            <Words kind="heading">{t('chooseTitle')}</Words>
-            <Words>{t('chooseHint')}</Words>
-            <Words kind="small">{t('keptHint')}</Words>
-            <Row wrap>
+          {outcome ? (
+            <ButtonRow>
               <Button
-                testID="roster-choose"
-                look={outcome ? 'secondary' : 'primary'}
-                label={t('choose')}
-                onPress={() => void roster.chooseFile()}
-              />
-              <Button
-                testID="roster-template"
+                testID="roster-children"
                 look="secondary"
-                icon="download"
-                label={t('template')}
-                busy={template.isPending}
-                onPress={() => template.mutate()}
+                label={t('seeChildren')}
+                onPress={() => router.push('/people?section=children')}
               />
-            </Row>
-          </Card>
+              <Button testID="roster-choose" look="secondary" label={t('chooseAnother')} onPress={choose} />
+            </ButtonRow>
+          ) : (
+            <FileChoice onChoose={choose} />
+          )}
         </>
       )}
     </Page>

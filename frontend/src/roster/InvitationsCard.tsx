@@ -1,19 +1,21 @@
 import type { WaitingInvitations } from '@academy/contract/roster';
 import type { ReactElement } from 'react';
 import { api } from '@/api/client';
-import { useRecord } from '@/api/usePaged';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { askFirst } from '@/components/dialogs';
 import { Notice } from '@/components/Notice';
 import { Loaded } from '@/components/states';
 import { useAction } from '@/components/useAction';
 import { Words } from '@/components/Words';
+import { MailWarning } from '@/reach/MailWarning';
+import { useWaitingInvitations } from './queries';
 import { useRosterText } from './text';
 
 export function InvitationsCard(): ReactElement {
   const t = useRosterText();
-  const waiting = useRecord<WaitingInvitations>('people', '/roster/invitations');
+  const waiting = useWaitingInvitations();
   const invite = useAction(['people'], () => api.post<WaitingInvitations>('/roster/invitations'));
 
   async function send(confirmLabel: string): Promise<void> {
@@ -30,13 +32,16 @@ export function InvitationsCard(): ReactElement {
           <Card>
             <Words kind="heading">{t('waiting', { count })}</Words>
             <Words>{t('waitingHint')}</Words>
-            <Button
-              testID="roster-invite"
-              icon="send"
-              label={t('invite', { count })}
-              busy={invite.isPending}
-              onPress={() => void send(t('invite', { count }))}
-            />
+            <MailWarning />
+            <ButtonRow>
+              <Button
+                testID="roster-invite"
+                icon="send"
+                label={t('invite', { count })}
+                busy={invite.isPending}
+                onPress={() => void send(t('invite', { count }))}
+              />
+            </ButtonRow>
           </Card>
         )
       }

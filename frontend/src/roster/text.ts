@@ -1,17 +1,30 @@
 import { defineText } from '@/text/defineText';
 
+/** What an import counts, in its outcome and in the audit log. */
+export const ROSTER_COUNTS = ['childrenAdded', 'guardiansAdded', 'squadsAdded', 'otherChanges'] as const;
+export const ROSTER_COUNT_WORDS = {
+  childrenAdded_one: '{{count}} new child',
+  childrenAdded_other: '{{count}} new children',
+  guardiansAdded_one: '{{count}} new guardian',
+  guardiansAdded_other: '{{count}} new guardians',
+  squadsAdded_one: '{{count}} new squad',
+  squadsAdded_other: '{{count}} new squads',
+  otherChanges_one: '{{count}} other change',
+  otherChanges_other: '{{count}} other changes',
+};
+
 export const { useText: useRosterText, text: rosterText } = defineText('roster', {
+  ...ROSTER_COUNT_WORDS,
   title: 'Import a roster',
-  fromSpreadsheet: 'Add children and guardians from a spreadsheet',
   chooseTitle: 'Add the whole club at once',
   chooseHint:
     'Use a CSV or Excel (.xlsx) file with one child on each row, up to 5 MB and 5,000 rows. You see what would change before anything is saved.',
+  againHint: 'Importing an updated file later changes only what differs.',
   keptHint: 'Only a child’s first name, last initial, birth year and squad are kept.',
   choose: 'Choose a file',
   chooseAnother: 'Choose another file',
   template: 'Download the template',
   tooLarge: 'The file is larger than 5 MB.',
-  retry: 'Try again',
   sheet: 'Sheet',
   read_one: '{{count}} child read',
   read_other: '{{count}} children read',
@@ -22,7 +35,6 @@ export const { useText: useRosterText, text: rosterText } = defineText('roster',
   hideColumns: 'Hide the columns',
   columnNumber: 'Column {{number}}',
   columnQuestion: 'What is in “{{heading}}”?',
-  cancel: 'Cancel',
   unused: 'Not used',
   firstName: 'First name',
   lastName: 'Last name',
@@ -62,8 +74,8 @@ export const { useText: useRosterText, text: rosterText } = defineText('roster',
   upToDate: 'The club already matches this file. There is nothing to import.',
   import_one: 'Import {{count}} change',
   import_other: 'Import {{count}} changes',
-  imported:
-    'Imported. New children: {{childrenAdded}}. New guardians: {{guardiansAdded}}. New squads: {{squadsAdded}}. Other changes: {{otherChanges}}.',
+  imported: 'The roster is in',
+  seeChildren: 'See the children',
   waiting_one: '{{count}} guardian has not been invited yet',
   waiting_other: '{{count}} guardians have not been invited yet',
   waitingHint: 'Each gets one email that says how to sign in and names no child. You can send them now or later.',

@@ -4,10 +4,11 @@ import { api } from '@/api/client';
 import { useRecord } from '@/api/usePaged';
 import { Pill } from '@/components/Badges';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { askFirst } from '@/components/dialogs';
 import { Row } from '@/components/Stack';
-import { Loaded } from '@/components/states';
+import { NotLoaded } from '@/components/states';
 import { toast } from '@/components/toast';
 import { useAction } from '@/components/useAction';
 import { Words } from '@/components/Words';
@@ -32,18 +33,22 @@ export function AccountSignIns({ userId, name }: { userId: string; name: string 
     if (await askFirst(question)) reset.mutate();
   }
 
+  const security = query.data;
   return (
-    <>
-      <Words kind="heading">{t('signingIn')}</Words>
-      <Loaded query={query}>
-        {({ twoStepIsOn, deviceCount }) => (
-          <Card>
-            <Row>
-              <Words>{t('twoStep')}</Words>
-              <Pill label={t(twoStepIsOn ? 'on' : 'off')} tone={twoStepIsOn ? 'good' : 'neutral'} />
-            </Row>
-            <Words>{t('deviceCount', { devices: deviceCount })}</Words>
-            {deviceCount > 0 && (
+    <Card>
+      <Words kind="heading">{t('title')}</Words>
+      {security ? (
+        <>
+          <Row wrap>
+            <Pill
+              icon="shield"
+              label={t(security.twoStepIsOn ? 'twoStepOn' : 'twoStepOff')}
+              tone={security.twoStepIsOn ? 'good' : 'neutral'}
+            />
+            <Pill icon="smartphone" label={t('deviceCount', { count: security.deviceCount })} />
+          </Row>
+          <ButtonRow>
+            {security.deviceCount > 0 && (
               <Button
                 testID="end-sign-ins"
                 look="secondary"
@@ -53,7 +58,7 @@ export function AccountSignIns({ userId, name }: { userId: string; name: string 
                 onPress={() => void askToEnd()}
               />
             )}
-            {twoStepIsOn && !isMe && (
+            {security.twoStepIsOn && !isMe && (
               <Button
                 testID="reset-two-step"
                 look="secondary"
@@ -63,9 +68,11 @@ export function AccountSignIns({ userId, name }: { userId: string; name: string 
                 onPress={() => void askToReset()}
               />
             )}
-          </Card>
-        )}
-      </Loaded>
-    </>
+          </ButtonRow>
+        </>
+      ) : (
+        <NotLoaded query={query} />
+      )}
+    </Card>
   );
 }

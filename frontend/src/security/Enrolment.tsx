@@ -28,6 +28,7 @@ function Pairing({ offer, onEnrolled }: EnrolmentProps & { offer: TwoStepOffer }
   return (
     <>
       <Words kind="strong">{t('scan')}</Words>
+      <Words kind="small">{t('appsHint')}</Words>
       <Image testID="two-step-qr" role="img" aria-label={t('qr')} source={{ uri: offer.qrImage }} style={styles.qr} />
       <Words kind="small">{t('typeKey')}</Words>
       <Words testID="two-step-key" kind="label" selectable>

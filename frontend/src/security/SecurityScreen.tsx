@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { api } from '@/api/client';
 import { useRecord } from '@/api/usePaged';
 import { Card } from '@/components/Card';
+import { askFirst } from '@/components/dialogs';
 import { Toggle } from '@/components/forms/Toggle';
 import { Page } from '@/components/Page';
-import { Loaded } from '@/components/states';
+import { Loaded, NotLoaded } from '@/components/states';
 import { useAction } from '@/components/useAction';
 import { Words } from '@/components/Words';
 import { useMe } from '@/session/useMe';
@@ -21,20 +22,26 @@ function ClubRule(): ReactElement {
   const change = useAction(['people'], (requiredOfCoaches: boolean) =>
     api.put('/club/two-step', { requiredOfCoaches }),
   );
+
+  async function choose(required: boolean): Promise<void> {
+    const question = { title: t('requireQuestion'), message: t('requireEffect'), confirmLabel: t('require') };
+    if (!required || (await askFirst({ ...question, destructive: false }))) change.mutate(required);
+  }
+
   return (
     <Card>
       <Words kind="heading">{t('clubRule')}</Words>
-      <Loaded query={policy}>
-        {({ requiredOfCoaches }) => (
-          <Toggle
-            testID="require-of-coaches"
-            label={t('requireOfCoaches')}
-            hint={t('requireHint')}
-            value={requiredOfCoaches}
-            onChange={change.mutate}
-          />
-        )}
-      </Loaded>
+      {policy.data ? (
+        <Toggle
+          testID="require-of-coaches"
+          label={t('requireOfCoaches')}
+          hint={t('requireHint')}
+          value={policy.data.requiredOfCoaches}
+          onChange={(required) => void choose(required)}
+        />
+      ) : (
+        <NotLoaded query={policy} />
+      )}
     </Card>
   );
 }
@@ -47,10 +54,16 @@ export function SecurityScreen(): ReactElement {
   const devices = useRecord<Paged<Device>>('people', '/devices');
   return (
     <Page title={t('title')} overline={common('settings')}>
-      <Loaded query={status}>{(loaded) => <TwoStepCard status={loaded} />}</Loaded>
-      {role === 'admin' && <ClubRule />}
-      <Words kind="heading">{t('devices')}</Words>
-      <Loaded query={devices}>{({ items }) => <Devices devices={items} />}</Loaded>
+      <Loaded query={status}>
+        {(loaded) => (
+          <>
+            <TwoStepCard status={loaded} />
+            {role === 'admin' && <ClubRule />}
+            <Words kind="heading">{t('devices')}</Words>
+            {devices.data ? <Devices devices={devices.data.items} /> : <NotLoaded query={devices} />}
+          </>
+        )}
+      </Loaded>
     </Page>
   );
 }

@@ -48,6 +48,7 @@ export const accessRows: Row[] = [
 
   ['GET /club', MEMBERS],
   ['GET /club/time-zones', ADMIN],
+  ['GET /club/first-steps', ADMIN],
   ['PATCH /club', ADMIN, { body: { name: 'Rovers' } }],
   ['GET /users/me', MEMBERS],
   ['PATCH /users/me', MEMBERS, { body: { reminderLeadMin: 30 } }],

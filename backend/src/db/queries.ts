@@ -1,14 +1,16 @@
 import type { Instant } from '@academy/contract/fields';
 import type { Paged } from '@academy/contract/http';
-import { sql, type Expression, type Insertable, type Kysely, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type Expression, type Insertable, type Kysely, type SqlBool } from 'kysely';
 import { invalid } from '../platform/refusals';
 import type { Tables } from './tables';
 
 export const ALWAYS: Expression<SqlBool> = sql`1 = 1`;
 
+const compare = expressionBuilder<Tables>();
+
 /** `column in (…)`, which PostgreSQL would reject for an empty list. */
 export function among(column: string, values: readonly (string | number)[]): Expression<SqlBool> {
-  return values.length === 0 ? sql`1 = 0` : sql`${sql.ref(column)} in (${sql.join(values)})`;
+  return values.length === 0 ? sql`1 = 0` : compare(sql.ref(column), 'in', values);
 }
 
 const ROWS_PER_STATEMENT = 500;

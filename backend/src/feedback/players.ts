@@ -1,10 +1,12 @@
-import { ageStage } from '@academy/contract/ageStage';
-import type { Player, PlayersQuery } from '@academy/contract/feedback';
+import { ageStage, type AgeStage } from '@academy/contract/ageStage';
+import type { FeedbackType, Player, PlayersQuery } from '@academy/contract/feedback';
 import type { Paged } from '@academy/contract/http';
+import type { ChildProfile } from '@academy/contract/people';
+import { sql } from 'kysely';
 import { readablePlayers, writesFeedbackFor } from '../access/feedback';
 import { managesSquad } from '../access/standing';
 import type { Viewer } from '../access/viewer';
-import { among, groupBy, pastCursor, toPage } from '../db/queries';
+import { ALWAYS, among, groupBy, pastCursor, toPage } from '../db/queries';
 import type { Context } from '../platform/context';
 import { forbidden, found } from '../platform/refusals';
 
@@ -17,18 +19,14 @@ function emptyTally(): Tally {
 }
 
 async function tallyShared(ctx: Context, childIds: string[]): Promise<Map<string, Tally>> {
-  const rows = await ctx.db
-    .selectFrom('feedback')
-    .select(({ fn }) => ['childId', 'type', fn.countAll().as('notes'), fn.max('datedAt').as('latest')])
-    .where(among('childId', childIds))
-    .where('visibility', '=', 'shared')
-    .groupBy(['childId', 'type'])
-    .orderBy('latest')
-    .execute();
+  const { rows } = await sql<{ childId: string; type: FeedbackType; notes: number; latest: string }>`
+    select "childId", type, count(*) as notes, max("datedAt") as latest from feedback
+    where ${among('childId', childIds)} and visibility = 'shared'
+    group by "childId", type order by latest`.execute(ctx.db);
   const tallies = new Map<string, Tally>();
   for (const { childId, type, notes, latest } of rows) {
     const { sharedCounts } = tallies.get(childId) ?? emptyTally();
-    tallies.set(childId, { sharedCounts: { ...sharedCounts, [type]: Number(notes) }, lastSharedAt: latest });
+    tallies.set(childId, { sharedCounts: { ...sharedCounts, [type]: notes }, lastSharedAt: latest });
   }
   return tallies;
 }
@@ -55,22 +53,25 @@ async function namesakeGuardians(ctx: Context, childIds: string[]): Promise<Map<
   return groupBy(rows, (row) => row.id);
 }
 
-async function findPlayers(ctx: Context, viewer: Viewer, filter: PlayersQuery & { id?: string }): Promise<Player[]> {
-  let query = ctx.db
-    .selectFrom('children')
-    .innerJoin('squads', 'squads.id', 'children.squadId')
-    .leftJoin('stageOverrides', 'stageOverrides.childId', 'children.id')
-    .select(['children.id', 'firstName', 'lastInitial', 'birthYear', 'squadId', 'archivedAt'])
-    .select(['squads.name as squadName', 'ageGroup', 'stage', 'insteadOf'])
-    .where(readablePlayers(viewer))
-    .where(pastCursor(filter.cursor, 'asc', { firstName: 'text', 'children.id': 'text' }))
-    .orderBy('firstName')
-    .orderBy('children.id')
-    .limit(filter.limit);
-  query = filter.id === undefined ? query.where('archivedAt', 'is', null) : query.where('children.id', '=', filter.id);
-  if (filter.squadId) query = query.where('squadId', '=', filter.squadId);
+type PlayerRow = ChildProfile &
+  Pick<Player, 'squadName' | 'ageGroup'> &
+  Record<'stage' | 'insteadOf', AgeStage | null> & { archivedAt: string | null };
 
-  const rows = await query.execute();
+async function findPlayers(ctx: Context, viewer: Viewer, filter: PlayersQuery & { id?: string }): Promise<Player[]> {
+  const conditions = [
+    readablePlayers(viewer),
+    filter.id === undefined ? sql`"archivedAt" is null` : sql`children.id = ${filter.id}`,
+    filter.squadId ? sql`"squadId" = ${filter.squadId}` : ALWAYS,
+    pastCursor(filter.cursor, 'asc', { firstName: 'text', 'children.id': 'text' }),
+  ];
+  const { rows } = await sql<PlayerRow>`
+    select children.id, "firstName", "lastInitial", "birthYear", "squadId", "archivedAt",
+      squads.name as "squadName", "ageGroup", stage, "insteadOf"
+    from children
+    join squads on squads.id = children."squadId"
+    left join "stageOverrides" on "stageOverrides"."childId" = children.id
+    where ${sql.join(conditions, sql` and `)}
+    order by "firstName", children.id limit ${filter.limit}`.execute(ctx.db);
   const tallies = await tallyShared(
     ctx,
     rows.map((row) => row.id),

@@ -1,6 +1,6 @@
-import { answersCloseAt, type AgendaQuery, type ClubEvent, type RsvpAnswer } from '@academy/contract/events';
+import { answersCloseAt, RSVP_ANSWERS, type AgendaQuery, type ClubEvent } from '@academy/contract/events';
 import type { Paged } from '@academy/contract/http';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { EVENT_COLUMNS, eventsSeenBy, forAnySquad, squadOfSeenChild, type StoredEvent } from '../access/events';
 import { followedSquadIds, ownChildIds } from '../access/standing';
 import type { Viewer } from '../access/viewer';
@@ -14,7 +14,7 @@ type EventRow = Omit<StoredEvent, 'squadIds'> & {
   answers: string | null;
 };
 
-const COLUMNS = sql.raw(EVENT_COLUMNS.map((name) => `"${name}"`).join());
+const COLUMNS = sql.raw(EVENT_COLUMNS.map((name) => `events."${name}"`).join());
 
 /** The staff whom a guardian can message about each of their children. */
 async function familyCoaches(ctx: Context, viewer: Viewer): Promise<{ squadId: string; userId: string }[]> {
@@ -27,26 +27,31 @@ async function familyCoaches(ctx: Context, viewer: Viewer): Promise<{ squadId: s
   return rows;
 }
 
-async function readEvents(ctx: Context, viewer: Viewer, filter: Expression<SqlBool>): Promise<ClubEvent[]> {
+/** `chosen` is a query for the `id` and `startAt` of some events. */
+async function readEvents(ctx: Context, viewer: Viewer, chosen: Expression<unknown>): Promise<ClubEvent[]> {
   const { rows } = await sql<EventRow>`
     select ${COLUMNS},
       (select string_agg("squadId", ',') from "eventSquads" where "eventId" = events.id) as "squadIds",
       (select string_agg("childId" || ':' || answer, ',') from rsvps
         where "eventId" = events.id and ${among('childId', ownChildIds(viewer))}) as answers
-    from events where ${filter} and ${eventsSeenBy(viewer)}
-    order by "startAt", id`.execute(ctx.db);
+    from (${chosen}) as chosen cross join events
+    where events.id = chosen.id and ${eventsSeenBy(viewer)}
+    order by chosen."startAt", chosen.id`.execute(ctx.db);
   const coaches = await familyCoaches(ctx, viewer);
   const now = stamp(ctx);
 
   return rows.map((row) => {
     const squadIds = splitIds(row.squadIds);
-    const answers = new Map(splitIds(row.answers).map((pair) => pair.split(':') as [string, RsvpAnswer]));
     const rsvps = viewer.children
       .filter((child) => squadIds.includes(child.squadId))
       .map((child) => {
         const staff = coaches.filter((coach) => coach.squadId === child.squadId).map((coach) => coach.userId);
         const coachId = staff.find((id) => id === row.createdBy) ?? staff[0] ?? null;
-        return { childId: child.id, answer: answers.get(child.id) ?? null, coachId };
+        return {
+          childId: child.id,
+          answer: RSVP_ANSWERS.find((answer) => row.answers?.includes(`${child.id}:${answer}`)) ?? null,
+          coachId,
+        };
       });
     return {
       id: row.id,
@@ -70,14 +75,14 @@ async function readEvents(ctx: Context, viewer: Viewer, filter: Expression<SqlBo
 }
 
 export async function readEvent(ctx: Context, viewer: Viewer, eventId: string): Promise<ClubEvent> {
-  const [event] = await readEvents(ctx, viewer, sql`id = ${eventId}`);
+  const [event] = await readEvents(ctx, viewer, sql`select id, "startAt" from events where id = ${eventId}`);
   return found(event, 'event');
 }
 
 /** The `id` and `startAt` of the events that end after `from`: those of some squads, or with null the whole club's. */
 function timetable(squadIds: string[] | null, from: string | undefined): Expression<unknown> {
   if (!squadIds) return sql`(select id, "startAt" from events where ${from ? endsAfter('events', from) : ALWAYS})`;
-  return sql`(select distinct "eventId" as id, "eventStartAt" as "startAt" from "eventSquads"
+  return sql`(select ${sql.raw(squadIds.length > 1 ? 'distinct' : '')} "eventId" as id, "eventStartAt" as "startAt" from "eventSquads"
     where ${among('squadId', squadIds)} and "eventEndAt" > ${from ?? ''})`;
 }
 
@@ -91,7 +96,7 @@ export async function listEvents(ctx: Context, viewer: Viewer, query: AgendaQuer
   const conditions = [...groups.map(forAnySquad), pastCursor(query.cursor, 'asc', { startAt: 'text', id: 'text' })];
   if (query.to) conditions.push(sql`"startAt" <= ${query.to}`);
 
-  const onPage = sql<SqlBool>`id in (select id from ${timetable(narrowest, query.from)} as events
-    where ${sql.join(conditions, sql` and `)} order by "startAt", id limit ${query.limit + 1})`;
+  const onPage = sql`select * from ${timetable(narrowest, query.from)} as events
+    where ${sql.join(conditions, sql` and `)} order by "startAt", id limit ${query.limit + 1}`;
   return toPage(await readEvents(ctx, viewer, onPage), query.limit, (event) => [event.startAt, event.id]);
 }

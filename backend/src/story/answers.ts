@@ -1,6 +1,7 @@
 import { questionFor } from '@academy/contract/childQuestions';
 import type { ChildAnswer } from '@academy/contract/playerStory';
 import { readableAnswers, readsAsFamily, removesAnswers } from '../access/story';
+import { sql } from 'kysely';
 import { activeUserIds, coachIdsOf } from '../access/recipients';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
@@ -46,20 +47,17 @@ export async function latestAnswersOf(ctx: Context, childIds: string[]): Promise
 }
 
 /** The answers that the viewer may read, oldest first. */
-export function findAnswers(
+export async function findAnswers(
   ctx: Context,
   viewer: Viewer,
   by: 'id' | 'feedbackId',
   ids: string[],
 ): Promise<AnswerRow[]> {
-  return ctx.db
-    .selectFrom('childAnswers')
-    .innerJoin('children', 'children.id', 'childAnswers.childId')
-    .selectAll('childAnswers')
-    .where(among(`childAnswers.${by}`, ids))
-    .where(readableAnswers(viewer))
-    .orderBy('childAnswers.id')
-    .execute();
+  const { rows } = await sql<AnswerRow>`
+    select "childAnswers".* from "childAnswers" join children on children.id = "childAnswers"."childId"
+    where ${among(`childAnswers.${by}`, ids)} and ${readableAnswers(viewer)}
+    order by "childAnswers".id`.execute(ctx.db);
+  return rows;
 }
 
 async function resyncAnswerReaders(tx: Context, { childId, guardianId }: AnswerRow): Promise<void> {

@@ -1,14 +1,16 @@
+import { sql } from 'kysely';
 import { readsAsFamily } from '../access/story';
 import type { Viewer } from '../access/viewer';
-import { among } from '../db/queries';
+import { ALWAYS, among } from '../db/queries';
 import { readFeedback } from '../feedback/reading';
 import { stamp, type Context } from '../platform/context';
 import { forbidden } from '../platform/refusals';
 
 /** Those of the notes that any guardian has read, or that one guardian has. */
 export async function readNoteIds(ctx: Context, noteIds: string[], userId?: string): Promise<Set<string>> {
-  const byAnyone = ctx.db.selectFrom('noteReads').select('feedbackId').where(among('feedbackId', noteIds));
-  const rows = await (userId ? byAnyone.where('userId', '=', userId) : byAnyone).execute();
+  const { rows } = await sql<{ feedbackId: string }>`
+    select "feedbackId" from "noteReads"
+    where ${among('feedbackId', noteIds)} and ${userId ? sql`"userId" = ${userId}` : ALWAYS}`.execute(ctx.db);
   return new Set(rows.map((row) => row.feedbackId));
 }
 

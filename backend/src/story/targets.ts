@@ -1,5 +1,6 @@
 import type { Paged } from '@academy/contract/http';
 import { MAX_OPEN_TARGETS, type Target, type TargetOutcome, type TargetsQuery } from '@academy/contract/targets';
+import { sql } from 'kysely';
 import type { Viewer } from '../access/viewer';
 import { among, groupBy, pastCursor, toPage } from '../db/queries';
 import type { Tables } from '../db/tables';
@@ -14,20 +15,16 @@ export function toTarget({ id, text, tryAtHome, status, setAt, notedAt }: Target
 }
 
 /** The latest `count` of each status, for each child. */
-export function latestTargets(
+export async function latestTargets(
   ctx: Context,
   childIds: string[],
   statuses: TargetOutcome[],
   count: number,
 ): Promise<TargetRow[]> {
-  return ctx.db
-    .selectFrom('targets')
-    .selectAll()
-    .where(among('childId', childIds))
-    .where(among('status', statuses))
-    .where('position', '<', count)
-    .orderBy('position')
-    .execute();
+  const { rows } = await sql<TargetRow>`
+    select * from targets where ${among('childId', childIds)} and ${among('status', statuses)} and position < ${count}
+    order by position`.execute(ctx.db);
+  return rows;
 }
 
 export async function openTargetsOf(ctx: Context, childIds: string[]): Promise<Map<string, Target[]>> {

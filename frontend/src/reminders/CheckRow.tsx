@@ -30,5 +30,5 @@ export function CheckRow({ icon, tone, title, detail, action, testID }: CheckRow
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end', borderTopWidth: 1, borderTopColor: palette.line, paddingTop: space.md },
   // With large text or a narrow phone, the button drops below and leaves the words their room.
-  words: { flexGrow: 1, flexBasis: 160 },
+  words: { flexGrow: 1, flexBasis: 140 },
 });

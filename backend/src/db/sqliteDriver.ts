@@ -82,6 +82,8 @@ export class YieldingSqliteDriver implements Driver {
   }
 
   async beginTransaction(owner: DatabaseConnection): Promise<void> {
+    // Each commit waits for the disk, so a queue of them must not run back to back.
+    if (!this.sqlite.memory) await otherWork();
     const giveUpAt = performance.now() + LOCK_WAIT_MS;
     for (;;) {
       while (this.open) await this.open.ended;

@@ -1,3 +1,4 @@
+import { setImmediate as otherWork } from 'node:timers/promises';
 import { MAX_GUARDIANS } from '@academy/contract/directory';
 import { childName } from '@academy/contract/people';
 import type { RosterChoices, RosterOutcome } from '@academy/contract/roster';
@@ -18,6 +19,7 @@ import { planImport, type Step } from './plan';
 import type { Reading } from './reading';
 
 const ADDED_TO = ['users', 'children', 'guardianships'] as const;
+const STEPS_AT_A_STRETCH = 250;
 
 /** One import in progress. Squads and guardians are made when a step first needs them. */
 interface Run {
@@ -161,7 +163,11 @@ export async function importRoster(
     acts: [],
   };
   if (agreed.length === 0) return run.outcome;
-  for (const step of agreed) await carryOut(run, step);
+  for (const [index, step] of agreed.entries()) {
+    // Most steps make no query, so nothing else would let other people's reads in.
+    if (index % STEPS_AT_A_STRETCH === 0) await otherWork();
+    await carryOut(run, step);
+  }
   for (const table of ADDED_TO) await insertAll(tx.db, table, run.added[table]);
   await recordActs(tx, [...run.acts, { action: 'roster.imported', actorId, detail: { ...run.outcome } }]);
   await announceChange(tx, [...run.touchedUserIds, ...(await coachIdsOf(tx, [...run.touchedSquadIds]))]);

@@ -75,3 +75,9 @@ export const setupRequest = clubSetup.shape({ token: requiredText('Setup link', 
 export interface SetupChoices {
   timeZones: string[];
 }
+
+export interface CodeSent {
+  expiresInMin: number;
+  /** The club's mail server is failing, so the code goes only once it is back. */
+  mailDelayed?: true;
+}

@@ -1,4 +1,4 @@
-import type { ErrorBody } from '@academy/contract/http';
+import { PASSING_FAULTS, type ErrorBody } from '@academy/contract/http';
 import { isAxiosError } from 'axios';
 import { commonText } from '@/text/common';
 
@@ -6,12 +6,20 @@ export function isUnreachable(error: unknown): boolean {
   return isAxiosError(error) && !error.response;
 }
 
-/** The server's own words, when it refused a request. */
+/** Null for an answer that is not the server's own, such as a proxy's error page. */
+function errorBodyOf(error: unknown): ErrorBody | null {
+  const body = isAxiosError<ErrorBody>(error) ? error.response?.data : undefined;
+  return body?.code && body.message ? body : null;
+}
+
+/** The server's own words, when it refused a request and would refuse it again. */
 export function refusalOf(error: unknown): ErrorBody | null {
-  if (!isAxiosError<ErrorBody>(error) || !error.response || error.response.status >= 500) return null;
-  return error.response.data?.message ? error.response.data : null;
+  const body = errorBodyOf(error);
+  return body && !PASSING_FAULTS.includes(body.code) ? body : null;
 }
 
 export function failureWords(error: unknown): string {
-  return refusalOf(error)?.message ?? commonText(isUnreachable(error) ? 'offline' : 'serverFault');
+  const body = errorBodyOf(error);
+  if (body && body.code !== 'server_error') return body.message;
+  return commonText(isUnreachable(error) ? 'offline' : 'serverFault');
 }

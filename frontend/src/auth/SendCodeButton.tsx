@@ -10,7 +10,7 @@ export function SendCodeButton({ email, label }: { email: string; label: string 
   const [busy, setBusy] = useState(false);
   async function send(): Promise<void> {
     setBusy(true);
-    toast(await requestCode(email).then(() => t('resent'), failureWords));
+    toast(await requestCode(email).then(({ mailDelayed }) => t(mailDelayed ? 'mailDelayed' : 'resent'), failureWords));
     setBusy(false);
   }
   return <Button testID="send-new-code" look="secondary" label={label} busy={busy} onPress={() => void send()} />;

@@ -1,4 +1,4 @@
-import type { SignedIn } from '@academy/contract/auth';
+import type { CodeSent, SignedIn } from '@academy/contract/auth';
 import type { TwoStepChallenge } from '@academy/contract/security';
 import { useEffect, useState } from 'react';
 import { refusalOf } from '@/api/failures';
@@ -8,7 +8,7 @@ import { storage } from '@/device/storage';
 import { beginSession, DRAFTS_KEY } from '@/session/store';
 import { tellSignOuts } from '@/session/tellSignOuts';
 
-export function requestCode(email: string): Promise<unknown> {
+export function requestCode(email: string): Promise<CodeSent> {
   return postSignedOut('/auth/request-code', { email });
 }
 

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import type { FieldProps } from '@/components/forms/Labelled';
 import { useEditor } from '@/components/forms/useEditor';
 import { Column } from '@/components/Stack';
+import { toast } from '@/components/toast';
 import { Words } from '@/components/Words';
 import { CodeField, EmailField, PasswordField } from './fields';
 import { requestCode, signInAt } from './requests';
@@ -50,7 +51,10 @@ export function EmailStep({ email, keepToggle, goTo }: StepProps): ReactElement 
   const editor = useEditor({
     schema: codeRequest,
     initial: { email },
-    save: (values) => requestCode(values.email).then(() => goTo('code', values.email)),
+    async save(values) {
+      if ((await requestCode(values.email)).mailDelayed) toast(t('mailDelayed'));
+      goTo('code', values.email);
+    },
   });
   return (
     <>

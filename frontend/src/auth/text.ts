@@ -25,6 +25,7 @@ export const { useText: useAuthText } = defineText('auth', {
   codeSent: 'Enter the six-digit code sent to {{email}}. It works for {{minutes}} minutes.',
   resend: 'Send a new code',
   resent: 'A code is on its way.',
+  mailDelayed: 'The club’s email is not working, so your code will be late. Use a password, or tell the club.',
   changeEmail: 'Use a different email',
   setupOverline: 'Welcome',
   setupHeadline: 'Set up your club.',
@@ -38,6 +39,9 @@ export const { useText: useAuthText } = defineText('auth', {
   linkCutShort: 'This setup link is cut short. Copy all of it from the server’s terminal.',
   goToSignIn: 'Go to sign-in',
   welcome: 'Welcome, {{name}}',
+  welcomeUnnamed: 'Welcome',
+  askName: 'What is your name?',
+  askNameHint: 'Until you add it, the club sees you as “{{name}}”.',
   permissionTitle: 'Never miss a session',
   permissionBody:
     'Notifications power your reminders. Allow them and we will remind you before each training session and match, and tell you when a time or venue changes.',

@@ -18,7 +18,6 @@ async function signInByCode(club, page, address) {
   await control(page, 'send-code').click();
   await control(page, 'field-code').fill(/\d{6}/.exec((await emailTo(club, address, /code/)).text)[0]);
   await control(page, 'sign-in').click();
-  await control(page, 'not-now').click();
 }
 
 async function addEvent(club, admin, squads, extra = {}) {
@@ -30,7 +29,7 @@ async function addEvent(club, admin, squads, extra = {}) {
 test('a parent of two goes from the invitation to checking the venue offline', async ({ club, cast, open }) => {
   const { admin, coach, u10, u14 } = cast;
   const email = 'jo@example.org';
-  const jo = (await admin.post('/users', { email, role: 'parent', displayName: 'Jo Reyes' })).body;
+  const jo = (await admin.post('/users', { email, role: 'parent' })).body;
   const partner = await club.addUser('parent', { displayName: 'Sam Reyes' });
   const ada = await club.addChild('Ada', u10, [jo, partner]);
   const leo = await club.addChild('Leo', u14, [jo, partner]);
@@ -39,6 +38,12 @@ test('a parent of two goes from the invitation to checking the venue offline', a
 
   const page = await open(null, localPath(linkIn(await emailTo(club, email, /invited/), '')));
   await signInByCode(club, page, email);
+  await expect(page.getByRole('heading', { name: 'Welcome', exact: true })).toBeVisible();
+  await control(page, 'rename').click();
+  await control(page, 'field-display-name').fill('Jo Reyes');
+  await control(page, 'field-display-name').press('Enter');
+  await expect(shown(page, 'Welcome, Jo Reyes')).toBeVisible();
+  await control(page, 'not-now').click();
   await expect(shown(page, 'No posts yet.')).toBeVisible();
 
   await test.step('answers for both without scrolling past long notes, and sees the co-guardian’s change', async () => {
@@ -129,6 +134,7 @@ test('an emailed reminder leads through the sign-in to its event, and is listed 
   await control(page, 'send-code').waitFor();
   await page.reload();
   await signInByCode(club, page, parent.email);
+  await control(page, 'not-now').click();
   await expect(control(page, `rsvp-going-${maya.id}`)).toBeVisible();
 
   await control(page, 'back').click();
@@ -149,4 +155,33 @@ test('an image that was never loaded says that it needs a connection, and comes 
   await page.unrouteAll();
   await page.context().setOffline(false);
   await expect(control(page, 'post-image').first()).toBeVisible();
+});
+
+test('with no signal, a thread that was never opened still takes a message', async ({ cast, open }) => {
+  await cast.parent.post('/conversations', { withUserId: cast.coach.id, childId: cast.maya.id });
+  const page = await open(cast.parent, '/messages');
+  await control(page, 'conversation').waitFor();
+  await page.context().setOffline(true);
+  await control(page, 'conversation').click();
+  await control(page, 'message-box').fill('Stuck in traffic');
+  await control(page, 'send').click();
+  await expect(control(page, 'unsent')).toContainText('Not sent');
+});
+
+test('a parent with no child linked is told why the schedule is empty', async ({ club, open }) => {
+  const page = await open(await club.addUser('parent'), '/schedule');
+  await expect(shown(page, 'No child is linked to you yet.')).toBeVisible();
+});
+
+test('a long unbroken name leaves Report and a venue on a narrow screen', async ({ club, cast, open }) => {
+  const long = 'W'.repeat(80);
+  const staff = await club.addUser('admin', { displayName: long });
+  const { id } = (await staff.post('/conversations', { withUserId: cast.parent.id })).body;
+  await send(await staff.socket(), id, 'Hello');
+  const times = { startAt: club.inHours(48), endAt: club.inHours(49) };
+  await staff.post('/sessions', { title: 'Camp', venueName: long, capacity: 1, ...times });
+  const page = await open(cast.parent, `/conversations/${id}`, { viewport: { width: 320, height: 640 } });
+  await expect(control(page, 'report')).toBeInViewport({ ratio: 1 });
+  await page.goto('/bookings');
+  await expect(shown(page, long)).toBeInViewport({ ratio: 1 });
 });

@@ -53,7 +53,7 @@ describe('within 48 hours', () => {
     await addEvent({ title: 'Cup', squadIds: [u14.id] });
     await mailAt(SOON_AFTER);
     const emails = await mailAt('2027-10-23T12:00:00Z');
-    expect(emails).toMatchObject([{ subject: `Changed: ${TRAINING}, The Dome and 1 more` }]);
+    expect(emails).toMatchObject([{ subject: `Changed: ${TRAINING}, The Dome (and 1 more)` }]);
     expect(emails[0].text).toMatch(/Was: Sun 24 Oct, 10:00, Pitch 1\n[^]*New: Leo · Cup/);
   });
 

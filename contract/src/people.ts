@@ -3,6 +3,9 @@ import type { ClubZone } from './time';
 export const ROLES = ['parent', 'coach', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
 
+// Not taken from the address, which coaches and co-guardians must not learn.
+export const UNNAMED: Record<Role, string> = { parent: 'New parent', coach: 'New coach', admin: 'New admin' };
+
 export const ACCOUNT_STATUSES = ['invited', 'active', 'suspended'] as const;
 export type AccountStatus = (typeof ACCOUNT_STATUSES)[number];
 

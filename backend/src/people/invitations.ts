@@ -1,5 +1,5 @@
 import type { Invitation } from '@academy/contract/directory';
-import type { Role, User } from '@academy/contract/people';
+import { UNNAMED, type User } from '@academy/contract/people';
 import { recordAct } from '../audit/record';
 import { readClub } from '../club/profile';
 import { plainName } from '../db/plainNames';
@@ -8,9 +8,6 @@ import { siteUrl } from '../platform/config';
 import { newId, stamp, type Context } from '../platform/context';
 import { Refusal } from '../platform/refusals';
 import { announceChange } from './announce';
-
-// Not taken from the address, which coaches and co-guardians must not learn.
-export const UNNAMED: Record<Role, string> = { parent: 'New parent', coach: 'New coach', admin: 'New admin' };
 
 export async function sendInvitation(tx: Context, userId: string): Promise<void> {
   const club = await readClub(tx);

@@ -79,7 +79,7 @@ export function writeLetter(paragraphs: Paragraph[], site: string, unsubscribeUr
   const { label, headline } = paragraphs[0]!;
   const footer = `We email you only what may not have reached your phone.\nTurn these emails off: ${unsubscribeUrl}`;
   return {
-    subject: `${label}: ${headline}${paragraphs.length > 1 ? ` and ${paragraphs.length - 1} more` : ''}`,
+    subject: `${label}: ${headline}${paragraphs.length > 1 ? ` (and ${paragraphs.length - 1} more)` : ''}`,
     text: `${[...blocks, footer].join('\n\n')}\n`,
     unsubscribeUrl,
   };

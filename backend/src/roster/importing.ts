@@ -1,6 +1,6 @@
 import { setImmediate as otherWork } from 'node:timers/promises';
 import { MAX_GUARDIANS } from '@academy/contract/directory';
-import { childName } from '@academy/contract/people';
+import { childName, UNNAMED } from '@academy/contract/people';
 import type { RosterChoices, RosterOutcome } from '@academy/contract/roster';
 import type { Insertable } from 'kysely';
 import { coachIdsOf } from '../access/recipients';
@@ -11,7 +11,6 @@ import type { Tables } from '../db/tables';
 import { newId, stamp, type Context } from '../platform/context';
 import { conflict, invalid } from '../platform/refusals';
 import { announceChange } from '../people/announce';
-import { UNNAMED } from '../people/invitations';
 import { linkActs } from '../people/links';
 import { liftSuspension } from '../people/suspension';
 import { squadKey, type Entry } from './entries';

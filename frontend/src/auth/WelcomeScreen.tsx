@@ -1,13 +1,16 @@
+import { UNNAMED } from '@academy/contract/people';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { refreshTopics } from '@/api/cache';
 import { Medallion } from '@/components/Badges';
 import { Button } from '@/components/Button';
+import { RowCard } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
 import { reportCrash } from '@/device/crashReports';
 import { notificationPermission } from '@/device/notificationPermission';
 import { ringSettings } from '@/device/ringSettings';
+import { RenameButton } from '@/people/Rename';
 import { useFirstRunRules } from '@/privacy/useFirstRunRules';
 import { ExactAlarmsStep } from '@/reminders/ExactAlarmsStep';
 import { finishFirstRun, useFirstRun } from '@/session/firstRun';
@@ -40,7 +43,9 @@ export function WelcomeScreen(): ReactElement {
     step();
   }
 
-  const heading = { overline: me.club.name, headline: t('welcome', { name: me.displayName }) };
+  const name = me.displayName;
+  const isUnnamed = Object.values(UNNAMED).includes(name);
+  const heading = { overline: me.club.name, headline: t(isUnnamed ? 'welcomeUnnamed' : 'welcome', { name }) };
   if (asksExactAlarms) {
     return (
       <Entrance key="exact-alarms" {...heading}>
@@ -50,6 +55,13 @@ export function WelcomeScreen(): ReactElement {
   }
   return (
     <Entrance {...heading}>
+      {isUnnamed && (
+        <RowCard
+          title={t('askName')}
+          detail={t('askNameHint', { name })}
+          trailing={<RenameButton userId="me" displayName="" />}
+        />
+      )}
       {rules.text}
       <Row gap="md">
         <Medallion icon="bell" tone="action" />

@@ -17,4 +17,4 @@ export function Words({ kind = 'body', color, style, ...rest }: WordsProps): Rea
 }
 
 // On the web a registered style is compiled once, and a plain object on every render.
-const styles = StyleSheet.create({ ...typeScale, shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({ ...typeScale, shrink: { flexShrink: 1, minWidth: 0, maxWidth: '100%' } });

@@ -1,7 +1,5 @@
-import type { Conversation } from '@academy/contract/messages';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRecord } from '@/api/usePaged';
 import { useLeaveGuard } from '@/components/forms/EditorPage';
 import { Notice } from '@/components/Notice';
 import { Page, pageColumn } from '@/components/Page';
@@ -16,12 +14,13 @@ import { MessageList } from './MessageList';
 import { useMessagesText } from './text';
 import { useThread } from './threadCache';
 import { forgetUnsent, useUnsent, type Unsent } from './unsent';
+import { useConversation } from './useConversation';
 import { useMarkThreadRead } from './useMarkThreadRead';
 
 function OpenConversation({ id }: { id: string }): ReactElement {
   const t = useMessagesText();
   const me = useMe();
-  const conversationQuery = useRecord<Conversation>('messages', `/conversations/${id}`);
+  const conversationQuery = useConversation(id);
   const threadQuery = useThread(id);
   const unsent = useUnsent().all.filter((message) => message.conversationId === id);
   const [draft, setDraft] = useState('');

@@ -50,7 +50,7 @@ export function RsvpCard({ event, child, rsvp }: RsvpCardProps): ReactElement {
         <Words kind="strong">{name}</Words>
       </Row>
       {scheduled && (
-        <Row role="radiogroup" aria-label={t('answerFor', { name })}>
+        <Row role="radiogroup" aria-label={t('answerFor', { name })} style={styles.options}>
           {RSVP_ANSWERS.map((answer) => {
             const { icon, tone } = ANSWER_LOOKS[answer];
             const chosen = answer === shown;
@@ -93,6 +93,7 @@ export function RsvpCard({ event, child, rsvp }: RsvpCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  options: { alignItems: 'stretch' },
   option: {
     flex: 1,
     flexDirection: 'row',

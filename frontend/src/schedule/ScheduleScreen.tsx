@@ -52,6 +52,7 @@ export function ScheduleScreen(): ReactElement {
       onChoose={setChosenId}
     />
   );
+  const familyHint = me.children.length > 0 ? 'emptyForFamilies' : 'emptyWithNoChild';
   const add = isStaff && (
     <Button testID="new-event" label={t('addEvent')} onPress={() => router.push('/events/edit')} />
   );
@@ -62,7 +63,7 @@ export function ScheduleScreen(): ReactElement {
         testID="agenda"
         query={{ ...agenda, data: events }}
         header={filter}
-        empty={{ icon: 'calendar', title: t('empty'), hint: t(isStaff ? 'emptyForStaff' : 'emptyForFamilies') }}
+        empty={{ icon: 'calendar', title: t('empty'), hint: t(isStaff ? 'emptyForStaff' : familyHint) }}
         renderItem={(event, previous) => (
           <Column gap="sm">
             {(!previous || time.day(previous.startAt) !== time.day(event.startAt)) && (

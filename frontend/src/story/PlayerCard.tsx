@@ -25,9 +25,9 @@ export function PlayerCard({ player }: { player: Player }): ReactElement {
           </Row>
         </Column>
       </Row>
-      <Row style={styles.figures}>
+      <Row wrap style={styles.figures}>
         {FEEDBACK_TYPES.map((type) => (
-          <Column key={type} gap="xs" grow accessible>
+          <Column key={type} gap="xs" accessible style={styles.tally}>
             <Words style={[styles.figure, styles.centred]}>{player.sharedCounts[type]}</Words>
             <Words kind="tag" style={styles.centred}>
               {t(`${type}Count`, { count: player.sharedCounts[type] })}
@@ -41,6 +41,8 @@ export function PlayerCard({ player }: { player: Player }): ReactElement {
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-start', borderTopWidth: 1, borderTopColor: palette.line, paddingTop: space.md },
+  // With large text they wrap whole, where equal thirds would split a word.
+  tally: { flexGrow: 1 },
   figure: { ...typeScale.title, color: palette.navy },
   centred: { textAlign: 'center' },
 });

@@ -69,7 +69,7 @@ export function PlayerNotes({ childId, above }: { childId: string; above?: React
       renderItem={(note) => <NoteCard note={note} unread={isUnread(note)} />}
       empty={{
         icon: 'file-text',
-        title: t(filter === 'all' ? 'neverShared' : 'noneOfType'),
+        title: t(newest ? 'noneOfType' : 'neverShared'),
         hint: t(player?.canWrite ? 'noneHintCoach' : 'noneHint'),
       }}
       header={
@@ -84,13 +84,15 @@ export function PlayerNotes({ childId, above }: { childId: string; above?: React
               <Words kind="heading" style={styles.notesHeading}>
                 {t('notes')}
               </Words>
-              <Chips
-                testID="feedback-filter"
-                label={t('filter')}
-                choices={filters}
-                value={filter}
-                onChoose={setFilter}
-              />
+              {newest && (
+                <Chips
+                  testID="feedback-filter"
+                  label={t('filter')}
+                  choices={filters}
+                  value={filter}
+                  onChoose={setFilter}
+                />
+              )}
             </Column>
           )}
         </>

@@ -35,10 +35,12 @@ const CURRENT_GIST = sql`coalesce((
  * states and follows no edits, so a change of squad, link or booking is caught like any other.
  */
 export async function findWrongReminders(ctx: Context, since: Instant): Promise<WrongReminder[]> {
+  // The cross joins make SQLite start from the few that are about to ring, and not from every active user.
   const { rows } = await sql<WrongReminder>`
     select s."userId", users."reminderLeadMin", h."eventId", h."childId", min(h."fireAt") as "fireAt"
-    from "heldReminders" h join "signIns" s on s.id = h."signInId" join users on users.id = s."userId"
-    where h."fireAt" > ${since} and h."fireAt" <= ${stamp(ctx, WARNING_MS)} and ${TAKES_EMAIL}
+    from "heldReminders" h cross join "signIns" s cross join users
+    where s.id = h."signInId" and users.id = s."userId"
+      and h."fireAt" > ${since} and h."fireAt" <= ${stamp(ctx, WARNING_MS)} and ${TAKES_EMAIL}
       and (h.told is null or h.told <> ${CURRENT_GIST})
       and not exists (select 1 from notices n where n."userId" = s."userId" and n."subjectId" = h."eventId"
         and n."childId" = h."childId" and n.kind = 'correction')

@@ -36,6 +36,7 @@ const CASES = [
   ['people/move', ADMIN, /Foxes/],
   ['people/reach', ADMIN, /\d+ of \d+|\d%/],
   ['people/rules', ADMIN, /welfare@demo\.example/],
+  ['people/tools', ADMIN, 'Audit log'],
   ['people/squad', ADMIN, /Dan Mercer/, '?id=:squad'],
   ['phrases', STAFF, 'Used both feet to pass'],
   ['players/:child', EVERYONE, /Maya/],

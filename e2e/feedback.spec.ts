@@ -150,14 +150,20 @@ test('a coach chooses another stage for a child, and the prompts and phrases fol
   await expect(control(page, 'strength-phrases')).toContainText('Had a go at scoring');
 });
 
-test('an admin sees coverage by squad, and then who has waited longest', async ({ cast, open }) => {
+test('an admin sees coverage by squad, youngest first, and then who has waited longest', async ({
+  club,
+  cast,
+  open,
+}) => {
+  await club.addSquad('U8');
   await cast.coach.post('/feedback', { childId: cast.maya.id, ...NOTE });
   const page = await open(cast.admin, '/player');
   await expect(control(page, `coverage-${cast.u10.id}`)).toContainText(/1 of 2 had a note.*1 with no note yet.*0 of 1/);
+  await expect(page.getByTestId(/^coverage-/)).toContainText(['U8', 'U10', 'U14']);
   await control(page, `coverage-${cast.u10.id}`).click();
   await expect(control(page, 'squad-players').getByRole('button')).toHaveText([
     /Zoë O.No feedback yet/,
-    /Maya O.Last note todayNot read yet/,
+    /Maya O.Not read yetLast note today/,
   ]);
 });
 
@@ -176,4 +182,25 @@ test('a correction undoes a target marked Achieved by mistake, and warns as shar
   await expect(shown(page, '“lazy” may compare or label Maya')).toBeVisible();
   await control(page, 'confirm-yes').click();
   await expect.poll(openTargets).toMatchObject([{ text: 'Throw-ins' }]);
+});
+
+test('a linked event names a note that has no title of its own, which can then be saved', async ({
+  club,
+  cast,
+  open,
+}) => {
+  const times = { startAt: club.inHours(1), endAt: club.inHours(2) };
+  const match = { ...times, kind: 'match', title: 'Cup tie', venueName: 'Mill Lane', squadIds: [cast.u10.id] };
+  const { id } = (await cast.coach.post('/events', match)).body;
+  const page = await open(cast.coach, `/feedback/edit?childId=${cast.maya.id}`);
+  await control(page, 'field-title').fill('My own');
+  await control(page, `field-event-id-${id}`).click();
+  await expect(control(page, 'field-title')).toHaveValue('My own');
+  await control(page, 'field-event-id-null').click();
+  await control(page, 'field-title').fill('');
+  await control(page, 'field-body').fill('You kept going.');
+  await expect(control(page, 'draft-status')).toContainText('On this device until it has a title');
+  await control(page, `field-event-id-${id}`).click();
+  await expect(control(page, 'field-title')).toHaveValue('Cup tie');
+  await expect(control(page, 'draft-status')).toContainText('Draft saved');
 });

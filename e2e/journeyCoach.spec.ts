@@ -17,7 +17,7 @@ async function typeWithNoSignal(page, child, body) {
   await page.unroute('**/api/feedback/drafts');
 }
 
-test('a coach adds a match, moves it, messages the two who do not know, and posts a photo', async ({
+test('a coach adds a match, moves it, messages the two who do not know, cancels it and posts a photo', async ({
   club,
   cast,
   open,
@@ -49,6 +49,9 @@ test('a coach adds a match, moves it, messages the two who do not know, and post
 
   await parent.put('/rsvps', { eventId: match.id, childId: cast.maya.id, answer: 'going' });
   await expect(control(page, 'event-reach')).toContainText('1 of 3 families');
+  await club.addChild('Zed', u10, []);
+  await page.reload();
+  await expect(control(page, 'family-behind').first()).toContainText(/Zed O.*Tell them in person/);
   for (const guardian of [quiet, squadParent]) {
     await page.getByRole('button', { name: `Message ${guardian.displayName}` }).click();
     await page.getByRole('textbox').filter({ visible: true }).fill('The match has moved');
@@ -56,6 +59,10 @@ test('a coach adds a match, moves it, messages the two who do not know, and post
     await expect.poll(async () => (await guardian.get('/conversations')).body.items[0]?.preview).toContain('moved');
     await control(page, 'back').click();
   }
+
+  await control(page, 'cancel-event').click();
+  await control(page, 'confirm-yes').click();
+  await expect(control(page, 'event-cancelled')).toBeVisible();
 
   await page.goto('/posts/edit');
   await control(page, 'field-title').fill('New goals');
@@ -144,4 +151,23 @@ test('typing is dropped for a child who leaves the squad, and for the rest when 
   await club.ctx.db.deleteFrom('squadCoaches').where('userId', '=', coach.id).execute();
   await page.reload();
   await expect.poll(typedAbout).toEqual([]);
+});
+
+test('bringing an event forward leaves answers open, and a year typed digit by digit loses no time', async ({
+  club,
+  cast,
+  open,
+}) => {
+  const times = { startAt: club.inHours(24 * 10), endAt: club.inHours(24 * 10 + 2), rsvpDeadline: club.inHours(24) };
+  const event = { ...times, ...PLACE, kind: 'match', title: 'Cup tie', squadIds: [cast.u10.id] };
+  const { body: before } = await cast.coach.post('/events', event);
+  const page = await open(cast.coach, `/events/edit?id=${before.id}`);
+  const soon = `${club.inHours(24 * 4).slice(0, 10)}T10:00`;
+  for (const year of ['0002', '0020', '0202', soon.slice(0, 4)])
+    await control(page, 'field-start-at').fill(year + soon.slice(4));
+  await expect(control(page, 'field-end-at')).toHaveValue(soon.replace('T10', 'T12'));
+  await control(page, 'save').click();
+  await expect
+    .poll(async () => (await cast.coach.get(`/events/${before.id}`)).body)
+    .toMatchObject({ revision: 2, rsvpDeadline: before.rsvpDeadline });
 });

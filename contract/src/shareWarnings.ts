@@ -32,7 +32,7 @@ const OTHERS =
 const COMPARES_OR_LABELS = anyOf(
   `(?:(?<!rather )than|unlike|compared (?:to|with)|as (?!well|soon)\\w+ as) ${OTHERS}`,
   '(?<!their )(?:best|worst|weakest|strongest|fastest|slowest|quickest|top|star) (?:player|defender|midfielder|striker|(?:goal)?keeper|(?:in|on|of) (?:the|our) (?:team|squad|group))',
-  'lazy|useless|hopeless|stupid|(?<!(?:feel|feels|feeling|felt) (?:a bit )?)clumsy|selfish|naughty|pathetic|talented|genius|prodigy|superstar|troublemaker|cry-?baby',
+  'lazy|useless|hopeless|stupid|(?<!(?:feel|feels|feeling|felt) (?:a bit )?)clumsy|(?<!(?:be|been) (?:a (?:bit|little) )?more )selfish|naughty|pathetic|talented|genius|prodigy|superstar|troublemaker|cry-?baby',
   'gifted(?! (?:the|them|us|a|an|it|away|possession)\\b)|ball[- ]hog|show-off|weak(?:est)? link|liability|wimp|coward',
   `(?:ahead of|behind|keep up with|catch up with|be (?:more )?like) (?:the rest(?! of the (?:defence|line|back))|the others|your (?:peers|brother|sister))`,
   'the next (?:messi|ronaldo|kane|haaland|mbapp[eé]|bellingham)|the only one who',

@@ -7,14 +7,15 @@ import { readNoteIds } from '../story/reads';
 import { lastSharedNotes, noteIdsOf } from './lastNotes';
 
 export async function listCoverage(ctx: Context, { cursor, limit }: PageQuery): Promise<Paged<SquadCoverage>> {
-  const squads = await ctx.db
+  const rows = await ctx.db
     .selectFrom('squads')
-    .select(['id', 'name'])
-    .where(pastCursor(cursor, 'asc', { name: 'text', id: 'text' }))
-    .orderBy('name')
+    .select(['id', 'name', 'plainName'])
+    .where(pastCursor(cursor, 'asc', { plainName: 'text', id: 'text' }))
+    .orderBy('plainName')
     .orderBy('id')
     .limit(limit + 1)
     .execute();
+  const { items: squads, nextCursor } = toPage(rows, limit, ({ plainName, id }) => [plainName, id]);
   const lastNotes = await lastSharedNotes(
     ctx,
     squads.map(({ id }) => id),
@@ -22,15 +23,16 @@ export async function listCoverage(ctx: Context, { cursor, limit }: PageQuery): 
   const read = await readNoteIds(ctx, noteIdsOf(lastNotes));
   const bySquad = groupBy(lastNotes, ({ squadId }) => squadId);
   const coveredFrom = stamp(ctx, -COVERED_WEEKS * 7 * DAY_MS);
-  const rows = squads.map((squad) => {
+  const items = squads.map((squad) => {
     const players = bySquad.get(squad.id) ?? [];
     return {
-      ...squad,
+      id: squad.id,
+      name: squad.name,
       players: players.length,
       covered: players.filter(({ sharedAt }) => sharedAt !== null && sharedAt >= coveredFrom).length,
       neverWritten: players.filter(({ noteId }) => noteId === null).length,
       lastNoteRead: noteIdsOf(players).filter((id) => read.has(id)).length,
     };
   });
-  return toPage(rows, limit, ({ name, id }) => [name, id]);
+  return { items, nextCursor };
 }

@@ -50,7 +50,7 @@ export const { useText: useBookingsText } = defineText('bookings', {
   end: 'End',
   venueName: 'Venue name',
   capacity: 'Capacity',
-  capacityHint: 'From 1 to {{max}}. Extra places go to the waitlist in order.',
+  capacityHint: 'From 1 to {{max}}. Once it is full, bookings join a waitlist.',
   squads: 'Squads',
   squadsHint: 'Choose none to offer it to every squad.',
   status: 'Booking',

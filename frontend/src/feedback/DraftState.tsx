@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/Stack';
 import { palette } from '@/components/theme';
 import { useAction } from '@/components/useAction';
 import { Words } from '@/components/Words';
+import { useClubTime } from '@/session/useClubTime';
 import { useCommonText } from '@/text/common';
 import type { Draft } from './drafts';
 import { discardDraft } from './draftSync';
@@ -23,9 +24,10 @@ export function DraftStatus({ draft: { kept, saved } }: { draft: Draft }): React
   const t = useEditorText();
   const offline = useIsOffline();
   if (!kept && saved?.visibility !== 'draft') return null;
+  const waiting = offline ? 'onDeviceOffline' : 'onDevice';
   const onDevice = kept?.refusal
     ? t('onDeviceRefused', { reason: kept.refusal })
-    : t(offline ? 'onDeviceOffline' : 'onDevice');
+    : t(kept?.values.title.trim() ? waiting : 'onDeviceUntitled');
   const color = kept ? palette.caution : palette.good;
   return (
     <Row testID="draft-status" gap="xs">
@@ -73,10 +75,11 @@ export function RivalChoice({
   targets: NamedTarget[];
 }): ReactElement {
   const t = useEditorText();
+  const time = useClubTime();
   const held = rival.visibility === 'shared' ? 'correction' : undefined;
   return (
     <Column testID="rival-choice">
-      <Notice tone="caution" icon="git-branch" message={t('rival')} />
+      <Notice tone="caution" icon="copy" message={t('rival')} />
       <Card>
         <Words kind="heading">{t('mine')}</Words>
         <NoteSummary content={draft.values} targets={targets} />
@@ -88,7 +91,12 @@ export function RivalChoice({
         />
       </Card>
       <Card>
-        <Words kind="heading">{t('theirs')}</Words>
+        <Column gap="xs">
+          <Words kind="heading">{t('theirs')}</Words>
+          <Words kind="small">
+            {t('theirsSaved', { time: time.recent(Date.parse(rival.editedAt ?? rival.datedAt)) })}
+          </Words>
+        </Column>
         <NoteSummary content={rival} targets={targets} />
         <Button
           testID="keep-theirs"

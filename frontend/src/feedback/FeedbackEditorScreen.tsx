@@ -25,7 +25,7 @@ function NotEditable({
   const feedbackText = useFeedbackText();
   return (
     <Page title={feedbackText('feedback')}>
-      {refusal ? <Blank icon="lock" title={t(refusal)} /> : <NotLoaded query={query} />}
+      {refusal ? <Blank icon="lock" title={t(refusal)} hint={t('cannotHint')} /> : <NotLoaded query={query} />}
     </Page>
   );
 }

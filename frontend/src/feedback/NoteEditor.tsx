@@ -80,6 +80,7 @@ export function NoteEditor({ sheet, player, draftKey, opened }: NoteEditorProps)
     if (isComplete(draft.values)) act();
   }
 
+  const unshared = saved ? 'draftNote' : 'newNote';
   const [firstFault] = Object.values(faults);
   const footer = (
     <Column gap="sm">
@@ -109,7 +110,7 @@ export function NoteEditor({ sheet, player, draftKey, opened }: NoteEditorProps)
   );
 
   return (
-    <Page overline={name} title={feedbackText('feedback')} footer={!draft.rival && footer}>
+    <Page overline={t(shared ? 'correction' : unshared)} title={name} footer={!draft.rival && footer}>
       {draft.rival ? (
         <RivalChoice draft={draft} rival={draft.rival} targets={targets} />
       ) : (

@@ -16,6 +16,7 @@ import type { Draft } from './drafts';
 import { useEditorText } from './editorText';
 import { useStageText } from './stageText';
 import { useFeedbackText } from './text';
+import { useWebRows } from './useWebRows';
 
 interface FieldProps {
   draft: Draft;
@@ -47,6 +48,7 @@ export function TitleField({ draft, error }: FieldProps): ReactElement {
       <TextBox
         testID="field-title"
         label={t('title')}
+        placeholder={t('titlePlaceholder')}
         value={draft.values.title}
         onChangeText={(title) => draft.change({ title })}
       />
@@ -69,6 +71,15 @@ export function EventField({ draft, events }: FieldProps & { events: RecentEvent
     value: id,
     label: feedbackText('eventLine', { title, date: time.show(startAt, 'day') }),
   }));
+
+  /** The event names the note, unless the coach has. */
+  function link(eventId: string | null): void {
+    const titleOf = (id: string | null): string => linkable.find((event) => event.id === id)?.title ?? '';
+    const isUnnamed =
+      !!eventId && saved?.visibility !== 'shared' && ['', titleOf(values.eventId)].includes(values.title);
+    draft.change({ eventId, ...(isUnnamed && { title: titleOf(eventId) }) });
+  }
+
   return (
     <Labelled label={t('linkedEvent')}>
       <Chips
@@ -76,7 +87,7 @@ export function EventField({ draft, events }: FieldProps & { events: RecentEvent
         label={t('linkedEvent')}
         choices={[{ value: null, label: t('noEvent') }, ...choices]}
         value={values.eventId}
-        onChoose={(eventId) => draft.change({ eventId })}
+        onChoose={link}
       />
       {offered.length < linkable.length && (
         <Button
@@ -96,6 +107,7 @@ export function BodyField({ draft, error, name }: FieldProps & { name: string })
   const t = useEditorText();
   const stageText = useStageText();
   const { stage, values } = draft;
+  const rows = useWebRows(values.body);
   return (
     <Column gap="sm">
       <Labelled
@@ -108,6 +120,7 @@ export function BodyField({ draft, error, name }: FieldProps & { name: string })
           testID="field-body"
           label={t('body')}
           placeholder={stageText(`${stage}_voice`)}
+          numberOfLines={rows}
           value={values.body}
           onChangeText={(body) => draft.change({ body })}
         />

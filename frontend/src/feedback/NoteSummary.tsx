@@ -7,12 +7,15 @@ import { palette } from '@/components/theme';
 import { Words } from '@/components/Words';
 import { useEditorText } from './editorText';
 import { tidied, type NamedTarget } from './noteContent';
+import { useFeedbackText } from './text';
 
 function Line({ icon, color, text }: { icon: Glyph; color: string; text: string }): ReactElement {
   return (
     <Row style={styles.line}>
       <Icon name={icon} color={color} />
-      <Words kind="label">{text}</Words>
+      <Words kind="label" style={styles.text}>
+        {text}
+      </Words>
     </Row>
   );
 }
@@ -20,10 +23,11 @@ function Line({ icon, color, text }: { icon: Glyph; color: string; text: string 
 /** Every word of a note in little room, for checking it over. */
 export function NoteSummary({ content, targets }: { content: FeedbackContent; targets: NamedTarget[] }): ReactElement {
   const t = useEditorText();
-  const { title, body, strengths, focusAreas, targetReviews } = tidied(content);
+  const feedbackText = useFeedbackText();
+  const { type, title, body, strengths, focusAreas, targetReviews } = tidied(content);
   return (
     <Column gap="sm">
-      <Words kind="small">{title}</Words>
+      <Words kind="small">{feedbackText('typeAndTitle', { type: feedbackText(`${type}Name`), title })}</Words>
       {!!body && <Words>{body}</Words>}
       {strengths.map((text, index) => (
         <Line key={index} icon="check-circle" color={palette.good} text={text} />
@@ -41,4 +45,4 @@ export function NoteSummary({ content, targets }: { content: FeedbackContent; ta
   );
 }
 
-const styles = StyleSheet.create({ line: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ line: { alignItems: 'flex-start' }, text: { flex: 1 } });

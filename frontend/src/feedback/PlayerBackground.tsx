@@ -3,12 +3,14 @@ import { TARGET_OUTCOMES, type TargetOutcome } from '@academy/contract/targets';
 import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { Chips } from '@/components/Chips';
-import { Column } from '@/components/Stack';
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
 import { useClubTime } from '@/session/useClubTime';
 import type { Draft } from './drafts';
 import { useEditorText } from './editorText';
 import type { NamedTarget } from './noteContent';
+import { NoteSummary } from './NoteSummary';
 
 /** What was last said to the child, and by them. Long words are cut short until tapped. */
 export function LastWords({ player: { lastNote, latestAnswer, firstName } }: { player: CoachedPlayer }): ReactElement {
@@ -21,10 +23,19 @@ export function LastWords({ player: { lastNote, latestAnswer, firstName } }: { p
     <Card testID="last-words" aria-expanded={isWhole} onPress={() => setIsWhole(!isWhole)}>
       {lastNote && (
         <Column gap="xs">
-          <Words kind="overline">{t('lastNote', { date: time.show(lastNote.datedAt, 'day') })}</Words>
-          <Words kind="small" numberOfLines={numberOfLines}>
-            {lastNote.body}
-          </Words>
+          <Row>
+            <Column grow>
+              <Words kind="overline">{t('lastNote', { date: time.show(lastNote.datedAt, 'day') })}</Words>
+            </Column>
+            <Icon name={isWhole ? 'chevron-up' : 'chevron-down'} size={16} />
+          </Row>
+          {isWhole ? (
+            <NoteSummary content={lastNote} targets={[]} />
+          ) : (
+            <Words kind="small" numberOfLines={numberOfLines}>
+              {lastNote.body}
+            </Words>
+          )}
         </Column>
       )}
       {latestAnswer && (

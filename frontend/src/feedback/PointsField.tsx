@@ -1,13 +1,12 @@
 import { MAX_POINTS } from '@academy/contract/feedback';
 import { phraseWithin, plainWords, type PointKind } from '@academy/contract/phrases';
 import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { fieldTestId, Labelled } from '@/components/forms/Labelled';
 import { TextBox } from '@/components/forms/TextField';
 import { Column, Row } from '@/components/Stack';
 import { TOUCH_SIZE } from '@/components/theme';
-import { useIsWide } from '@/components/useIsWide';
 import { Words } from '@/components/Words';
 import { PhraseDialog } from '@/phrases/PhraseDialog';
 import { PhrasePicker } from '@/phrases/PhrasePicker';
@@ -17,6 +16,7 @@ import type { Draft } from './drafts';
 import { useEditorText } from './editorText';
 import { useStageText } from './stageText';
 import { useFeedbackText } from './text';
+import { useWebRows } from './useWebRows';
 
 interface PointsProps {
   draft: Draft;
@@ -29,9 +29,6 @@ interface PointBoxProps extends PointsProps {
   onChange: (text: string | null) => void;
 }
 
-/** A browser's text box does not grow with its words, so its height is worked out from their number. */
-const LETTERS_PER_LINE = 32;
-
 function PointBox({ draft, kind, index, onChange }: PointBoxProps): ReactElement {
   const t = useEditorText();
   const phraseText = usePhraseText();
@@ -43,7 +40,7 @@ function PointBox({ draft, kind, index, onChange }: PointBoxProps): ReactElement
   const suited = bank.filter(({ stage }) => stage === draft.stage);
   const guide = phraseWithin([...(draft.saved?.pointGuides ?? []), ...suited, ...bank], kind, text);
   const isNew = !!text.trim() && !suited.some((phrase) => plainWords(phrase.text) === plainWords(text));
-  const rows = useIsWide() ? 1 : Math.ceil(text.length / LETTERS_PER_LINE) || 1;
+  const rows = useWebRows(text);
   return (
     <Column gap="xs">
       <Row gap="xs">
@@ -55,7 +52,7 @@ function PointBox({ draft, kind, index, onChange }: PointBoxProps): ReactElement
           testID={testID}
           value={text}
           onChangeText={(typed) => onChange(typed.replace(/\n/g, ' '))}
-          numberOfLines={Platform.OS === 'web' ? rows : undefined}
+          numberOfLines={rows}
           style={styles.box}
         />
         {(!!text || index > 0) && (

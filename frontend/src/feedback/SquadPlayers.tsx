@@ -5,10 +5,12 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Medallion, Pill } from '@/components/Badges';
-import { RowCard } from '@/components/Card';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { PagedList } from '@/components/PagedList';
-import { Column } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { shownData } from '@/components/states';
+import { space } from '@/components/theme';
 import { Words } from '@/components/Words';
 import { useNow } from '@/reminders/useNow';
 import { RoundStarter } from '@/round/RoundStarter';
@@ -26,21 +28,22 @@ function PlayerRow({ player, drafts, now }: { player: CoachedPlayer; drafts: num
   const days = lastSharedAt ? (Date.parse(time.day(now)) - Date.parse(time.day(lastSharedAt))) / DAY_MS : Infinity;
   const since = days > 0 ? t('daysAgo', { count: days }) : t('today');
   return (
-    <RowCard
-      testID={`player-${player.id}`}
-      leading={<Medallion name={childName(player)} tone={days > COVERED_WEEKS * 7 ? 'caution' : 'action'} />}
-      title={usePlayerName(player)}
-      detail={lastSharedAt ? since : t('never')}
-      trailing={
-        <Column gap="xs" style={styles.pills}>
+    <Card testID={`player-${player.id}`} style={styles.player} onPress={() => router.push(`/players/${player.id}`)}>
+      <Medallion name={childName(player)} tone={days > COVERED_WEEKS * 7 ? 'caution' : 'action'} />
+      <Column gap="xs" grow>
+        <Row wrap style={styles.heading}>
+          <Words kind="strong" style={styles.name}>
+            {usePlayerName(player)}
+          </Words>
           {drafts > 0 && <Pill tone="caution" label={t('drafts', { count: drafts })} />}
           {!!lastSharedAt && (
             <Pill tone={lastNoteRead ? 'good' : 'neutral'} label={t(lastNoteRead ? 'read' : 'unread')} />
           )}
-        </Column>
-      }
-      onPress={() => router.push(`/players/${player.id}`)}
-    />
+        </Row>
+        <Words kind="small">{lastSharedAt ? since : t('never')}</Words>
+      </Column>
+      <Icon name="chevron-right" />
+    </Card>
   );
 }
 
@@ -69,4 +72,8 @@ export function SquadPlayers({ squadId, above }: { squadId: string; above?: Reac
   );
 }
 
-const styles = StyleSheet.create({ pills: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  player: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
+  heading: { gap: space.xs },
+  name: { flexGrow: 1, flexShrink: 1 },
+});

@@ -4,14 +4,44 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { api } from '@/api/client';
 import { Tap, Button } from '@/components/Button';
-import { Chips } from '@/components/Chips';
 import { Dialog } from '@/components/dialogs';
-import { palette, space } from '@/components/theme';
+import { Icon } from '@/components/Icon';
+import { Column } from '@/components/Stack';
+import { corner, palette, space } from '@/components/theme';
 import { useAction } from '@/components/useAction';
 import { Words } from '@/components/Words';
 import { useCommonText } from '@/text/common';
 import { useEditorText } from './editorText';
+import { SettingLine } from './SettingLine';
 import { useStageText } from './stageText';
+
+interface StageOptionProps {
+  stage: AgeStage;
+  player: CoachedPlayer;
+  onPick: () => void;
+}
+
+function StageOption({ stage, player, onPick }: StageOptionProps): ReactElement {
+  const t = useEditorText();
+  const stageText = useStageText();
+  const isChosen = stage === player.stage;
+  const name = stageText(`${stage}_name`);
+  return (
+    <Tap
+      role="radio"
+      aria-checked={isChosen}
+      testID={`stage-${stage}`}
+      style={[styles.option, isChosen && styles.chosen]}
+      onPress={onPick}
+    >
+      <Icon name={isChosen ? 'check-circle' : 'circle'} color={isChosen ? palette.navy : palette.quiet} />
+      <Column gap="xs" grow>
+        <Words kind="strong">{stage === player.usualStage ? t('usualStage', { stage: name }) : name}</Words>
+        <Words kind="small">{stageText(`${stage}_voice`)}</Words>
+      </Column>
+    </Tap>
+  );
+}
 
 export function StageChoice({ player }: { player: CoachedPlayer }): ReactElement {
   const t = useEditorText();
@@ -20,28 +50,28 @@ export function StageChoice({ player }: { player: CoachedPlayer }): ReactElement
   const [isOpen, setIsOpen] = useState(false);
   const choose = useAction(['feedback'], (stage: AgeStage) => api.put(`/players/${player.id}/stage`, { stage }));
   const title = t('stageTitle', { name: player.firstName });
-  const choices = AGE_STAGES.map((value) => {
-    const stage = stageText(`${value}_name`);
-    return { value, label: value === player.usualStage ? t('usualStage', { stage }) : stage };
-  });
 
   function pick(stage: AgeStage): void {
     setIsOpen(false);
-    choose.mutate(stage);
+    if (stage !== player.stage) choose.mutate(stage);
   }
 
   return (
     <>
-      <Tap testID="change-stage" style={styles.line} disabled={choose.isPending} onPress={() => setIsOpen(true)}>
-        <Words kind="small">{t('writtenFor', { stage: stageText(`${player.stage}_name`) })}</Words>
-        <Words kind="label" color={palette.action}>
-          {t('changeStage')}
-        </Words>
-      </Tap>
+      <SettingLine
+        testID="change-stage"
+        text={t('writtenFor', { stage: stageText(`${player.stage}_name`) })}
+        disabled={choose.isPending}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <Dialog title={title} onClose={() => setIsOpen(false)}>
-          <Words>{t('stageBody')}</Words>
-          <Chips testID="stage" label={title} choices={choices} value={player.stage} onChoose={pick} />
+          <Words kind="small">{t('stageBody')}</Words>
+          <Column gap="sm" role="radiogroup" aria-label={title}>
+            {AGE_STAGES.map((stage) => (
+              <StageOption key={stage} stage={stage} player={player} onPick={() => pick(stage)} />
+            ))}
+          </Column>
           <Button testID="cancel-stage" look="secondary" label={common('cancel')} onPress={() => setIsOpen(false)} />
         </Dialog>
       )}
@@ -50,5 +80,14 @@ export function StageChoice({ player }: { player: CoachedPlayer }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: corner.control,
+    borderWidth: 1,
+    borderColor: palette.line,
+  },
+  chosen: { borderColor: palette.navy, backgroundColor: palette.navyTint },
 });

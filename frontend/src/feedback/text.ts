@@ -10,6 +10,7 @@ export const { useText: useFeedbackText } = defineText('feedback', {
   resume: 'Continue your unsaved note',
 
   feedback: 'Feedback',
+  typeAndTitle: '{{type}} · {{title}}',
   eventLine: '{{title}} · {{date}}',
   strengths: 'Strengths',
   focusAreas: 'Focus areas',

@@ -29,8 +29,9 @@ export function useSharing(
       const warnings = warningsFor(note).map((warning) => `• ${warning}`);
       const agreed = await askFirst({
         title: t('shareTitle', { name: note.firstName }),
-        message: [...warnings, ...(warnings.length > 0 ? [editorText('adviceOnly')] : []), t('shareBody')].join('\n\n'),
-        confirmLabel: t('share'),
+        message: [...warnings, t('shareBody')].join('\n\n'),
+        confirmLabel: warnings.length > 0 ? editorText('shareAnyway') : t('share'),
+        cancelLabel: editorText('notYet'),
         destructive: false,
       });
       if (agreed) share.mutate(note);

@@ -12,6 +12,7 @@ import { Notice } from '@/components/Notice';
 import { toast } from '@/components/toast';
 import { useAction } from '@/components/useAction';
 import { Words } from '@/components/Words';
+import { useStageText } from '@/feedback/stageText';
 import { useCommonText } from '@/text/common';
 import { usePhraseText } from './text';
 
@@ -21,6 +22,7 @@ export type PhraseStart = Pick<PhraseInput, 'stage' | 'kind'> & Partial<PhraseIn
 export function PhraseDialog({ start, onClose }: { start: PhraseStart; onClose: () => void }): ReactElement {
   const t = usePhraseText();
   const common = useCommonText();
+  const stageText = useStageText();
   const [asking, setAsking] = useState<'remove' | 'discard' | null>(null);
   const { id, ...initial } = start;
   const editor = useEditor({
@@ -54,7 +56,7 @@ export function PhraseDialog({ start, onClose }: { start: PhraseStart; onClose: 
     );
   }
   return (
-    <Dialog title={t(id ? 'editTitle' : 'newTitle')} onClose={leave}>
+    <Dialog title={t(`${start.kind}Title`, { stage: stageText(`${start.stage}_name`) })} onClose={leave}>
       <TextField control={control} name="text" label={t('text')} hint={t('textHint')} />
       {start.kind === 'focusAreas' && <TextField control={control} name="tryAtHome" label={t('idea')} multiline />}
       <ChoiceField

@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingTop: space.md,
   },
-  phrase: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  phrase: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.xs },
 });

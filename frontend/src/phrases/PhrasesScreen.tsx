@@ -50,7 +50,7 @@ export function PhrasesScreen(): ReactElement {
       <Loaded query={bank}>
         {() =>
           groups.length === 0 ? (
-            <Blank icon="message-square" title={t('none')} />
+            <Blank icon="message-square" title={t('none')} hint={t('noneHint')} />
           ) : (
             groups.map(({ name, phrases }) => (
               <Column key={name} gap="sm">

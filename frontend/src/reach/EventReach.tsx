@@ -17,6 +17,10 @@ import { useReachText } from './text';
 
 const SHOWN_AT_FIRST = 4;
 
+type Family = Reach['behind'][number];
+
+const isReachable = ({ guardians }: Family): boolean => guardians.some(({ reachable }) => reachable);
+
 function Person({ name, detail, children }: { name: string; detail: string; children?: ReactNode }): ReactElement {
   return (
     <Row gap="md">
@@ -30,7 +34,8 @@ function Person({ name, detail, children }: { name: string; detail: string; chil
   );
 }
 
-function FamilyBehind({ family: { children, guardians } }: { family: Reach['behind'][number] }): ReactElement {
+function FamilyBehind({ family }: { family: Family }): ReactElement {
+  const { children, guardians } = family;
   const t = useReachText();
   const me = useMe();
   const names = children.map((child) => child.name).join(', ');
@@ -49,9 +54,7 @@ function FamilyBehind({ family: { children, guardians } }: { family: Reach['behi
           )}
         </Person>
       ))}
-      {!guardians.some((guardian) => guardian.reachable) && (
-        <Notice tone="caution" icon="alert-triangle" message={t('outOfReach')} />
-      )}
+      {!isReachable(family) && <Notice tone="caution" icon="alert-triangle" message={t('outOfReach')} />}
     </Column>
   );
 }
@@ -75,7 +78,9 @@ export function EventReach({ eventId }: { eventId: string }): ReactElement | nul
 
   const { familyCount, behind } = reach;
   const informed = familyCount - behind.length;
-  const shown = showsAll ? behind : behind.slice(0, SHOWN_AT_FIRST);
+  // Those who must be told in person come first, where "Show all" cannot hide them.
+  const ordered = [...behind].sort((first, second) => Number(isReachable(first)) - Number(isReachable(second)));
+  const shown = showsAll ? ordered : ordered.slice(0, SHOWN_AT_FIRST);
   return (
     <>
       {heading}

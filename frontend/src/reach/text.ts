@@ -4,9 +4,10 @@ export const { useText: useReachText } = defineText('reach', {
   eventHeading: 'Who knows',
   haveDetails_one: '{{informed}} of {{count}} family has the latest details',
   haveDetails_other: '{{informed}} of {{count}} families have the latest details',
-  haveDetailsHint: 'Their phone has synced, they were emailed, or they have answered since the last change.',
+  haveDetailsHint:
+    'A family counts once the details have reached their phone or email, or they have answered since the last change.',
   guardianOf: 'Guardian of {{children}}',
-  notYet: 'Not yet',
+  notYet: 'May not know yet',
   showAll: 'Show all {{count}}',
   messageTo: 'Message {{name}}',
   outOfReach: 'No phone or email reaches them. Tell them in person.',

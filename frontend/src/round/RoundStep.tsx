@@ -7,7 +7,6 @@ import { Button, IconButton } from '@/components/Button';
 import { Page, pageColumn } from '@/components/Page';
 import { Column, Row } from '@/components/Stack';
 import { Blank } from '@/components/states';
-import { Words } from '@/components/Words';
 import { FormScroller } from '@/device/FormScroller';
 import { useIsKeyboardOpen } from '@/device/keyboard';
 import { DiscardButton, DraftStatus, RivalChoice } from '@/feedback/DraftState';
@@ -15,6 +14,7 @@ import { faultsOf } from '@/feedback/noteContent';
 import { BodyField, TitleField, TypeField } from '@/feedback/NoteFields';
 import { LastWords, TargetsField } from '@/feedback/PlayerBackground';
 import { PointsField } from '@/feedback/PointsField';
+import { SettingLine } from '@/feedback/SettingLine';
 import { StageChoice } from '@/feedback/StageChoice';
 import { useFeedbackText } from '@/feedback/text';
 import { usePlayerName } from '@/feedback/usePlayerName';
@@ -57,7 +57,6 @@ function StepFields({
   step: Step;
   scrollTo: (y: number) => void;
 }): ReactElement {
-  const t = useRoundText();
   const feedbackText = useFeedbackText();
   const faults = faultsOf(draft.values);
   const [showsDetails, setShowsDetails] = useState(!!faults.title);
@@ -81,20 +80,22 @@ function StepFields({
         </View>
       ))}
       <BodyField draft={draft} name={player.firstName} error={body.trim() ? faults.body : undefined} />
-      {showsDetails ? (
+      {showsDetails && (
         <>
           <TypeField draft={draft} />
           <TitleField draft={draft} error={faults.title} />
         </>
-      ) : (
-        <Row>
-          <Words testID="note-details" kind="small" style={styles.fill}>
-            {t('details', { type: feedbackText(`${type}Name`), title })}
-          </Words>
-          <Button testID="edit-details" look="plain" label={t('editDetails')} onPress={() => setShowsDetails(true)} />
-        </Row>
       )}
-      <StageChoice player={player} />
+      <View>
+        {!showsDetails && (
+          <SettingLine
+            testID="edit-details"
+            text={feedbackText('typeAndTitle', { type: feedbackText(`${type}Name`), title })}
+            onPress={() => setShowsDetails(true)}
+          />
+        )}
+        <StageChoice player={player} />
+      </View>
       <DiscardButton draft={draft} />
     </>
   );

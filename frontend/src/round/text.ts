@@ -8,8 +8,6 @@ export const { useText: useRoundText } = defineText('round', {
   progress: '{{done}} of {{total}} done',
   not_going: 'Not going',
   unanswered: 'No answer',
-  details: '{{type}} · {{title}}',
-  editDetails: 'Edit',
   previous: 'Previous player',
   next: 'Next: {{name}}',
   skip: 'Skip to {{name}}',

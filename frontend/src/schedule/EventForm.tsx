@@ -3,6 +3,7 @@ import { managedSquads } from '@academy/contract/people';
 import { MAX_LEAD_MIN } from '@academy/contract/preferences';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
 import { changedFields } from '@/components/forms/changedFields';
@@ -50,6 +51,7 @@ export function EventForm({ event }: { event?: ClubEvent }): ReactElement {
     },
   });
   const { control } = editor;
+  const kind = useWatch({ control, name: 'kind' });
   useFollowStart(editor.form);
 
   function leadLabel(minutes: number): string {
@@ -77,7 +79,7 @@ export function EventForm({ event }: { event?: ClubEvent }): ReactElement {
         label={t('kind')}
         choices={EVENT_KINDS.map((value) => ({ value, label: t(value) }))}
       />
-      <TextField control={control} name="title" label={t('title')} />
+      <TextField control={control} name="title" label={t('title')} placeholder={t(`${kind}Example`)} />
       <ChoiceField control={control} name="squadIds" label={t('squads')} choices={squads} />
       <TimeField
         control={control}
@@ -87,13 +89,25 @@ export function EventForm({ event }: { event?: ClubEvent }): ReactElement {
       />
       <TimeField control={control} name="endAt" label={t('end')} />
       <TextField control={control} name="venueName" label={t('venueName')} />
-      <TextField control={control} name="venueAddress" label={t('venueAddress')} hint={t('venueAddressHint')} />
-      <TextField control={control} name="notes" label={t('kitNotes')} multiline />
-      <TimeField control={control} name="rsvpDeadline" label={t('deadline')} hint={t('deadlineHint')} optional />
+      <TextField
+        control={control}
+        name="venueAddress"
+        label={t('optional', { label: t('venueAddress') })}
+        hint={t('venueAddressHint')}
+      />
+      <TextField control={control} name="notes" label={t('optional', { label: t('kitNotes') })} multiline />
+      <TimeField
+        control={control}
+        name="rsvpDeadline"
+        label={t('optional', { label: t('deadline') })}
+        hint={t('deadlineHint')}
+        optional
+      />
       <ChoiceField
         control={control}
         name="reminderLeadMin"
         label={t('lead')}
+        hint={t('leadHint')}
         choices={[{ value: null, label: t('leadDefault') }, ...leads]}
       />
     </EditorPage>

@@ -70,6 +70,16 @@ describe('within 48 hours', () => {
     expect(await subjectsAt('2027-10-23T11:17:00Z')).toEqual(subjects);
   });
 
+  test.each([
+    [{ status: 'cancelled' }, `Cancelled: ${TRAINING}, Pitch 1`],
+    [{ venueName: 'The Dome' }, `Changed: ${TRAINING}, The Dome`],
+  ])('a change is still a change when it follows a longer lead at once (%#)', async (change, subject) => {
+    const { event, edit, subjectsAt, squadParent } = await heldEvent();
+    await edit(event, { reminderLeadMin: 24 * 60 });
+    await edit(event, change);
+    expect(await subjectsAt(SOON_AFTER, squadParent)).toEqual([subject]);
+  });
+
   test('a move back while the email is on its way is emailed too', async () => {
     const { event, edit, smtp, subjectsAt, squadParent } = await heldEvent();
     await edit(event, { venueName: 'Pitch 2' });

@@ -31,6 +31,16 @@ test('a search can travel in a header, and so stay out of a proxy’s log', asyn
   expect(await found('/squads', 'u14')).toEqual([u14.id]);
 });
 
+test('a search in a header keeps the rules of one in the address', async () => {
+  const { admin } = await peopledClub();
+  for (const path of ['/children', '/users', '/squads']) {
+    for (const search of ['a%00b', 'a%20'.repeat(2000)]) {
+      const { status, body } = await admin.get(path, undefined, { 'x-search': search });
+      expect([path, status, Object.keys(body.fields ?? {})]).toEqual([path, 400, ['search']]);
+    }
+  }
+});
+
 test('a public club’s answers name their type, insist on HTTPS and are closed to other sites', async () => {
   const club = await emptyClub({ config: { publicUrl: 'https://club.example.org' } });
   for (const path of ['/auth/club', '/users/me']) {

@@ -34,6 +34,13 @@ test('the story counts strengths that recur and the corners each season touched,
   ]);
 });
 
+test('the seasons follow a change of the club’s zone, as the report does', async () => {
+  const { admin, coach, parent, maya } = await peopledClub({ startAt: '2027-08-31T22:30:00Z' });
+  await share(coach, maya);
+  await admin.patch('/club', { timeZone: 'Europe/Paris' });
+  expect((await pageOf(parent, maya)).story.seasons).toMatchObject([{ season: 2027 }]);
+});
+
 test('the story and the answers follow the child to a new squad, and the former coach loses them', async () => {
   const { admin, coach, otherCoach, parent, maya, u14, answer } = await sharedWithTwoGuardians();
   const sent = (await answer('Shouting louder')).body;
@@ -129,4 +136,23 @@ test('the family export holds targets and the adult’s own answers and reads, a
   for (const table of ['childAnswers', 'noteReads', 'targets', 'playerStories'] as const) {
     expect(await club.ctx.db.selectFrom(table).selectAll().execute(), table).toEqual([]);
   }
+});
+
+test('erasing one guardian takes the answers that they sent, and leaves the other’s', async () => {
+  const { admin, coach, parent, coGuardian, answer, storyNote } = await sharedWithTwoGuardians();
+  await answer('Told to one guardian');
+  await answer('Told to the other', coGuardian);
+  await admin.delete(`/families/${parent.id}`);
+  expect((await storyNote(coach)).answers).toMatchObject([{ text: 'Told to the other' }]);
+});
+
+test('an answer in Moderation outlives the family as evidence, without their names', async () => {
+  const { admin, parent, coGuardian, answer } = await sharedWithTwoGuardians();
+  await answer(DISCLOSURE);
+  for (const { id } of [parent, coGuardian]) await admin.delete(`/families/${id}`);
+  const { items } = (await admin.get('/reports?status=open')).body;
+  expect(items).toMatchObject([
+    { message: { text: DISCLOSURE }, answer: { childName: null, noteId: null }, author: null },
+  ]);
+  expect((await admin.patch(`/reports/${items[0].id}`, { action: 'dismiss' })).body.status).toBe('dismissed');
 });

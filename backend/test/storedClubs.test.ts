@@ -65,3 +65,13 @@ describe.for(STORED_RELEASES.flatMap((release) => DATABASES.map((database) => [r
     });
   },
 );
+
+test('conversations from 1.0.0, which kept no record of reading, do not all turn unread', async () => {
+  const { dataDir, tokens, now } = storedClub('1.0.0');
+  const club = await serve(dataDir, { backupDays: 0 }, { now: () => now });
+  const marks = [];
+  for (const token of Object.values(tokens)) {
+    marks.push(...(await club.client(token).get('/conversations')).body.items.map(({ unread }) => unread));
+  }
+  expect(new Set(marks)).toEqual(new Set([false]));
+});

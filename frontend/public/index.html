@@ -17,6 +17,19 @@
       #root {
         display: flex;
       }
+      /* Two tones, so that the ring shows on navy as on white. */
+      :focus-visible {
+        outline: 2px solid CanvasText;
+        outline-offset: -2px;
+        box-shadow: 0 0 0 2px Canvas !important;
+      }
+      :is([role], a):focus-visible {
+        outline-offset: 2px;
+      }
+      :is(h1, h2):focus-visible {
+        outline: none;
+        box-shadow: none !important;
+      }
     </style>
   </head>
   <body>

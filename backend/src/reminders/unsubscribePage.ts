@@ -1,6 +1,6 @@
 export type PageState = 'asking' | 'off' | 'unknown';
 
-const STYLE = `body{margin:0;padding:48px 16px;background:#F8FAFC;color:#0F172A;font:16px/1.5 system-ui,sans-serif}
+const STYLE = `body{margin:0;padding:48px 16px;background:#F8FAFC;color:#0F172A;font:16px/1.5 system-ui,sans-serif;overflow-wrap:anywhere}
 main{box-sizing:border-box;max-width:440px;margin:auto;padding:24px;background:#FFF;border:1px solid #E2E8F0;border-radius:16px}
 small{font-size:12px;font-weight:700;letter-spacing:.08em;text-transform:uppercase;color:#0077A5}
 h1{margin:4px 0 12px;font-size:26px;line-height:1.2}

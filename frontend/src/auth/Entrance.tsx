@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Medallion } from '@/components/Badges';
@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/Stack';
 import { corner, palette, space } from '@/components/theme';
 import { useIsWide } from '@/components/useIsWide';
 import { Words } from '@/components/Words';
+import { nameWindow } from '@/device/focus';
 import { FormScroller } from '@/device/FormScroller';
 import { AboveKeyboard } from '@/device/keyboard';
 import { useAuthText } from './text';
@@ -47,7 +48,7 @@ function Masthead({ overline, headline, lede, onNavy }: Heading & { onNavy?: boo
 function SidePanel(heading: Heading): ReactElement {
   const t = useAuthText();
   return (
-    <ScrollView role="banner" style={styles.panel} contentContainerStyle={styles.panelContent}>
+    <ScrollView role="banner" tabIndex={0} style={styles.panel} contentContainerStyle={styles.panelContent}>
       <Masthead {...heading} onNavy />
       <Column gap="lg">
         {PROMISES.map(({ icon, name }) => (
@@ -72,6 +73,9 @@ function SidePanel(heading: Heading): ReactElement {
 export function Entrance({ children, ...heading }: Heading & { children: ReactNode }): ReactElement {
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
+  const t = useAuthText();
+  const windowName = [t('signIn'), heading.overline].filter(Boolean).join(' · ');
+  useEffect(() => nameWindow(windowName), [windowName]);
   return (
     <View style={styles.screen}>
       {wide && <SidePanel {...heading} />}

@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScroller } from '@/device/FormScroller';
 import { AboveKeyboard, useIsKeyboardOpen } from '@/device/keyboard';
 import { useCommonText } from '@/text/common';
 import { IconButton } from './Button';
 import { Column, Row } from './Stack';
-import { palette, space, widths } from './theme';
+import { palette, space, TITLE_MAX_SCALE, widths } from './theme';
 import { useIsWide } from './useIsWide';
+import { usePageArrival } from './usePageArrival';
 import { Words } from './Words';
 
 export interface PageProps {
@@ -31,14 +32,29 @@ export function goBack(): void {
   else router.replace('/');
 }
 
+const TITLE_LETTER_WIDTH = 15;
+const MOST_TITLE_ROOM = 170;
+
+/** Room for the title's longest word. With less, the action goes below rather than break it. */
+function useTitleRoom(title: string): number {
+  const { fontScale } = useWindowDimensions();
+  const letters = Math.max(...title.split(' ').map((word) => word.length));
+  return Math.min(letters * TITLE_LETTER_WIDTH * Math.min(fontScale, TITLE_MAX_SCALE), MOST_TITLE_ROOM);
+}
+
 export function Page({ title, overline, tab, action, footer, scroll = true, children }: PageProps): ReactElement {
   const t = useCommonText();
   const insets = useSafeAreaInsets();
   const typing = useIsKeyboardOpen();
+  const page = usePageArrival(title);
+  const titleRoom = useTitleRoom(title);
   const shortcuts = !useIsWide() && tab;
   return (
     <AboveKeyboard role="main" style={styles.page}>
-      <View style={[styles.page, { paddingTop: insets.top, paddingBottom: tab || typing ? 0 : insets.bottom }]}>
+      <View
+        ref={page}
+        style={[styles.page, { paddingTop: insets.top, paddingBottom: tab || typing ? 0 : insets.bottom }]}
+      >
         <View style={[pageColumn, styles.header]}>
           {shortcuts && (
             <Row gap="xs">
@@ -59,9 +75,9 @@ export function Page({ title, overline, tab, action, footer, scroll = true, chil
               />
             </Row>
           )}
-          <Row style={!shortcuts && styles.lead}>
+          <Row wrap style={!shortcuts && styles.lead}>
             {!tab && <IconButton testID="back" icon="chevron-left" label={t('back')} onPress={goBack} />}
-            <Column gap="xs" grow>
+            <Column gap="xs" grow style={{ minWidth: titleRoom }}>
               {!shortcuts && !!overline && (
                 <Words kind="overline" numberOfLines={1}>
                   {overline}

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
-import { typeScale } from './theme';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
+import { TITLE_MAX_SCALE, typeScale } from './theme';
 
 interface WordsProps extends TextProps {
   kind?: keyof typeof typeScale;
   color?: string;
 }
 
+/** Lets a page or a dialog start a browser's focus at its heading. */
+export const FOCUS_TARGET: object = Platform.OS === 'web' ? { tabIndex: -1 } : {};
+
 const HEADINGS: Record<string, object> = {
-  title: { role: 'heading', 'aria-level': 1 },
+  title: { role: 'heading', 'aria-level': 1, maxFontSizeMultiplier: TITLE_MAX_SCALE, ...FOCUS_TARGET },
   heading: { role: 'heading', 'aria-level': 2 },
 };
 

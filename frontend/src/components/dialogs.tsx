@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { useFocusReturn } from '@/device/focus';
 import { FormScroller } from '@/device/FormScroller';
 import { AboveKeyboard } from '@/device/keyboard';
 import { useCommonText } from '@/text/common';
@@ -9,7 +10,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { palette, space } from './theme';
 import { ToastHost } from './toast';
-import { Words } from './Words';
+import { FOCUS_TARGET, Words } from './Words';
 
 export function Dialog({
   title,
@@ -20,6 +21,7 @@ export function Dialog({
   onClose: () => void;
   children: ReactNode;
 }): ReactElement {
+  useFocusReturn();
   const { top, bottom } = useSafeAreaInsets();
   const clearOfBars = { paddingTop: top + space.xl, paddingBottom: bottom + space.xl };
   return (
@@ -27,7 +29,9 @@ export function Dialog({
       <AboveKeyboard style={styles.scrim}>
         <FormScroller contentContainerStyle={[styles.centre, clearOfBars]}>
           <Card style={styles.dialog}>
-            <Words kind="heading">{title}</Words>
+            <Words kind="heading" {...FOCUS_TARGET}>
+              {title}
+            </Words>
             {children}
           </Card>
         </FormScroller>
@@ -83,6 +87,6 @@ export function QuestionHost(): ReactElement | null {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: palette.scrim },
-  centre: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', paddingHorizontal: space.xl },
+  centre: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', paddingHorizontal: space.lg },
   dialog: { width: '100%', maxWidth: 440, padding: space.xl },
 });

@@ -5,7 +5,7 @@ import { useIsOffline } from '@/api/reachability';
 import { useClubTime } from '@/session/useClubTime';
 import { useCommonText } from '@/text/common';
 import { Medallion } from './Badges';
-import { Button } from './Button';
+import { Button, IconButton } from './Button';
 import type { Glyph } from './Icon';
 import { Notice } from './Notice';
 import { Column } from './Stack';
@@ -57,18 +57,27 @@ export function Waiting(): ReactElement {
   );
 }
 
+const isGone = (error: Error | null): boolean => ['not_found', 'forbidden'].includes(refusalOf(error)?.code ?? '');
+
 /** What a query has to show. A cached copy gives way once the server says the record is gone or not the user's. */
 export function shownData<Data>({ data, error }: Loadable<Data>): Data | undefined {
-  return ['not_found', 'forbidden'].includes(refusalOf(error)?.code ?? '') ? undefined : data;
+  return isGone(error) ? undefined : data;
 }
 
 export function NotLoaded({ query }: { query: Loadable<unknown> }): ReactElement {
   const t = useCommonText();
   if (!query.error) return <Waiting />;
   const retry = <Button testID="retry" look="secondary" label={t('retry')} onPress={() => void query.refetch()} />;
+  const hint = failureWords(query.error);
+  let failure: BlankProps = { icon: 'alert-circle', title: t('loadFailed'), hint, action: retry };
+  if (isGone(query.error)) failure = { icon: 'compass', title: t('loadFailed'), hint };
   if (isUnreachable(query.error))
-    return <Blank icon="wifi-off" title={t('offline')} hint={t('offlineHint')} action={retry} />;
-  return <Blank icon="alert-circle" title={t('loadFailed')} hint={failureWords(query.error)} action={retry} />;
+    failure = { icon: 'wifi-off', title: t('offline'), hint: t('offlineHint'), action: retry };
+  return (
+    <Column aria-live="polite">
+      <Blank {...failure} />
+    </Column>
+  );
 }
 
 export function LastUpdated({ query }: { query: Loadable<unknown> }): ReactElement | null {
@@ -80,7 +89,12 @@ export function LastUpdated({ query }: { query: Loadable<unknown> }): ReactEleme
     <Notice
       testID="last-updated"
       tone="caution"
-      icon="wifi-off"
+      icon={offline ? 'wifi-off' : 'alert-circle'}
+      action={
+        !offline && (
+          <IconButton testID="refresh" icon="refresh-cw" label={t('retry')} onPress={() => void query.refetch()} />
+        )
+      }
       message={t('lastUpdated', { time: time.recent(query.dataUpdatedAt) })}
     />
   );
@@ -105,6 +119,6 @@ export function Loaded<Data>({
 }
 
 const styles = StyleSheet.create({
-  centre: { alignItems: 'center', padding: space.xxl },
+  centre: { alignItems: 'center', paddingVertical: space.xxl, paddingHorizontal: space.lg },
   text: { textAlign: 'center' },
 });

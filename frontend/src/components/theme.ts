@@ -36,6 +36,8 @@ export type Tone = keyof typeof tones;
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const corner = { control: 12, card: 16, round: 999 } as const;
 export const TOUCH_SIZE = 48;
+/** A title stays on screen, so large text enlarges it less, as it does the platforms' own. */
+export const TITLE_MAX_SCALE = 1.3;
 export const widths = { rail: 248, form: 720, content: 960, wideFrom: 1024 } as const;
 export const lift = {
   card: '0 1px 3px rgba(15, 23, 42, 0.05)',

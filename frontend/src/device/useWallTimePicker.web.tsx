@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import type { WallTimePickerOptions } from './wallTimePicker.types';
 
-export function useWallTimePicker({ label, value, onChange, testID, box }: WallTimePickerOptions): ReactElement {
+export function useWallTimePicker({
+  label,
+  value,
+  onChange,
+  onEnter,
+  testID,
+  box,
+}: WallTimePickerOptions): ReactElement {
   return (
     <input
       type="datetime-local"
@@ -10,7 +17,14 @@ export function useWallTimePicker({ label, value, onChange, testID, box }: WallT
       data-testid={testID}
       value={value}
       onChange={(event) => onChange(event.target.value)}
-      style={{ ...box, flex: 1, boxSizing: 'border-box', fontFamily: 'system-ui, sans-serif' }}
+      onKeyDown={({ key }) => key === 'Enter' && onEnter?.()}
+      style={{
+        ...box,
+        flex: 1,
+        minWidth: 'min(100%, 13em)',
+        boxSizing: 'border-box',
+        fontFamily: 'system-ui, sans-serif',
+      }}
     />
   );
 }

@@ -37,7 +37,8 @@ export function BrowserRoot(): ReactElement {
   const { wanted, App, failed } = useRoutedApp();
   if (!wanted) return <SignInAlone />;
   if (App) return <App />;
-  if (failed) return <ProblemScreen title={t('loadFailed')} retry={() => location.reload()} />;
+  if (failed)
+    return <ProblemScreen title={t('loadFailed')} hint={t('checkConnection')} retry={() => location.reload()} />;
   return (
     <View style={styles.waiting}>
       <ActivityIndicator testID="loading" size="large" color={palette.navy} aria-label={t('loading')} />

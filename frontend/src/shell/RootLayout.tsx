@@ -1,8 +1,11 @@
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { queryClient } from '@/api/cache';
+import { OFFLINE_CACHE_KEY } from '@/api/offlineCache';
 import { ToastHost } from '@/components/toast';
 import { AppRoot } from '@/device/AppRoot';
 import { reportCrash } from '@/device/crashReports';
+import { storage } from '@/device/storage';
 import { LockScreen } from '@/lock/LockScreen';
 import { useSession } from '@/session/store';
 import { useDeviceCare } from '@/session/useDeviceCare';
@@ -32,5 +35,13 @@ export function RootLayout(): ReactElement {
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const t = useCommonText();
   useEffect(() => reportCrash(error), [error]);
-  return <ProblemScreen title={t('crashed')} retry={() => void retry()} />;
+
+  // The answer that broke a screen would break it again.
+  function startAfresh(): void {
+    queryClient.clear();
+    storage.removeItem(OFFLINE_CACHE_KEY);
+    void retry();
+  }
+
+  return <ProblemScreen title={t('crashed')} hint={t('crashedHint')} retry={startAfresh} />;
 }

@@ -1,5 +1,7 @@
+import { BottomTabBar } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { palette, typeScale } from '@/components/theme';
@@ -15,15 +17,26 @@ export function TabsLayout(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
-      tabBar={wide ? () => null : undefined}
+      tabBar={(bar) =>
+        !wide && (
+          <View role="navigation" aria-label={t('mainMenu')}>
+            <BottomTabBar {...bar} />
+          </View>
+        )
+      }
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: palette.action,
         tabBarInactiveTintColor: palette.quiet,
         tabBarLabelPosition: 'below-icon',
+        // Five labels have no room to grow. iOS shows a large one on a long press.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: {
+          // Takes back the item's padding, which would cut the longest label on a small phone.
+          marginHorizontal: -5,
+          maxWidth: 96,
           fontFamily: 'System',
-          fontSize: typeScale.tag.fontSize,
+          fontSize: 11,
           lineHeight: typeScale.tag.lineHeight,
           fontWeight: '600',
         },

@@ -23,7 +23,7 @@ async function openReminders() {
 test('without permission the phone will not ring, email covers it, and one tap puts it right', async () => {
   Object.assign(phone, { permission: 'unasked', batteryLimited: false });
   const { parent } = await openReminders();
-  await says('ring-verdict', /will not ring.*comes by email/);
+  await says('ring-verdict', /will not ring.*come by email/);
   await says('missing-reminder', /Maya · Saturday training.*By email/);
   expect(screen.queryByTestId('test-reminder')).toBeNull();
 

@@ -56,7 +56,11 @@ export function EditorPage<Values extends FieldValues>({
       footer={
         editor.refusal ? (
           <Notice testID="form-refusal" tone="bad" icon="alert-circle" message={editor.refusal} />
-        ) : undefined
+        ) : (
+          editor.invalid && (
+            <Notice testID="form-invalid" tone="caution" icon="alert-circle" message={t('checkFields')} />
+          )
+        )
       }
     >
       <Column gap="lg">{children}</Column>

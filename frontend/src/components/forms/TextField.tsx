@@ -1,8 +1,12 @@
 import type { ReactElement, Ref } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { corner, palette, space, TOUCH_SIZE, typeScale } from '../theme';
 import { fieldTestId, Labelled, type FieldProps } from './Labelled';
+import { submitOnEnter } from './submitOnEnter';
+
+// A browser would drop the focus after Enter, even from a field that has just been refused.
+const KEEPS_FOCUS = Platform.OS === 'web' && { blurOnSubmit: false };
 
 export function TextBox({
   label,
@@ -14,6 +18,7 @@ export function TextBox({
       aria-label={label}
       placeholderTextColor={palette.quiet}
       style={[styles.box, rest.multiline && styles.tall, style]}
+      {...KEEPS_FOCUS}
       {...rest}
     />
   );
@@ -40,6 +45,8 @@ export function TextField<Values extends FieldValues>({
         value={String(value ?? '')}
         onChangeText={onChange}
         onBlur={onBlur}
+        onSubmitEditing={submitOnEnter(control)}
+        aria-invalid={!!error}
         style={error && styles.refused}
         {...input}
       />

@@ -8,6 +8,7 @@ import { Button } from '../Button';
 import { Row } from '../Stack';
 import { corner, palette, space, TOUCH_SIZE, typeScale } from '../theme';
 import { fieldTestId, Labelled, type FieldProps } from './Labelled';
+import { submitOnEnter } from './submitOnEnter';
 
 const BOX = {
   minHeight: TOUCH_SIZE,
@@ -39,6 +40,7 @@ export function TimeField<Values extends FieldValues>({
     caption: held && !skipped ? show(held, 'dayTime') : t('chooseTime'),
     value: held && !skipped ? toWallTime(held, zone) : held,
     onChange: (wall: WallTime) => field.onChange(wall ? (fromWallTime(wall, zone) ?? wall) : null),
+    onEnter: submitOnEnter(control),
     testID: fieldTestId(name),
     box: BOX,
   });

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -12,6 +12,7 @@ import type { AnyObjectSchema, InferType } from 'yup';
 import { failureWords, refusalOf } from '@/api/failures';
 import { tick } from '@/device/haptics';
 import { toast } from '../toast';
+import { setSubmitter } from './submitOnEnter';
 
 export interface Editor<Values extends FieldValues> {
   form: UseFormReturn<Values>;
@@ -20,6 +21,8 @@ export interface Editor<Values extends FieldValues> {
   busy: boolean;
   /** Why the server refused the last save, unless a field already says so. */
   refusal: string | null;
+  /** Whether a field shows an error. */
+  invalid: boolean;
   /** Whether leaving would lose something. */
   unsaved: boolean;
   saved: boolean;
@@ -38,7 +41,7 @@ export function useEditor<Schema extends AnyObjectSchema>(options: {
   });
   const [refusal, setRefusal] = useState<string | null>(null);
   const [saved, setSaved] = useState(false);
-  const { isDirty, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting } = form.formState;
 
   async function save(values: Values): Promise<void> {
     setRefusal(null);
@@ -56,6 +59,9 @@ export function useEditor<Schema extends AnyObjectSchema>(options: {
     }
   }
 
+  const submit = (): void => void (isSubmitting || form.handleSubmit(save)());
+  useEffect(() => setSubmitter(form.control, submit));
+
   return {
     form,
     control: form.control,
@@ -63,6 +69,7 @@ export function useEditor<Schema extends AnyObjectSchema>(options: {
     saved,
     busy: isSubmitting,
     unsaved: isDirty && !saved,
-    submit: () => void (isSubmitting || form.handleSubmit(save)()),
+    invalid: Object.keys(errors).length > 0,
+    submit,
   };
 }

@@ -71,8 +71,8 @@ describe('within 48 hours', () => {
   });
 
   test.each([
-    [{ status: 'cancelled' }, `Cancelled: ${TRAINING}, Pitch 1`],
-    [{ venueName: 'The Dome' }, `Changed: ${TRAINING}, The Dome`],
+    [{ status: 'cancelled' }, 'Cancelled: Zoë · Training, Sun 24 Oct, 10:00, Pitch 1'],
+    [{ venueName: 'The Dome' }, 'Changed: Zoë · Training, Sun 24 Oct, 10:00, The Dome'],
   ])('a change is still a change when it follows a longer lead at once (%#)', async (change, subject) => {
     const { event, edit, subjectsAt, squadParent } = await heldEvent();
     await edit(event, { reminderLeadMin: 24 * 60 });

@@ -22,6 +22,7 @@ export const SEARCH_HEADER = 'x-search';
 
 const role = oneOf('Role', ROLES);
 const search = optionalText('Search', 254);
+export const searchTerms = object({ search });
 
 export const invitation = object({ email: emailAddress(), role, displayName: optionalText('Name', 80) });
 export type Invitation = InferType<typeof invitation>;

@@ -20,8 +20,8 @@ export type MessageStatus = 'delivered' | 'blocked' | 'removed';
 export interface QueuedReport extends Omit<Report, 'channelId'> {
   /** Null for a child's answer, which is in no conversation. */
   channelId: string | null;
-  /** Set when the evidence is a child's answer to a note and not a message. */
-  answer?: { childName: string; noteId: string | null; question: string };
+  /** Set when the evidence is a child's answer to a note and not a message. An erased child has no name. */
+  answer?: { childName: string | null; noteId: string | null; question: string };
   reporterName: string | null;
   message: { text: string; status: MessageStatus; createdAt: Instant };
   author: (Correspondent & { suspended: boolean }) | null;

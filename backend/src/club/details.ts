@@ -25,6 +25,8 @@ export async function changeClub(tx: Context, actorId: string, change: ClubChang
   const timeZone = change.timeZone === undefined ? before.zone.name : knownZone(change.timeZone);
   if (name === before.name && timeZone === before.zone.name) return before;
   await tx.db.updateTable('club').set({ name, timeZone }).execute();
+  // Seasons begin in club time. Each story is worked out again when it is next read.
+  if (timeZone !== before.zone.name) await tx.db.deleteFrom('playerStories').execute();
   await recordAct(tx, { action: 'club.edited', actorId, detail: { renamed: name !== before.name, timeZone } });
   await queuePush(tx, await activeUserIds(tx), { topic: 'people' });
   return readClub(tx);

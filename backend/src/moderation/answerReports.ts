@@ -13,7 +13,7 @@ export async function answerReports(
 ): Promise<QueuedReport[]> {
   let query = ctx.db
     .selectFrom('childAnswers as a')
-    .innerJoin('children', 'children.id', 'a.childId')
+    .leftJoin('children', 'children.id', 'a.childId')
     .leftJoin('users as author', 'author.id', 'a.guardianId')
     .selectAll('a')
     .select(['firstName', 'lastInitial', 'a.guardianId as senderId'])
@@ -24,11 +24,15 @@ export async function answerReports(
   if (id !== undefined) query = query.where('a.id', '=', id);
   if (!moderatesOwn) query = query.where((eb) => eb('a.guardianId', 'is', null).or('a.guardianId', '<>', viewer.id));
 
-  return (await query.orderBy('a.id', 'desc').limit(limit).execute()).map((row) => ({
+  return (await query.orderBy('a.id', 'desc').limit(limit).execute()).map(({ firstName, lastInitial, ...row }) => ({
     id: row.id,
     messageId: row.id,
     channelId: null,
-    answer: { childName: childName(row), noteId: row.feedbackId, question: row.question },
+    answer: {
+      childName: firstName === null ? null : childName({ firstName, lastInitial: lastInitial ?? '' }),
+      noteId: row.feedbackId,
+      question: row.question,
+    },
     reporterId: null,
     reporterName: null,
     reason: row.status === 'blocked' ? 'Blocked by the word filter.' : 'Removed by a club admin.',

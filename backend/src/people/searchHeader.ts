@@ -1,8 +1,9 @@
 import { unescape } from 'node:querystring';
-import { SEARCH_HEADER } from '@academy/contract/directory';
+import { SEARCH_HEADER, searchTerms } from '@academy/contract/directory';
 import type { FastifyRequest } from 'fastify';
+import { parse } from '../http/validate';
 
 export function withSearchHeader<Query extends { search?: string }>(query: Query, request: FastifyRequest): Query {
   const search = request.headers[SEARCH_HEADER];
-  return typeof search === 'string' ? { ...query, search: unescape(search) } : query;
+  return typeof search === 'string' ? { ...query, ...parse(searchTerms, { search: unescape(search) }) } : query;
 }

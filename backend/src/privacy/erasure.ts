@@ -42,6 +42,15 @@ async function eraseConversations(tx: Context, userId: string, childIds: string[
   return conversations.flatMap((conversation) => conversation.staffId ?? []);
 }
 
+/** An answer that Moderation holds stays, as a reported message does. */
+async function eraseAnswers({ db }: Context, userId: string, childIds: string[]): Promise<void> {
+  await db
+    .deleteFrom('childAnswers')
+    .where((eb) => eb.or([eb('guardianId', '=', userId), among('childId', childIds)]))
+    .where('reportStatus', 'is', null)
+    .execute();
+}
+
 /** Erases an adult, and each child who has no other guardian. Foreign keys take or unname the rest. */
 export async function eraseFamily(tx: Context, actorId: string, userId: string): Promise<void> {
   const { db } = tx;
@@ -56,6 +65,7 @@ export async function eraseFamily(tx: Context, actorId: string, userId: string):
     children.map((child) => child.squadId),
   );
   const staffIds = await eraseConversations(tx, userId, childIds);
+  await eraseAnswers(tx, userId, childIds);
   for (const childId of childIds) await releaseBookingsOf(tx, childId);
   await endSignInsOf(tx, userId);
   await db.deleteFrom('feedback').where('coachId', '=', userId).where('visibility', '=', 'draft').execute();

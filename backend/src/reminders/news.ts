@@ -52,6 +52,8 @@ function timeToTell(tx: Context, { before, after }: News, ownLeadMin: number, is
 /** Folds a change into news that the guardian has yet to hear. Null when the two cancel out. */
 function combine(tx: Context, earlier: Notice, next: Insertable<Tables['notices']>, news: News): typeof next | null {
   const dueAt = earlier.dueAt < next.dueAt ? earlier.dueAt : next.dueAt;
+  // They knew of the event before that notice, so a change to it is news in its own right.
+  if (earlier.kind === 'soon' && next.was) return { ...next, dueAt };
   const isUndone = earlier.was === (news.after && packDetails(news.after));
   if (!isUndone) return next.was || next.kind === 'soon' ? { ...earlier, id: undefined, dueAt } : next;
   // What stood for more than a few minutes may have been seen in a browser, and a waitlisted family knew already.

@@ -14,7 +14,7 @@ import { queuePush } from '../outbox/pushes';
 import { newId, stamp, write, type Context } from '../platform/context';
 import { conflict, forbidden, found, Refusal } from '../platform/refusals';
 
-type AnswerRow = Tables['childAnswers'];
+type AnswerRow = Tables['childAnswers'] & { childId: string };
 
 const ANSWERS_FOR_NEXT_NOTE = 2;
 const BLOCKED_ANSWER =
@@ -42,6 +42,7 @@ export async function latestAnswersOf(ctx: Context, childIds: string[]): Promise
     .selectAll()
     .where('recency', '<=', ANSWERS_FOR_NEXT_NOTE)
     .orderBy('recency')
+    .$narrowType<{ childId: string }>()
     .execute();
   return groupBy(rows.map(toAnswer), (answer) => answer.childId);
 }
@@ -84,6 +85,7 @@ async function storeOnce(
     .selectAll()
     .where('feedbackId', '=', note.id)
     .where('guardianId', '=', viewer.id)
+    .$narrowType<{ childId: string }>()
     .execute();
   const repeated = sent.find((answer) => answer.text === text);
   if (repeated) return repeated;

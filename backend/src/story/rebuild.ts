@@ -40,7 +40,7 @@ export async function rebuildStory(tx: Context, childId: string): Promise<StoryS
   return summary;
 }
 
-/** Works out the story of each child whose notes were all shared before stories were stored. */
+/** Works out the story of each child who has shared notes and no stored one. */
 export async function ensureStories(ctx: Context, childIds: string[]): Promise<StorySummary[]> {
   const { db } = ctx;
   const owed = await db

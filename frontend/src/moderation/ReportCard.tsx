@@ -67,7 +67,11 @@ export function ReportCard({ report }: { report: QueuedReport }): ReactElement {
         {message.status === 'removed' && <Pill icon="trash-2" label={t(answer ? 'answerRemoved' : 'removed')} />}
         {author?.suspended && <Pill icon="user-x" label={t('suspended')} />}
       </Row>
-      {answer && <Words kind="small">{t('answerTo', { name: answer.childName, question: answer.question })}</Words>}
+      {answer && (
+        <Words kind="small">
+          {t('answerTo', { name: answer.childName ?? t('erasedChild'), question: answer.question })}
+        </Words>
+      )}
       <View style={styles.evidence}>
         <Words selectable>{message.text}</Words>
       </View>

@@ -20,6 +20,7 @@ export const { useText: useModerationText } = defineText('moderation', {
   reportedBy: 'Reported by {{name}}, {{time}}',
   reportedAt: 'Reported {{time}}',
   openThread: 'Read the conversation',
+  erasedChild: 'An erased player',
   answerTo: '{{name}}’s answer to “{{question}}”',
   answerRemoved: 'Answer removed',
   openNote: 'Read the note',

@@ -79,7 +79,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addPrimaryKeyConstraint('conversationReads_key', ['userId', 'conversationId'])
     .execute();
 
-  // What came before has no record of being read, so it is not chased.
+  // What came before has no record of being read, so it is neither marked unread nor chased.
+  await sql`insert into "conversationReads" ("conversationId", "userId", seq)
+    select id, "guardianId", "lastSeq" from conversations where "guardianId" is not null
+    union select id, "staffId", "lastSeq" from conversations where "staffId" is not null`.execute(db);
   await db.schema.createTable('unreadCover').addColumn('lastPushId', 'bigint', required).execute();
   await sql`insert into "unreadCover" select coalesce(max(id), 0) from pushes`.execute(db);
 }

@@ -14,7 +14,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await db.schema
     .createTable('childAnswers')
     .addColumn('id', 'text', primary)
-    .addColumn('childId', 'text', ownedBy('children'))
+    .addColumn('childId', 'text', mentions('children'))
     .addColumn('feedbackId', 'text', mentions('feedback'))
     .addColumn('guardianId', 'text', mentions('users'))
     .addColumn('question', 'text', required)

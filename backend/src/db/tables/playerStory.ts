@@ -6,8 +6,9 @@ import type { Target } from '@academy/contract/targets';
 export interface PlayerStoryTables {
   /** A guardian has opened a shared note. */
   noteReads: { feedbackId: string; userId: string; readAt: Instant };
-  /** It outlives its note and its sender's account, because it may be evidence. It goes with the child. */
-  childAnswers: Omit<ChildAnswer, 'noteId'> & {
+  /** One that is in Moderation outlives its note, its sender and its child, as evidence. */
+  childAnswers: Omit<ChildAnswer, 'childId' | 'noteId'> & {
+    childId: string | null;
     feedbackId: string | null;
     guardianId: string | null;
     /** Its place in Moderation, once the filter has blocked it. */

@@ -14,6 +14,7 @@ import {
 import { join } from 'node:path';
 import { DAY_MS } from '@academy/contract/time';
 import { expect, test } from 'vitest';
+import { onPostgres } from '../../bench/support/postgres';
 import { seedDemoClub } from '../src/demo/seed';
 import { takeBackup } from '../src/hosting/backups';
 import { readConfig } from '../src/platform/config';
@@ -22,7 +23,6 @@ import {
   command,
   emptyPostgres,
   hasPostgres,
-  onPostgres,
   onSqlite,
   recordsIn,
   rowsIn,

@@ -4,8 +4,8 @@ import { existsSync, openSync, statSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
+import { startSmtp } from '../../bench/support/smtpServer';
 import { readConfig } from '../src/platform/config';
 import { createLogger } from '../src/platform/logger';
 import { emptyClub } from './support';
@@ -162,15 +162,9 @@ test('the health route answers 503 while the database does not', async () => {
 test('test-email reports what the mail server said', async () => {
   const onRcptTo = ({ address }, _session, done) =>
     done(address.startsWith('pat') ? null : new Error('No such mailbox'));
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    onRcptTo,
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => new Promise((resolve) => smtp.close(resolve)));
-  const env = { SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}` };
+  const smtp = await startSmtp({ onRcptTo });
+  onTestFinished(smtp.close);
+  const env = { SMTP_URL: smtp.url };
   const send = (to) => operator()('cli', ['test-email', to], env).ended;
   expect(await Promise.all([send('pat@example.org'), send('sam@example.org')])).toEqual([
     { code: 0, output: expect.stringContaining('accepted') },

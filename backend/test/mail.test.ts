@@ -1,6 +1,6 @@
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
+import { startSmtp } from '../../bench/support/smtpServer';
 import { queueEmail } from '../src/outbox/emails';
 import { write } from '../src/platform/context';
 import { peopledClub } from './support';
@@ -11,10 +11,7 @@ async function mailingClub(query = '', logLevel = 'warn') {
   const tries = [];
   const faults = new Map();
   const logged = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS', 'AUTH'],
-    disableReverseLookup: true,
-    closeTimeout: 100,
+  const smtp = await startSmtp({
     onRcptTo({ address }, _session, done) {
       tries.push(address);
       if (faults.get(address) !== 'hang') done(faults.has(address) ? new Error(`No mailbox ${address}`) : undefined);
@@ -23,11 +20,10 @@ async function mailingClub(query = '', logLevel = 'warn') {
       simpleParser(stream).then((mail) => done(void inbox.push(mail)), done);
     },
   });
-  await new Promise((resolve) => smtp.listen(0, '127.0.0.1', resolve));
-  onTestFinished(() => new Promise((resolve) => smtp.close(resolve)));
+  onTestFinished(smtp.close);
   const cast = await peopledClub({
     config: {
-      smtpUrl: `smtp://127.0.0.1:${smtp.server.address().port}${query}`,
+      smtpUrl: smtp.url + query,
       mailFrom: 'club@example.org',
       logLevel,
     },

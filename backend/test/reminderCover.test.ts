@@ -1,12 +1,10 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { RawNode } from 'kysely';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { EMAIL_JOB } from '../src/outbox/emails';
 import { findWrongReminders } from '../src/reminders/corrections';
 import { reminderCoverJob } from '../src/reminders/jobs';
 import { emptyClub, peopledClub } from './support';
+import { scratchFolder } from './support/operator';
 import { FIRE, lasting, scene, START } from './support/reminderScene';
 
 test('an event is added and the app is never opened: the reminder arrives by email, once', async () => {
@@ -173,8 +171,7 @@ test('ruling 6: a reminder email that is still waiting is dropped for a guardian
 });
 
 test('two servers, and a third after they stop, send each email once between them', async () => {
-  const dataDir = mkdtempSync(join(tmpdir(), 'club-'));
-  onTestFinished(() => rmSync(dataDir, { recursive: true }));
+  const dataDir = scratchFolder();
   const { club, coach, u10, parent, squadParent } = await peopledClub({
     config: { dataDir },
     startAt: '2027-10-20T09:00:00Z',

@@ -1,6 +1,7 @@
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { onPostgres } from '../../bench/support/postgres';
 import { openPostgres } from '../src/db/connect';
 import { migrate } from '../src/db/migrate';
 import { kyselyOver } from '../src/hosting/backupCheck';
@@ -16,7 +17,6 @@ import {
   comparable,
   emptyPostgres,
   hasPostgres,
-  onPostgres,
   onSqlite,
   recordsIn,
   rowsIn,

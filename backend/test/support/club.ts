@@ -1,24 +1,15 @@
-import { randomUUID } from 'node:crypto';
-import pg from 'pg';
-import { io } from 'socket.io-client';
+import { scratchDatabase } from '../../../bench/support/postgres';
+import { connectSocket } from '../../../bench/support/socketClient';
 import { startSignIn } from '../../src/auth/signIns';
 import { numberedName, plainName } from '../../src/db/plainNames';
 import { readConfig } from '../../src/platform/config';
 import { newId, stamp, write } from '../../src/platform/context';
 import { createClubServer } from '../../src/server';
 
-async function onPostgres(statement) {
-  const client = new pg.Client(process.env.TEST_DATABASE_URL);
-  await client.connect();
-  await client.query(statement);
-  await client.end();
-}
-
 /** A real server on a port of its own, with an empty database: PostgreSQL if TEST_DATABASE_URL is set. */
 export async function startClub({ config = {}, parts = {}, startAt = undefined, backgroundJobs = false } = {}) {
-  const database = process.env.TEST_DATABASE_URL && `club_${randomUUID().replaceAll('-', '')}`;
-  if (database) await onPostgres(`create database ${database}`);
-  const databaseUrl = database ? new URL(database, process.env.TEST_DATABASE_URL).href : null;
+  const database = process.env.TEST_DATABASE_URL ? await scratchDatabase(process.env.TEST_DATABASE_URL) : null;
+  const databaseUrl = database?.url ?? null;
   let skew = startAt ? Date.parse(startAt) - Date.now() : 0;
   const emails = [];
   const sockets = [];
@@ -54,12 +45,10 @@ export async function startClub({ config = {}, parts = {}, startAt = undefined, 
       put: send('PUT'),
       patch: send('PATCH'),
       delete: send('DELETE'),
-      socket() {
-        const socket = io(at, { auth: { token }, transports: ['websocket'], reconnection: false, forceNew: true });
+      async socket() {
+        const socket = await connectSocket(at, token);
         sockets.push(socket);
-        return new Promise((resolve, reject) =>
-          socket.on('connect', () => resolve(socket)).on('connect_error', reject),
-        );
+        return socket;
       },
     };
   }
@@ -138,7 +127,7 @@ export async function startClub({ config = {}, parts = {}, startAt = undefined, 
     async close() {
       for (const socket of sockets) socket.close();
       await server.close();
-      if (database) await onPostgres(`drop database ${database} with (force)`);
+      await database?.drop();
     },
   };
 }

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import Sqlite from 'better-sqlite3';
-import pg from 'pg';
 import { onTestFinished } from 'vitest';
+import { onPostgres, scratchDatabase } from '../../../bench/support/postgres';
 import { dataCommands } from '../../src/cli/data';
 import { readConfig } from '../../src/platform/config';
 import { startClub } from './club';
@@ -23,22 +22,10 @@ export function onSqlite(folder, work) {
   }
 }
 
-export async function onPostgres(url, statement) {
-  const client = new pg.Client({ connectionString: url, types: { getTypeParser } });
-  await client.connect();
-  return (await client.query(statement).finally(() => client.end())).rows;
-}
-
-function getTypeParser(type) {
-  return type === pg.types.builtins.INT8 ? Number : pg.types.getTypeParser(type);
-}
-
 export async function emptyPostgres() {
-  const server = process.env.TEST_DATABASE_URL;
-  const name = `club_${randomUUID().replaceAll('-', '')}`;
-  await onPostgres(server, `create database ${name}`);
-  onTestFinished(() => onPostgres(server, `drop database ${name} with (force)`));
-  return new URL(name, server).href;
+  const database = await scratchDatabase(process.env.TEST_DATABASE_URL);
+  onTestFinished(database.drop);
+  return database.url;
 }
 
 /** A data folder as that release left it, with what is needed to sign in and what its API answered. */

@@ -1,5 +1,5 @@
 import { showClubTime } from '@academy/contract/clubTime';
-import { describeZone } from '../backend/src/club/profile';
+import { describeZone } from '../backend/src/club/zones';
 import { expect, shown, test } from './support';
 
 const london = describeZone('Europe/London', Date.now());

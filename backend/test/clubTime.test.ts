@@ -1,6 +1,6 @@
 import { clubDay, fromWallTime, showClubTime, showRecentTime, toWallTime } from '@academy/contract/clubTime';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { describeZone } from '../src/club/profile';
+import { describeZone } from '../src/club/zones';
 
 const now = Date.parse('2027-07-01T12:00:00Z');
 const london = describeZone('Europe/London', now);

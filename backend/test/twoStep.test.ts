@@ -1,7 +1,7 @@
 import { TOTP } from 'otpauth';
 import { expect, test } from 'vitest';
+import { resetTwoStep } from '../src/auth/twoStep';
 import { write } from '../src/platform/context';
-import { resetTwoStep } from '../src/security/twoStep';
 import { peopledClub } from './support';
 
 const PUBLIC = { config: { publicUrl: 'https://club.example.org' } };

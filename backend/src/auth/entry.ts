@@ -2,11 +2,11 @@ import type { TwoStepAnswer, TwoStepChallenge } from '@academy/contract/security
 import { recordAct } from '../audit/record';
 import { stamp, write, type Context } from '../platform/context';
 import { invalid, Refusal } from '../platform/refusals';
-import { findTicket, hasTwoStep, issueTicket, proveSecondStep, wrongTwoStepCode } from '../security/proofs';
 import { emailCode, redeemCode, wrongCode } from './codes';
 import { passwordMatches, storedPassword } from './passwords';
 import { startSignIn, type Tokens } from './signIns';
 import { forgiveAttempt, spendAttempt, tally, waitFor, type Caller } from './throttles';
+import { findTicket, hasTwoStep, issueTicket, proveSecondStep, wrongTwoStepCode } from './twoStepProofs';
 
 export interface Entrant extends Caller {
   inBrowser: boolean;

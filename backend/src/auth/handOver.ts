@@ -4,7 +4,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { viewerOfSignIn } from '../access/viewer';
 import { readMe } from '../people/me';
 import { write, type Context } from '../platform/context';
-import { noteDevice } from '../security/devices';
+import { noteDevice } from './devices';
 import { setRefreshCookie, tokenToEnd } from './refreshCookie';
 import { signOut, type Tokens } from './signIns';
 

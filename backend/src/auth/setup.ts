@@ -1,7 +1,7 @@
 import type { ClubSetup, SetupChoices } from '@academy/contract/auth';
 import { tokenHash } from '../access/viewer';
 import { recordAct } from '../audit/record';
-import { knownZone, timeZoneNames } from '../club/details';
+import { knownZone, timeZoneNames } from '../club/zones';
 import { plainName } from '../db/plainNames';
 import { siteUrl } from '../platform/config';
 import { newId, stamp, type Context } from '../platform/context';

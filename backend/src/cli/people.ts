@@ -1,10 +1,10 @@
 import { emailAddress } from '@academy/contract/fields';
+import { resetTwoStep } from '../auth/twoStep';
 import { openClub } from '../open';
 import { mailerFor } from '../outbox/mailer';
 import { inviteUser } from '../people/invitations';
 import type { Config } from '../platform/config';
 import { write, type Context } from '../platform/context';
-import { resetTwoStep } from '../security/twoStep';
 import type { Command } from './command';
 
 async function writeToClub(config: Config, work: (tx: Context) => Promise<unknown>): Promise<void> {

@@ -4,8 +4,8 @@ import type { Viewer } from '../access/viewer';
 import { sameContent, toContent } from '../feedback/content';
 import { writablePlayer } from '../feedback/players';
 import { readFeedback } from '../feedback/reading';
-import { changeFeedback, createFeedback } from '../feedback/writing';
 import type { Context } from '../platform/context';
+import { changeFeedback, createFeedback } from './writing';
 
 /** Saves or shares a device's copy, unless that would overwrite another device's words or share a note twice. */
 export async function storeCopy(

@@ -1,9 +1,9 @@
 import { ageStage, type AgeStage } from '@academy/contract/ageStage';
 import type { Player } from '@academy/contract/feedback';
 import type { Viewer } from '../access/viewer';
-import { resyncReaders } from '../feedback/announce';
 import { readPlayer, writablePlayer } from '../feedback/players';
 import type { Context } from '../platform/context';
+import { resyncReaders } from './announce';
 
 /** Shared notes keep their stage. The coach's own drafts are still being written, so they follow. */
 export async function chooseStage(

@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { resetTwoStep } from '../auth/twoStep';
 import { ofAnyRelease } from '../db/discover';
 import { migrate } from '../db/migrate';
 import { contextOver } from '../open';
@@ -6,7 +7,6 @@ import type { StoredConfig } from '../platform/config';
 import { write } from '../platform/context';
 import { KEY_FILE, newClubKey, readClubKey, writeKeyFile } from '../platform/keyFile';
 import { createLogger } from '../platform/logger';
-import { resetTwoStep } from '../security/twoStep';
 import { withExistingClub } from './database';
 import { assertUnused, setAside } from './dataFolder';
 import { keyTestOf, recordKey, sealedColumns } from './keyCheck';

@@ -1,9 +1,8 @@
-import type { MessagePage, MessageRemoved, MessagesQuery } from '@academy/contract/messages';
-import { isMember, readerIdsOf, visibleConversation } from '../access/messages';
+import type { MessagePage, MessagesQuery } from '@academy/contract/messages';
+import { isMember, visibleConversation } from '../access/messages';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
 import { pastCursor, toPage } from '../db/queries';
-import { queuePush } from '../outbox/pushes';
 import { write, type Context } from '../platform/context';
 
 export async function readThread(
@@ -36,23 +35,4 @@ export async function readThread(
     lastSeq: conversation.lastSeq,
     removedIds: removed.map((row) => row.id),
   };
-}
-
-/** Takes a message out of its thread and off devices. The row stays, as evidence. */
-export async function removeMessage(tx: Context, actorId: string, messageId: string): Promise<void> {
-  const removed = await tx.db
-    .updateTable('messages')
-    .set({ status: 'removed' })
-    .where('id', '=', messageId)
-    .where('status', '=', 'delivered')
-    .returning('conversationId')
-    .executeTakeFirst();
-  if (!removed) return;
-  const { conversationId } = removed;
-  const readerIds = await readerIdsOf(tx, conversationId);
-  await recordAct(tx, { action: 'message.removed', actorId, target: { type: 'message', id: messageId } });
-  // The silent push reaches a device that is away now.
-  await queuePush(tx, readerIds, { topic: 'messages', subjectId: conversationId });
-  const notice: MessageRemoved = { conversationId, messageId };
-  tx.afterCommit(() => tx.live.emit(readerIds, 'message:removed', notice));
 }

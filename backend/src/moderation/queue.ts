@@ -4,13 +4,13 @@ import { moderatorIdsFor } from '../access/messages';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
 import { among, pastCursor, toPage } from '../db/queries';
-import { removeMessage } from '../messages/thread';
 import { queuePush } from '../outbox/pushes';
 import { suspendUser } from '../people/suspension';
 import type { Context } from '../platform/context';
 import { conflict, found } from '../platform/refusals';
 import { answerReports } from './answerReports';
 import { toAuthor, type QueueFilter } from './evidence';
+import { removeMessage } from './removal';
 
 async function messageReports(
   ctx: Context,

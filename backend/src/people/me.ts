@@ -3,7 +3,7 @@ import type { PreferencesChange } from '@academy/contract/preferences';
 import { squadsSeenBy } from '../access/people';
 import { ownChildIds } from '../access/standing';
 import type { Viewer } from '../access/viewer';
-import { describeZone } from '../club/profile';
+import { describeZone } from '../club/zones';
 import { bit, type Bit } from '../db/columns';
 import { plainName } from '../db/plainNames';
 import { among } from '../db/queries';

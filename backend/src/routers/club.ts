@@ -1,7 +1,8 @@
 import { clubChange } from '@academy/contract/directory';
-import { changeClub, timeZoneNames } from '../club/details';
-import { readFirstSteps } from '../club/firstSteps';
 import { readClub } from '../club/profile';
+import { timeZoneNames } from '../club/zones';
+import { changeClub } from '../clubAdmin/details';
+import { readFirstSteps } from '../clubAdmin/firstSteps';
 import { route } from '../http/route';
 
 export const clubRoutes = [

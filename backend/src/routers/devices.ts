@@ -1,5 +1,5 @@
+import { listDevices, readAccountSecurity, signOutDevice, signOutEverywhere } from '../auth/devices';
 import { route } from '../http/route';
-import { listDevices, readAccountSecurity, signOutDevice, signOutEverywhere } from '../security/devices';
 
 export const deviceRoutes = [
   route('GET /devices', { summary: 'List where you are signed in', admits: 'members' }, async ({ ctx, viewer }) => ({

@@ -1,7 +1,7 @@
 import { feedbackChange, feedbackQuery, newFeedback } from '@academy/contract/feedback';
 import { pageQuery } from '@academy/contract/http';
+import { changeFeedback, createFeedback, deleteFeedback } from '../coaching/writing';
 import { listFeedback, listVersions, readFeedback } from '../feedback/reading';
-import { changeFeedback, createFeedback, deleteFeedback } from '../feedback/writing';
 import { route } from '../http/route';
 
 // Writes admit every member, so that a note the caller cannot see answers 404 and not 403.

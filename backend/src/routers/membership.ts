@@ -1,7 +1,7 @@
 import { archiving, emailCorrection, squadMove } from '@academy/contract/membership';
 import { route } from '../http/route';
 import { correctEmail, resendInvitation, withdrawInvitation } from '../people/addresses';
-import { archiveChild, moveChildren, restoreChild } from '../people/season';
+import { archiveChild, moveChildren, restoreChild } from '../roster/season';
 
 export const membershipRoutes = [
   route(

@@ -1,6 +1,5 @@
 import { appCode, enrolmentStart, twoStepPolicy, twoStepProof } from '@academy/contract/security';
 import { networkOf } from '../auth/network';
-import { route } from '../http/route';
 import {
   confirmTwoStep,
   offerTwoStep,
@@ -10,7 +9,8 @@ import {
   resetTwoStep,
   setTwoStepPolicy,
   turnOffTwoStep,
-} from '../security/twoStep';
+} from '../auth/twoStep';
+import { route } from '../http/route';
 
 const proven = { admits: 'members', body: twoStepProof, ownTransaction: true } as const;
 

@@ -1,5 +1,5 @@
 import type { Attendance } from '@academy/contract/reminderPlan';
-import { describeZone } from '../../../backend/src/club/profile';
+import { describeZone } from '../../../backend/src/club/zones';
 
 export const LONDON = describeZone('Europe/London', Date.parse('2027-10-01T00:00:00Z'));
 

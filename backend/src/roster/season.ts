@@ -5,12 +5,12 @@ import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
 import { releaseBookingsOf } from '../bookings/release';
 import { among } from '../db/queries';
+import { announceChange } from '../people/announce';
+import { readChild } from '../people/children';
+import { checkDetails } from '../people/enrolment';
+import { suspendUser } from '../people/suspension';
 import { stamp, type Context } from '../platform/context';
 import { invalid } from '../platform/refusals';
-import { announceChange } from './announce';
-import { readChild } from './children';
-import { checkDetails } from './enrolment';
-import { suspendUser } from './suspension';
 
 async function parentsLeftWithNone(tx: Context, guardianIds: string[]): Promise<string[]> {
   const stillGuardians = tx.db

@@ -3,9 +3,9 @@ import type { RecoveryCodes, TwoStepChallenge } from '@academy/contract/security
 import { MINUTE_MS } from '@academy/contract/time';
 import { TOTP } from 'otpauth';
 import { recordAct } from '../audit/record';
-import { forgiveAttempt, spendAttempt, type Caller } from '../auth/throttles';
 import { stamp, type Context } from '../platform/context';
 import { invalid, type Refusal } from '../platform/refusals';
+import { forgiveAttempt, spendAttempt, type Caller } from './throttles';
 
 const TICKET_LIFE_MS = 5 * MINUTE_MS;
 const RECOVERY_CODE_COUNT = 10;

@@ -2,22 +2,10 @@ import type { ClubChange } from '@academy/contract/directory';
 import type { ClubProfile } from '@academy/contract/people';
 import { activeUserIds } from '../access/recipients';
 import { recordAct } from '../audit/record';
+import { readClub } from '../club/profile';
+import { knownZone } from '../club/zones';
 import { queuePush } from '../outbox/pushes';
 import type { Context } from '../platform/context';
-import { invalid } from '../platform/refusals';
-import { readClub } from './profile';
-
-export function timeZoneNames(): string[] {
-  return [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])];
-}
-
-export function knownZone(timeZone: string): string {
-  try {
-    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
-  } catch {
-    throw invalid('timeZone', 'Time zone must be a known zone, such as Europe/London.');
-  }
-}
 
 export async function changeClub(tx: Context, actorId: string, change: ClubChange): Promise<ClubProfile> {
   const before = await readClub(tx);

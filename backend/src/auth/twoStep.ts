@@ -5,15 +5,15 @@ import { toDataURL } from 'qrcode';
 import { needsTwoStep } from '../access/twoStep';
 import { viewerOfSignIn, type Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
-import { confirmByCode } from '../auth/codes';
-import { endSignInsOf, endSignInsWhere, FRESH_MS } from '../auth/signIns';
 import { readClub } from '../club/profile';
 import { bit } from '../db/columns';
 import { among } from '../db/queries';
 import { queueEmail } from '../outbox/emails';
 import { stamp, write, type Context } from '../platform/context';
 import { conflict, forbidden, found } from '../platform/refusals';
-import { hasTwoStep, issueRecoveryCodes, proveSecondStep, spendAppCode, wrongTwoStepCode } from './proofs';
+import { confirmByCode } from './codes';
+import { endSignInsOf, endSignInsWhere, FRESH_MS } from './signIns';
+import { hasTwoStep, issueRecoveryCodes, proveSecondStep, spendAppCode, wrongTwoStepCode } from './twoStepProofs';
 
 const NEWS = {
   enabled: 'Two-step sign-in was turned on for your account, and your other devices were signed out.',

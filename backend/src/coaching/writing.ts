@@ -2,15 +2,15 @@ import type { Feedback, FeedbackChange, NewFeedback } from '@academy/contract/fe
 import { visibleEvent } from '../access/events';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
+import { sameContent, toColumns } from '../feedback/content';
+import { writablePlayer } from '../feedback/players';
+import { readFeedback } from '../feedback/reading';
 import { withdrawPushes } from '../outbox/pushes';
 import { guidePoints } from '../phrases/bank';
 import { newId, stamp, type Context } from '../platform/context';
 import { conflict, forbidden, invalid } from '../platform/refusals';
 import { rebuildStory } from '../story/rebuild';
 import { announceShared, resyncReaders } from './announce';
-import { sameContent, toColumns } from './content';
-import { writablePlayer } from './players';
-import { readFeedback } from './reading';
 
 /** The family reads the event's title on the note, so it has to be one of their own squad's. */
 async function checkLinkedEvent(tx: Context, viewer: Viewer, eventId: string, childId: string): Promise<void> {

@@ -1,11 +1,11 @@
 import type { AccountSecurity, Device } from '@academy/contract/security';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
-import { endSignInsOf, endSignInsWhere } from '../auth/signIns';
 import { among } from '../db/queries';
 import { stamp, write, type Context } from '../platform/context';
 import { found, notFound } from '../platform/refusals';
-import { hasTwoStep } from './proofs';
+import { endSignInsOf, endSignInsWhere } from './signIns';
+import { hasTwoStep } from './twoStepProofs';
 
 // The first match wins, since each browser also names those it descends from.
 const PROGRAMS = {

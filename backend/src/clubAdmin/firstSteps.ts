@@ -1,7 +1,7 @@
 import { FIRST_STEPS, type FirstStep, type FirstSteps } from '@academy/contract/firstSteps';
+import { hasTwoStep } from '../auth/twoStepProofs';
 import type { Context } from '../platform/context';
 import { awaitingInvitation } from '../roster/invitations';
-import { hasTwoStep } from '../security/proofs';
 
 async function exists(query: { limit(count: number): { execute(): Promise<unknown[]> } }): Promise<boolean> {
   return (await query.limit(1).execute()).length > 0;

@@ -19,7 +19,11 @@ async function tabTo(page, testId, key = 'Tab') {
 
 const heading = (page, name) => page.getByRole('heading', { level: 1, name });
 
-test('a parent signs in, answers for a match, sets an alert and signs out by keyboard alone', async ({ club, cast, open }) => {
+test('a parent signs in, answers for a match, sets an alert and signs out by keyboard alone', async ({
+  club,
+  cast,
+  open,
+}) => {
   const { parent, coach, maya, u10 } = cast;
   const when = { startAt: club.inHours(48), endAt: club.inHours(49), venueName: 'Mill Lane' };
   const match = await coach.post('/events', { ...when, kind: 'match', title: 'Cup tie', squadIds: [u10.id] });
@@ -58,7 +62,9 @@ test('a parent signs in, answers for a match, sets an alert and signs out by key
   await keyboard.press('Enter');
   await page.getByTestId(`rsvp-going-${maya.id}`).waitFor();
   await tabTo(page, 'rsvp-going');
-  const saved = page.waitForResponse((response) => /rsvp/.test(response.url()) && response.request().method() !== 'GET');
+  const saved = page.waitForResponse(
+    (response) => /rsvp/.test(response.url()) && response.request().method() !== 'GET',
+  );
   await keyboard.press('Space');
   expect((await saved).ok()).toBe(true);
   await expect(page.getByTestId(`rsvp-going-${maya.id}`)).toBeChecked();
@@ -97,6 +103,7 @@ test('Enter submits an editor, whose errors and failures are announced', async (
   await page.route('**/api/posts', (route) => route.abort(), { times: 1 });
   await keyboard.press('Enter');
   await expect(page.getByRole('alert')).toHaveText("You're offline");
+  await expect(page.getByTestId('save')).toBeEnabled();
   await keyboard.press('Enter');
   await expect(page).toHaveURL('/');
   await expect(shown(page, 'Bring boots. And water.')).toBeVisible();

@@ -38,7 +38,7 @@ const PRESSED = [
   ['coach', 'events/edit', 'save'],
   ['coach', 'posts/edit', 'save'],
   ['coach', 'phrases', 'add-phrase'],
-  ['coach', 'feedback/edit?id=:note', 'change-stage'],
+  ['coach', 'players/:child', 'change-stage'],
   ['admin', 'sessions/edit', 'save'],
   ['admin', 'people/invite', 'save'],
   ['admin', 'people/child', 'save'],

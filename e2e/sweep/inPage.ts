@@ -34,8 +34,13 @@ export function layoutFaults(touchSize) {
   const scrollerOf = (element) => above(element, ({ overflowY }) => overflowY === 'auto');
   const isSurface = ({ backgroundColor, overflowY }) =>
     backgroundColor !== 'rgba(0, 0, 0, 0)' || overflowY !== 'visible';
+  const isPinned = (element) => !scrollerOf(element) && getComputedStyle(document.body).overflow === 'hidden';
+  // A shelf is made to be swiped sideways, so each thing on it need only fit.
+  const shelfOf = (element) =>
+    above(element, ({ overflowX, overflowY }) => overflowX === 'auto' && overflowY === 'hidden');
   const isOffScreen = (element, box) =>
-    box.left < -1 || box.right > innerWidth + 1 || (!scrollerOf(element) && box.bottom > innerHeight + 1);
+    (shelfOf(element) ? box.width > innerWidth : box.left < -1 || box.right > innerWidth + 1) ||
+    (isPinned(element) && box.bottom > innerHeight + 1);
 
   const lines = [];
   for (const element of root.querySelectorAll('*')) {
@@ -64,9 +69,10 @@ export function layoutFaults(touchSize) {
     const size = parseFloat(style.fontSize);
     const surface = above((shortened ?? element).parentElement, isSurface) ?? document.body;
     const room = surface.getBoundingClientRect();
+    const spillsAcross = surface !== shelfOf(surface) && (ink.right > room.right + 1 || ink.left < room.left - 1);
     const spillsDown = surface !== scrollerOf(surface) && (ink.bottom > room.bottom + 2 || ink.top < room.top - 2);
     if (isOffScreen(element, ink)) fault('text off screen', element);
-    else if (ink.right > room.right + 1 || ink.left < room.left - 1 || spillsDown) fault('text spills', element);
+    else if (spillsAcross || spillsDown) fault('text spills', element);
     if (box.width < 3 * size && ink.height > 3 * size) fault('text squeezed', element);
     if (!style.display.startsWith('inline') || !element.parentElement.matches('[dir=auto]'))
       lines.push({ element, ink, size, scroller: scrollerOf(element) });

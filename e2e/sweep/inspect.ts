@@ -40,7 +40,9 @@ export async function axeFaults(page) {
     // The modal's two focus guards are react-native-web's, and hand the focus on at once.
     window.axe.run({ exclude: ['[role=none][tabindex]'] }, { resultTypes: ['violations'] }),
   );
-  return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`);
+  return violations.map(
+    ({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`,
+  );
 }
 
 /** Checks what is on show at every width and text size. With SWEEP_PICTURES set, saves a picture of each there. */

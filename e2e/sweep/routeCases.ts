@@ -54,9 +54,8 @@ const ON_THE_WAY_IN = ['sign-in', 'setup', 'welcome'];
 
 export async function findDemoIds(demo, readAsParent) {
   const find = async (path, like) =>
-    (await readAsParent(path)).items.find((item) =>
-      Object.entries(like).every(([key, value]) => item[key] === value),
-    ).id;
+    (await readAsParent(path)).items.find((item) => Object.entries(like).every(([key, value]) => item[key] === value))
+      .id;
   return {
     adult: demo.adults.parent,
     child: demo.children.maya,

@@ -8,7 +8,7 @@ import { Card } from '@/components/Card';
 import { askFirst } from '@/components/dialogs';
 import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
-import { Column, Row } from '@/components/Stack';
+import { Column, Row, RowOrColumn } from '@/components/Stack';
 import { NotLoaded, shownData } from '@/components/states';
 import { useAction } from '@/components/useAction';
 import { useRouteIds } from '@/components/useRouteIds';
@@ -50,12 +50,12 @@ function BookedChild({ booking }: { booking: Booking }): ReactElement {
   return (
     <Card>
       <Standing name={booking.childName} position={booking.position} />
-      <Row>
+      <RowOrColumn>
         <Column grow>
           {!!booking.guardianName && <Words kind="small">{t('bookedBy', { name: booking.guardianName })}</Words>}
         </Column>
         <CancelBookingButton booking={booking} />
-      </Row>
+      </RowOrColumn>
     </Card>
   );
 }

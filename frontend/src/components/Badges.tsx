@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Row } from './Stack';
 import { corner, space, tones, type Tone } from './theme';
+import { useIsCramped } from './useIsWide';
 import { Words } from './Words';
 
 export function Pill({
@@ -36,7 +37,8 @@ export function Medallion({
   name?: string;
   icon?: Glyph;
   tone?: Tone;
-}): ReactElement {
+}): ReactElement | null {
+  if (useIsCramped()) return null;
   const { ink, tint } = tones[tone];
   const initials = name
     .split(/\s+/, 2)

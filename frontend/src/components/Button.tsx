@@ -38,17 +38,28 @@ interface ButtonProps {
   testID: string;
   look?: keyof typeof LOOKS;
   icon?: Glyph;
+  /** Shortens a label that holds a name. */
+  lines?: number;
   busy?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, look = 'primary', icon, busy, disabled, style, ...rest }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  look = 'primary',
+  icon,
+  lines,
+  busy,
+  disabled,
+  style,
+  ...rest
+}: ButtonProps): ReactElement {
   const { ink, ...surface } = LOOKS[look];
   return (
     <Tap aria-label={label} disabled={disabled || busy} style={[styles.button, surface, style]} {...rest}>
       {busy ? <ActivityIndicator color={ink} aria-hidden /> : icon && <Icon name={icon} size={16} color={ink} />}
-      <Words kind="strong" color={ink}>
+      <Words kind="strong" color={ink} numberOfLines={lines}>
         {label}
       </Words>
     </Tap>

@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Tap } from './Button';
 import { Icon } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { corner, lift, palette, space } from './theme';
+import { useIsCramped } from './useIsWide';
 import { Words } from './Words';
 
 export function Card({ onPress, style, ...rest }: ViewProps & { onPress?: () => void }): ReactElement {
@@ -24,14 +25,16 @@ interface RowCardProps {
 }
 
 export function RowCard({ title, detail, leading, trailing, ...rest }: RowCardProps): ReactElement {
+  const cramped = useIsCramped();
   return (
     <Card style={styles.row} {...rest}>
       {leading}
       <Column gap="xs" grow>
         <Words kind="strong">{title}</Words>
         {!!detail && <Words kind="small">{detail}</Words>}
+        {cramped && !!trailing && <Row wrap>{trailing}</Row>}
       </Column>
-      {trailing}
+      {!cramped && trailing}
       {rest.onPress && <Icon name="chevron-right" />}
     </Card>
   );

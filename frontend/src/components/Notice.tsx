@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Row } from './Stack';
 import { corner, space, tones, type Tone } from './theme';
+import { useIsCramped } from './useIsWide';
 import { Words } from './Words';
 
 interface NoticeProps {
@@ -15,9 +16,10 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'neutral', icon = 'info', action, testID }: NoticeProps): ReactElement {
   const { ink, tint } = tones[tone];
+  const cramped = useIsCramped();
   return (
     <Row testID={testID} role={tone === 'bad' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: tint }]}>
-      <Icon name={icon} color={ink} />
+      {!cramped && <Icon name={icon} color={ink} />}
       <Words kind="label" color={ink} style={styles.message}>
         {message}
       </Words>

@@ -8,7 +8,7 @@ import { useCommonText } from '@/text/common';
 import { IconButton } from './Button';
 import { Column, Row } from './Stack';
 import { palette, space, TITLE_MAX_SCALE, widths } from './theme';
-import { useIsWide } from './useIsWide';
+import { useIsCramped, useIsWide } from './useIsWide';
 import { usePageArrival } from './usePageArrival';
 import { Words } from './Words';
 
@@ -48,6 +48,7 @@ export function Page({ title, overline, tab, action, footer, scroll = true, chil
   const typing = useIsKeyboardOpen();
   const page = usePageArrival(title);
   const titleRoom = useTitleRoom(title);
+  const cramped = useIsCramped();
   const shortcuts = !useIsWide() && tab;
   return (
     <AboveKeyboard role="main" style={styles.page}>
@@ -78,12 +79,12 @@ export function Page({ title, overline, tab, action, footer, scroll = true, chil
           <Row wrap style={!shortcuts && styles.lead}>
             {!tab && <IconButton testID="back" icon="chevron-left" label={t('back')} onPress={goBack} />}
             <Column gap="xs" grow style={{ minWidth: titleRoom }}>
-              {!shortcuts && !!overline && (
+              {!shortcuts && !cramped && !!overline && (
                 <Words kind="overline" numberOfLines={1}>
                   {overline}
                 </Words>
               )}
-              <Words kind="title" numberOfLines={3}>
+              <Words kind="title" numberOfLines={cramped ? 2 : 3}>
                 {title}
               </Words>
             </Column>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from './theme';
+import { useIsCramped } from './useIsWide';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space;
@@ -13,6 +14,11 @@ export function Column({ gap = 'md', grow, style, ...rest }: StackProps): ReactE
 
 export function Row({ wrap, style, ...rest }: StackProps & { wrap?: boolean }): ReactElement {
   return <Column gap="sm" style={[styles.row, wrap && styles.wrap, style]} {...rest} />;
+}
+
+/** A row that becomes a column where large text leaves no room side by side. */
+export function RowOrColumn(props: StackProps): ReactElement {
+  return useIsCramped() ? <Column gap="sm" {...props} style={undefined} /> : <Row {...props} />;
 }
 
 const gaps = StyleSheet.create(Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])));

@@ -38,7 +38,7 @@ export const corner = { control: 12, card: 16, round: 999 } as const;
 export const TOUCH_SIZE = 48;
 /** A title stays on screen, so large text enlarges it less, as it does the platforms' own. */
 export const TITLE_MAX_SCALE = 1.3;
-export const widths = { rail: 248, form: 720, content: 960, wideFrom: 1024 } as const;
+export const widths = { rail: 248, form: 720, content: 960, wideFrom: 1024, crampedBelow: 260 } as const;
 export const lift = {
   card: '0 1px 3px rgba(15, 23, 42, 0.05)',
   floating: '0 8px 24px rgba(15, 23, 42, 0.22)',

@@ -25,7 +25,9 @@ interface PictureProps {
 export function Picture({ size, label, uri, children }: PictureProps): ReactElement {
   const aspectRatio = Math.min(WIDEST, Math.max(SQUAREST, size.width / size.height));
   return (
-    <View style={[styles.frame, { aspectRatio, maxWidth: MAX_HEIGHT * aspectRatio }]}>
+    <View
+      style={[styles.frame, { aspectRatio: children ? undefined : aspectRatio, maxWidth: MAX_HEIGHT * aspectRatio }]}
+    >
       {uri ? (
         <Image
           testID="post-image"

@@ -1,5 +1,6 @@
 import type { Post, PostType } from '@academy/contract/posts';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Medallion, Pill } from '@/components/Badges';
 import type { Glyph } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
@@ -25,9 +26,9 @@ export function PostHeading({ post }: { post: Post }): ReactElement {
   const look = LOOKS[post.type];
   return (
     <>
-      <Row gap="md">
+      <Row wrap gap="md">
         <Medallion {...look} />
-        <Column gap="xs" grow>
+        <Column gap="xs" style={styles.kind}>
           <Words kind="overline" color={tones[look.tone].ink}>
             {t(post.type)}
           </Words>
@@ -41,6 +42,8 @@ export function PostHeading({ post }: { post: Post }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ kind: { flexGrow: 1, flexShrink: 1 } });
 
 /** Who wrote a post, and for whom. */
 export function PostByline({ post }: { post: Post }): ReactElement {

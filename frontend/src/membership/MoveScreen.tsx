@@ -13,7 +13,7 @@ import { askFirst } from '@/components/dialogs';
 import { TickBox } from '@/components/forms/TickBox';
 import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
-import { Column, Row } from '@/components/Stack';
+import { Column, RowOrColumn } from '@/components/Stack';
 import { Blank } from '@/components/states';
 import { space } from '@/components/theme';
 import { toast } from '@/components/toast';
@@ -100,7 +100,7 @@ export function MoveScreen(): ReactElement {
               value={toId}
               onChoose={setToId}
             />
-            <Row>
+            <RowOrColumn>
               <Column grow>
                 <Words kind="heading">{t('whoMoves')}</Words>
               </Column>
@@ -110,7 +110,7 @@ export function MoveScreen(): ReactElement {
                 label={t(childIds.length > 0 ? 'selectNone' : 'selectAll')}
                 onPress={() => setPicked(childIds.length > 0 ? [] : listedIds)}
               />
-            </Row>
+            </RowOrColumn>
           </>
         }
       />

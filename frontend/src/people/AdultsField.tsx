@@ -91,7 +91,7 @@ export function AdultsField<Values extends FieldValues>({
             <Row key={id} gap="md">
               <Tap
                 testID={`${testID}-open`}
-                aria-label={t('openAccount', { name: displayName })}
+                role="link"
                 onPress={() => router.push(`/people/adult?id=${id}`)}
                 style={[styles.candidate, styles.grow]}
               >

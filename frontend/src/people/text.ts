@@ -45,7 +45,6 @@ export const { useText: usePeopleText } = defineText('people', {
   invite_parent: 'Invite a new guardian',
   invite_coach: 'Invite a new coach',
   inviteAndAdd: 'Invite and add',
-  openAccount: 'Open the account of {{name}}',
   notInvited: 'Not invited yet',
   invited: 'Invited',
   active: 'Active',

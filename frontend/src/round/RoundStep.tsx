@@ -124,6 +124,7 @@ export function RoundStep({ overline, steps, step, goTo }: RoundStepProps): Reac
         />
         <Button
           testID="round-next"
+          lines={1}
           style={styles.fill}
           look={next && state === 'blank' ? 'secondary' : 'primary'}
           label={next ? t(onward, { name: next.player.firstName }) : t('reviewAll')}

@@ -35,9 +35,9 @@ export function AttendanceCard({ eventId }: { eventId: string }): ReactElement {
 
   return (
     <Card testID="attendance">
-      <Row style={styles.figures}>
+      <Row wrap style={styles.figures}>
         {groups.map(({ id, label, tone, members }) => (
-          <Column key={id} testID={`attendance-count-${id}`} gap="xs" grow style={styles.figure}>
+          <Column key={id} testID={`attendance-count-${id}`} gap="xs" style={styles.figure}>
             <Words style={[typeScale.title, { color: tones[tone].ink }]}>{members.length}</Words>
             <Words kind="small">{label}</Words>
           </Column>
@@ -62,5 +62,5 @@ export function AttendanceCard({ eventId }: { eventId: string }): ReactElement {
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-start' },
-  figure: { alignItems: 'center' },
+  figure: { flexGrow: 1, alignItems: 'center' },
 });

@@ -39,7 +39,6 @@ function Fact({
 export function EventFacts({ event }: { event: ClubEvent }): ReactElement {
   const t = useScheduleText();
   const time = useClubTime();
-  const venue = [event.venueName, event.venueAddress].filter(Boolean).join(', ');
   const deadline = event.rsvpDeadline ? time.show(event.rsvpDeadline, 'dayTime') : t('atTheStart');
 
   function showVenue(): void {
@@ -49,7 +48,7 @@ export function EventFacts({ event }: { event: ClubEvent }): ReactElement {
   return (
     <Card>
       <Fact icon="calendar" title={time.show(event.startAt, 'longDay')} detail={timeSpan(event, time.zone)} />
-      <Tap testID="open-in-maps" role="link" aria-label={t('openVenue', { venue })} onPress={showVenue}>
+      <Tap testID="open-in-maps" role="link" onPress={showVenue}>
         <Fact icon="map-pin" title={event.venueName} detail={event.venueAddress}>
           <Words kind="label" color={palette.action}>
             {t('openInMaps')}

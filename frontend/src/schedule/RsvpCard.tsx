@@ -9,7 +9,7 @@ import { Button, Tap } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
-import { Row } from '@/components/Stack';
+import { Row, RowOrColumn } from '@/components/Stack';
 import { corner, palette, space, tones } from '@/components/theme';
 import { toast } from '@/components/toast';
 import { Words } from '@/components/Words';
@@ -50,7 +50,7 @@ export function RsvpCard({ event, child, rsvp }: RsvpCardProps): ReactElement {
         <Words kind="strong">{name}</Words>
       </Row>
       {scheduled && (
-        <Row role="radiogroup" aria-label={t('answerFor', { name })} style={styles.options}>
+        <RowOrColumn role="radiogroup" aria-label={t('answerFor', { name })} style={styles.options}>
           {RSVP_ANSWERS.map((answer) => {
             const { icon, tone } = ANSWER_LOOKS[answer];
             const chosen = answer === shown;
@@ -73,7 +73,7 @@ export function RsvpCard({ event, child, rsvp }: RsvpCardProps): ReactElement {
               </Tap>
             );
           })}
-        </Row>
+        </RowOrColumn>
       )}
       {scheduled && event.answersClosed && (
         <>

@@ -22,7 +22,6 @@ export const { useText: useScheduleText } = defineText('schedule', {
   cancelled: 'Cancelled',
   event: 'Event',
   openInMaps: 'Open in maps',
-  openVenue: 'Open in maps: {{venue}}',
   noMapApp: 'No map app could be opened on this device.',
   kitNotes: 'Kit and notes',
   atTheStart: 'When it starts',

@@ -1,10 +1,10 @@
 import { isOfferedTo, type BookableSession } from '@academy/contract/bookings';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { among } from '../db/queries';
+import { ALWAYS, among } from '../db/queries';
 import type { Context } from '../platform/context';
 import { forbidden } from '../platform/refusals';
-import { squadOfSeenChild } from './events';
-import { activeUserIds, coachIdsOf, guardianLinks } from './recipients';
+import { squadOfSeenChild } from './people';
+import { activeUserIds, squadFollowerIds } from './recipients';
 import { followedSquadIds, isGuardianOf, ownChildIds } from './standing';
 import type { Viewer } from './viewer';
 
@@ -15,12 +15,12 @@ export function ofOwnChildren(viewer: Viewer): Expression<SqlBool> {
 
 /** A condition on `bookings`. Whoever sees a booking may cancel it. */
 export function bookingsSeenBy(viewer: Viewer): Expression<SqlBool> {
-  return viewer.role === 'admin' ? sql`1 = 1` : ofOwnChildren(viewer);
+  return viewer.role === 'admin' ? ALWAYS : ofOwnChildren(viewer);
 }
 
 /** A condition on `sessions`. A family keeps sight of one that it has booked, even after a change of squad. */
 export function sessionsSeenBy(viewer: Viewer): Expression<SqlBool> {
-  if (viewer.role === 'admin') return sql`1 = 1`;
+  if (viewer.role === 'admin') return ALWAYS;
   return sql`sessions.id in (select id from sessions where "allSquads" = 1
     union all select "sessionId" from "sessionSquads" where ${among('squadId', followedSquadIds(viewer))}
     union all select "sessionId" from bookings where bookings.status <> 'cancelled' and ${ofOwnChildren(viewer)})`;
@@ -38,8 +38,6 @@ export async function assertBooksFor(
 }
 
 /** Everyone whose list shows a session for these squads. */
-export async function sessionAudienceIds(ctx: Context, squadIds: string[] | null): Promise<string[]> {
-  if (!squadIds) return activeUserIds(ctx);
-  const guardianIds = (await guardianLinks(ctx, { squadIds })).map((link) => link.userId);
-  return [...guardianIds, ...(await coachIdsOf(ctx, squadIds)), ...(await activeUserIds(ctx, 'admin'))];
+export function sessionAudienceIds(ctx: Context, squadIds: string[] | null): Promise<string[]> {
+  return squadIds ? squadFollowerIds(ctx, squadIds) : activeUserIds(ctx);
 }

@@ -1,9 +1,9 @@
 import type { ClubEvent } from '@academy/contract/events';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { among } from '../db/queries';
+import { ALWAYS, among } from '../db/queries';
 import type { Context } from '../platform/context';
-import { forbidden, found, notFound } from '../platform/refusals';
-import { followedSquadIds, managesSquad, seesChild } from './standing';
+import { forbidden, found } from '../platform/refusals';
+import { followedSquadIds, managesSquad } from './standing';
 import type { Viewer } from './viewer';
 
 /** An event as it is for everyone, without any family's answers. */
@@ -32,7 +32,7 @@ export function forAnySquad(squadIds: string[]): Expression<SqlBool> {
 
 /** A condition on `events`. */
 export function eventsSeenBy(viewer: Viewer): Expression<SqlBool> {
-  return viewer.role === 'admin' ? sql`1 = 1` : forAnySquad(followedSquadIds(viewer));
+  return viewer.role === 'admin' ? ALWAYS : forAnySquad(followedSquadIds(viewer));
 }
 
 export async function visibleEvent(ctx: Context, viewer: Viewer, eventId: string): Promise<StoredEvent> {
@@ -45,16 +45,6 @@ export async function visibleEvent(ctx: Context, viewer: Viewer, eventId: string
     .orderBy('squadId')
     .execute();
   return { ...event, squadIds: links.map((link) => link.squadId) };
-}
-
-export async function squadOfSeenChild(ctx: Context, viewer: Viewer, childId: string): Promise<string> {
-  const child = await ctx.db
-    .selectFrom('children')
-    .select(['id', 'squadId', 'archivedAt'])
-    .where('id', '=', childId)
-    .executeTakeFirst();
-  if (!child || !seesChild(viewer, child)) throw notFound('child');
-  return child.squadId;
 }
 
 /** A change reaches every squad of an event, so it takes someone who runs them all. */

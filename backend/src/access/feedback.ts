@@ -33,7 +33,7 @@ export function readablePlayers(viewer: Viewer): Expression<SqlBool> {
 /** A condition on `feedback` joined to `children`. A draft is its author's alone, and only while they coach the child. */
 export function readableFeedback(viewer: Viewer): Expression<SqlBool> {
   const ownNote = sql`feedback."coachId" = ${viewer.id} and ${inSquads(writableSquadIds(viewer))}`;
-  return sql`(${readablePlayers(viewer)} and case feedback.visibility when 'shared' then 1 = 1 else ${ownNote} end)`;
+  return sql`(${readablePlayers(viewer)} and case feedback.visibility when 'shared' then ${ALWAYS} else ${ownNote} end)`;
 }
 
 export function writesFeedbackFor(viewer: Viewer, child: Placed): boolean {

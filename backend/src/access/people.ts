@@ -1,5 +1,5 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { ALWAYS, among } from '../db/queries';
+import { ALWAYS, among, NEVER } from '../db/queries';
 import type { Context } from '../platform/context';
 import { notFound } from '../platform/refusals';
 import { admit, followedSquadIds, ownChildIds, seesChild } from './standing';
@@ -16,7 +16,7 @@ export function ownOrCoached(viewer: Viewer): Expression<SqlBool> {
 
 /** The rows of `children` that belong in the viewer's lists. */
 export function listedChildren(viewer: Viewer, archived = false): Expression<SqlBool> {
-  if (viewer.role !== 'admin') return archived ? sql`1 = 0` : ownOrCoached(viewer);
+  if (viewer.role !== 'admin') return archived ? NEVER : ownOrCoached(viewer);
   return archived ? sql`children."archivedAt" is not null` : sql`children."archivedAt" is null`;
 }
 
@@ -33,22 +33,28 @@ export function checkSeesAccount(viewer: Viewer, userId: string): void {
   if (viewer.role !== 'admin' && viewer.id !== userId) throw notFound('person');
 }
 
-export async function checkSeesChild(ctx: Context, viewer: Viewer, childId: string): Promise<void> {
-  const child = await ctx.db.selectFrom('children').selectAll().where('id', '=', childId).executeTakeFirst();
-  if (!child || !seesChild(viewer, child)) throw notFound('child');
-}
-
 export function checkChangesAccount(viewer: Viewer, userId: string): void {
   checkSeesAccount(viewer, userId);
   admit(viewer, 'admins');
 }
 
 export async function checkChangesChild(ctx: Context, viewer: Viewer, childId: string): Promise<void> {
-  await checkSeesChild(ctx, viewer, childId);
+  await squadOfSeenChild(ctx, viewer, childId);
   admit(viewer, 'admins');
 }
 
 export function checkChangesSquad(viewer: Viewer, squadId: string): void {
   if (!seesSquad(viewer, squadId)) throw notFound('squad');
   admit(viewer, 'admins');
+}
+
+/** Refuses a child whom the viewer cannot see, as if there were none. */
+export async function squadOfSeenChild(ctx: Context, viewer: Viewer, childId: string): Promise<string> {
+  const child = await ctx.db
+    .selectFrom('children')
+    .select(['id', 'squadId', 'archivedAt'])
+    .where('id', '=', childId)
+    .executeTakeFirst();
+  if (!child || !seesChild(viewer, child)) throw notFound('child');
+  return child.squadId;
 }

@@ -1,8 +1,8 @@
 import type { Audience, PostImage } from '@academy/contract/posts';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { among } from '../db/queries';
+import { ALWAYS, among } from '../db/queries';
 import type { Context } from '../platform/context';
-import { activeUserIds, coachIdsOf, guardianLinks } from './recipients';
+import { activeUserIds, squadFollowerIds, squadMemberIds } from './recipients';
 import { coaches, followedSquadIds } from './standing';
 import type { Viewer } from './viewer';
 
@@ -12,7 +12,7 @@ interface Authored {
 
 /** The rows of `posts` that a viewer may read. */
 export function postsSeenBy(viewer: Viewer): Expression<SqlBool> {
-  if (viewer.role === 'admin') return sql`1 = 1`;
+  if (viewer.role === 'admin') return ALWAYS;
   return sql`(posts."wholeClub" = 1 or exists (
     select 1 from "postSquads" where "postId" = posts.id and ${among('squadId', followedSquadIds(viewer))}))`;
 }
@@ -44,12 +44,10 @@ export function seesPostImage(viewer: Viewer, post: Authored, status: PostImage[
 }
 
 /** The members a post is addressed to. Admins read every post, but are not addressed by one for a squad. */
-export async function audienceUserIds(ctx: Context, { all, squadIds }: Audience): Promise<string[]> {
-  if (all) return activeUserIds(ctx);
-  const guardians = await guardianLinks(ctx, { squadIds });
-  return [...new Set([...guardians.map((link) => link.userId), ...(await coachIdsOf(ctx, squadIds))])];
+export function audienceUserIds(ctx: Context, { all, squadIds }: Audience): Promise<string[]> {
+  return all ? activeUserIds(ctx) : squadMemberIds(ctx, squadIds);
 }
 
-export async function readerIds(ctx: Context, audience: Audience): Promise<string[]> {
-  return [...new Set([...(await audienceUserIds(ctx, audience)), ...(await activeUserIds(ctx, 'admin'))])];
+export function readerIds(ctx: Context, { all, squadIds }: Audience): Promise<string[]> {
+  return all ? activeUserIds(ctx) : squadFollowerIds(ctx, squadIds);
 }

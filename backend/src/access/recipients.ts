@@ -52,3 +52,24 @@ export async function activeUserIds(ctx: Context, role?: Role): Promise<string[]
   const active = ctx.db.selectFrom('users').select('id').where('status', '=', 'active');
   return (await (role ? active.where('role', '=', role) : active).execute()).map((row) => row.id);
 }
+
+/** The guardians and coaches of these squads. */
+export async function squadMemberIds(ctx: Context, squadIds: string[]): Promise<string[]> {
+  const guardianIds = (await guardianLinks(ctx, { squadIds })).map((link) => link.userId);
+  return [...new Set([...guardianIds, ...(await coachIdsOf(ctx, squadIds))])];
+}
+
+/** Everyone who sees what is for these squads: their members and the admins. */
+export async function squadFollowerIds(ctx: Context, squadIds: string[]): Promise<string[]> {
+  return [...new Set([...(await squadMemberIds(ctx, squadIds)), ...(await activeUserIds(ctx, 'admin'))])];
+}
+
+/** The coaches of a child's squad, and the admins. */
+export async function staffIdsOver(ctx: Context, childId: string): Promise<string[]> {
+  const child = await ctx.db
+    .selectFrom('children')
+    .select('squadId')
+    .where('id', '=', childId)
+    .executeTakeFirstOrThrow();
+  return [...(await coachIdsOf(ctx, [child.squadId])), ...(await activeUserIds(ctx, 'admin'))];
+}

@@ -1,3 +1,4 @@
+import { idsOf } from '../db/queries';
 import { forbidden, Refusal } from '../platform/refusals';
 import type { Viewer } from './viewer';
 
@@ -13,7 +14,7 @@ export function admit(viewer: Viewer, admits: Admits): void {
 }
 
 export function ownChildIds(viewer: Viewer): string[] {
-  return viewer.children.map((child) => child.id);
+  return idsOf(viewer.children);
 }
 
 export function isGuardianOf(viewer: Viewer, childId: string): boolean {

@@ -1,6 +1,6 @@
 import type { Feedback } from '@academy/contract/feedback';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { among } from '../db/queries';
+import { ALWAYS, among } from '../db/queries';
 import { readablePlayers } from './feedback';
 import { isGuardianOf } from './standing';
 import type { Viewer } from './viewer';
@@ -15,7 +15,7 @@ export function readsAsFamily(viewer: Viewer, note: Pick<Feedback, 'childId' | '
  * so a guardian gets only the answers that they sent.
  */
 export function readableAnswers(viewer: Viewer): Expression<SqlBool> {
-  if (viewer.role === 'admin') return sql`1 = 1`;
+  if (viewer.role === 'admin') return ALWAYS;
   const coached = among('children.squadId', viewer.coachedSquadIds);
   const sentOrCoached = sql`("childAnswers"."guardianId" = ${viewer.id} or ${coached})`;
   return sql`(${readablePlayers(viewer)} and "childAnswers".status = 'delivered' and ${sentOrCoached})`;

@@ -4,7 +4,7 @@ import { childName } from '@academy/contract/people';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { actsSeenBy } from '../access/audit';
 import type { Viewer } from '../access/viewer';
-import { among, pastCursor, toPage } from '../db/queries';
+import { ALWAYS, among, pastCursor, toPage } from '../db/queries';
 import type { Context } from '../platform/context';
 
 type Act = Omit<AuditEntry, 'names'>;
@@ -17,13 +17,13 @@ const NOUNS: Record<AuditKind, string[]> = {
 };
 
 function ofKind(kind: AuditKind | undefined): Expression<SqlBool> {
-  if (!kind) return sql`1 = 1`;
+  if (!kind) return ALWAYS;
   const matches = NOUNS[kind].map((noun) => sql`"action" like ${`${noun}.%`}`);
   return sql`(${sql.join(matches, sql` or `)})`;
 }
 
 function involving(userId: string | undefined): Expression<SqlBool> {
-  if (!userId) return sql`1 = 1`;
+  if (!userId) return ALWAYS;
   const threads = sql`select id from conversations where "guardianId" = ${userId} or "staffId" = ${userId}`;
   // A link's target is the child or squad, and its adult is all of the detail.
   return sql`("actorId" = ${userId} or "targetId" = ${userId} or "targetId" in (${threads})

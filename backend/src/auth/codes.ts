@@ -1,10 +1,11 @@
 import { CODE_LIFE_MIN } from '@academy/contract/auth';
 import { MINUTE_MS } from '@academy/contract/time';
 import { readClub } from '../club/profile';
-import { among } from '../db/queries';
+import { among, idsOf } from '../db/queries';
 import { queueEmail } from '../outbox/emails';
-import { newId, stamp, write, type Context } from '../platform/context';
+import { newId, stamp, type Context } from '../platform/context';
 import { invalid, Refusal } from '../platform/refusals';
+import { decide } from './decide';
 import { forgiveAttempt, spendAttempt, type Caller } from './throttles';
 
 const TRIES_PER_CODE = 5;
@@ -58,7 +59,7 @@ export async function redeemCode(tx: Context, userId: string, caller: Caller, co
     await tx.db.deleteFrom('signInCodes').where('userId', '=', userId).execute();
     return true;
   }
-  const triedIds = open.map(({ id }) => id);
+  const triedIds = idsOf(open);
   await tx.db
     .updateTable('signInCodes')
     .set((eb) => ({ triesLeft: eb('triesLeft', '-', 1) }))
@@ -73,11 +74,9 @@ export async function confirmByCode(ctx: Context, userId: string, caller: Caller
     const message = 'Code is required. Ask for one by email to confirm that it is you.';
     throw new Refusal(400, 'code_required', message, { code: message });
   }
-  const confirmed = await write(ctx, async (tx) => {
+  await decide(ctx, async (tx) => {
     await spendAttempt(tx, 'codeGuess', caller);
-    if (!(await redeemCode(tx, userId, caller, code))) return false;
-    await forgiveAttempt(tx, 'codeGuess', caller);
-    return true;
+    if (!(await redeemCode(tx, userId, caller, code))) return wrongCode();
+    return forgiveAttempt(tx, 'codeGuess', caller);
   });
-  if (!confirmed) throw wrongCode();
 }

@@ -1,8 +1,9 @@
 import type { TwoStepAnswer, TwoStepChallenge } from '@academy/contract/security';
 import { recordAct } from '../audit/record';
-import { stamp, write, type Context } from '../platform/context';
+import { stamp, type Context } from '../platform/context';
 import { invalid, Refusal } from '../platform/refusals';
 import { emailCode, redeemCode, wrongCode } from './codes';
+import { decide } from './decide';
 import { passwordMatches, storedPassword } from './passwords';
 import { startSignIn, type Tokens } from './signIns';
 import { forgiveAttempt, spendAttempt, tally, waitFor, type Caller } from './throttles';
@@ -14,13 +15,6 @@ export interface Entrant extends Caller {
 
 type Method = 'code' | 'password';
 type Passage = Tokens | TwoStepChallenge;
-
-/** Commits before it refuses, so that a failure is counted and recorded. */
-async function decide<Result>(ctx: Context, work: (tx: Context) => Promise<Result | Refusal>): Promise<Result> {
-  const outcome = await write(ctx, work);
-  if (outcome instanceof Refusal) throw outcome;
-  return outcome;
-}
 
 /** The member's id, or why they may not enter. Null hides the reason from a network that has tried too many emails. */
 async function findMember(tx: Context, caller: Caller): Promise<string | Refusal | null> {

@@ -6,7 +6,7 @@ import type { Expression, SqlBool } from 'kysely';
 import { tokenHash } from '../access/viewer';
 import { recordAct } from '../audit/record';
 import { bit } from '../db/columns';
-import { among } from '../db/queries';
+import { among, idsOf } from '../db/queries';
 import { newId, stamp, write, type Context } from '../platform/context';
 import { unauthenticated } from '../platform/refusals';
 
@@ -103,7 +103,7 @@ export async function endSignInsWhere(tx: Context, ...conditions: Expression<Sql
     .where((eb) => eb.and(conditions))
     .returning(['id', 'userId'])
     .execute();
-  tx.afterCommit(() => tx.live.closeSignIns(ended.map((signIn) => signIn.id)));
+  tx.afterCommit(() => tx.live.closeSignIns(idsOf(ended)));
   return ended.map((signIn) => signIn.userId);
 }
 

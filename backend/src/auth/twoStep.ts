@@ -1,4 +1,4 @@
-import type { RecoveryCodes, TwoStepOffer, TwoStepPolicy, TwoStepStatus } from '@academy/contract/security';
+import type { RecoveryCodes, TwoStepOffer, TwoStepStatus } from '@academy/contract/security';
 import { sql } from 'kysely';
 import { Secret, TOTP } from 'otpauth';
 import { toDataURL } from 'qrcode';
@@ -6,12 +6,12 @@ import { needsTwoStep } from '../access/twoStep';
 import { viewerOfSignIn, type Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
 import { readClub } from '../club/profile';
-import { bit } from '../db/columns';
 import { among } from '../db/queries';
 import { queueEmail } from '../outbox/emails';
 import { stamp, write, type Context } from '../platform/context';
 import { conflict, forbidden, found } from '../platform/refusals';
 import { confirmByCode } from './codes';
+import { decide } from './decide';
 import { endSignInsOf, endSignInsWhere, FRESH_MS } from './signIns';
 import { hasTwoStep, issueRecoveryCodes, proveSecondStep, spendAppCode, wrongTwoStepCode } from './twoStepProofs';
 
@@ -97,21 +97,18 @@ interface Proof {
   network: string;
 }
 
-/** Commits before it refuses, so that a wrong code is counted. */
-async function onceProven<Result>(
+function onceProven<Result>(
   ctx: Context,
   { id, signInId }: Viewer,
   { code, network }: Proof,
   act: (tx: Context) => Promise<Result>,
 ): Promise<Result> {
-  const outcome = await write(ctx, async (tx) => {
+  return decide<Result>(ctx, async (tx) => {
     await viewerOfSignIn(tx, signInId);
     if (!(await hasTwoStep(tx, id))) throw conflict('two_step_off', 'Two-step sign-in is not on.');
     const isRight = await proveSecondStep(tx, id, { email: await emailOf(tx, id), network }, code);
-    return isRight && { result: await act(tx) };
+    return isRight ? act(tx) : wrongTwoStepCode();
   });
-  if (!outcome) throw wrongTwoStepCode();
-  return outcome.result;
 }
 
 export function renewRecoveryCodes(ctx: Context, viewer: Viewer, proof: Proof): Promise<RecoveryCodes> {
@@ -137,33 +134,4 @@ export async function resetTwoStep(tx: Context, actorId: string | null, userId: 
   await forget(tx, userId);
   await endSignInsOf(tx, userId);
   await announce(tx, 'reset', actorId, userId);
-}
-
-export async function readTwoStepPolicy(ctx: Context): Promise<TwoStepPolicy> {
-  const club = await ctx.db.selectFrom('club').select('coachesNeedTwoStep').executeTakeFirstOrThrow();
-  return { requiredOfCoaches: club.coachesNeedTwoStep === 1 };
-}
-
-/** Call it after a change that may leave staff owing two-step sign-in, as an open socket goes on hearing news. */
-export async function disconnectThoseOwing(tx: Context): Promise<void> {
-  const club = await tx.db.selectFrom('club').select('coachesNeedTwoStep').executeTakeFirstOrThrow();
-  const roles = (['admin', 'coach'] as const).filter((role) => needsTwoStep(tx.config, role, club));
-  const owing = await tx.db
-    .selectFrom('signIns')
-    .innerJoin('users', 'users.id', 'signIns.userId')
-    .select('signIns.id')
-    .where(among('role', roles))
-    .where('users.id', 'not in', tx.db.selectFrom('authenticators').select('userId').where('offeredTo', 'is', null))
-    .execute();
-  tx.afterCommit(() => tx.live.closeSignIns(owing.map(({ id }) => id)));
-}
-
-export async function setTwoStepPolicy(tx: Context, actorId: string, policy: TwoStepPolicy): Promise<TwoStepPolicy> {
-  await tx.db
-    .updateTable('club')
-    .set({ coachesNeedTwoStep: bit(policy.requiredOfCoaches) })
-    .execute();
-  await disconnectThoseOwing(tx);
-  await recordAct(tx, { action: 'two_step.policy_changed', actorId, detail: policy });
-  return policy;
 }

@@ -3,16 +3,13 @@ import type { PageQuery, Paged } from '@academy/contract/http';
 import { sessionsSeenBy } from '../access/bookings';
 import { isGuardianOf } from '../access/standing';
 import type { Viewer } from '../access/viewer';
-import { among, endsAfter, groupBy, pastCursor, toPage } from '../db/queries';
+import { among, endsAfter, groupBy, idsOf, pastCursor, toPage } from '../db/queries';
 import type { Tables } from '../db/tables';
 import { stamp, type Context } from '../platform/context';
 import { found } from '../platform/refusals';
 
 async function withPlaces(ctx: Context, viewer: Viewer, rows: Tables['sessions'][]): Promise<BookableSession[]> {
-  const ofThese = among(
-    'sessionId',
-    rows.map((row) => row.id),
-  );
+  const ofThese = among('sessionId', idsOf(rows));
   const links = await ctx.db.selectFrom('sessionSquads').selectAll().where(ofThese).orderBy('squadId').execute();
   const live = await ctx.db
     .selectFrom('bookings')

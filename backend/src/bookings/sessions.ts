@@ -8,7 +8,7 @@ import { sessionAudienceIds } from '../access/bookings';
 import { admit } from '../access/standing';
 import type { Viewer } from '../access/viewer';
 import { bit } from '../db/columns';
-import { among, insertAll } from '../db/queries';
+import { allExist, insertAll } from '../db/queries';
 import { newId, stamp, type Context } from '../platform/context';
 import { conflict, invalid } from '../platform/refusals';
 import { alertFamilies, refreshFamilies } from './notices';
@@ -20,8 +20,7 @@ function checkTimes({ startAt, endAt }: Pick<BookableSession, 'startAt' | 'endAt
 }
 
 async function offerTo(tx: Context, sessionId: string, squadIds: string[]): Promise<void> {
-  const known = await tx.db.selectFrom('squads').select('id').where(among('id', squadIds)).execute();
-  if (known.length < squadIds.length) throw invalid('squadIds', 'Squads must be squads of this club.');
+  if (!(await allExist(tx.db, 'squads', squadIds))) throw invalid('squadIds', 'Squads must be squads of this club.');
   await tx.db
     .updateTable('sessions')
     .set({ allSquads: bit(squadIds.length === 0) })

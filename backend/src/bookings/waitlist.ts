@@ -1,5 +1,5 @@
 import { activeUserIds } from '../access/recipients';
-import { among } from '../db/queries';
+import { among, idsOf } from '../db/queries';
 import { stamp, type Context } from '../platform/context';
 import { alertFamilies, refreshFamilies } from './notices';
 
@@ -17,12 +17,7 @@ export async function settleWaitlist(tx: Context, sessionId: string): Promise<st
   await tx.db
     .updateTable('bookings')
     .set({ status: 'confirmed', position: null })
-    .where(
-      among(
-        'id',
-        promoted.map((booking) => booking.id),
-      ),
-    )
+    .where(among('id', idsOf(promoted)))
     .execute();
   const movedIds = promoted.map((booking) => booking.childId);
   await alertFamilies(tx, session, movedIds, 'promoted');

@@ -1,20 +1,11 @@
 import type { Feedback } from '@academy/contract/feedback';
 import { childName } from '@academy/contract/people';
-import { activeUserIds, coachIdsOf, guardianIdsOf } from '../access/recipients';
+import { guardianIdsOf, staffIdsOver } from '../access/recipients';
 import { queuePush } from '../outbox/pushes';
 import type { Context } from '../platform/context';
 
 async function readerIdsOf(tx: Context, childId: string): Promise<string[]> {
-  const child = await tx.db
-    .selectFrom('children')
-    .select('squadId')
-    .where('id', '=', childId)
-    .executeTakeFirstOrThrow();
-  return [
-    ...(await guardianIdsOf(tx, childId)),
-    ...(await coachIdsOf(tx, [child.squadId])),
-    ...(await activeUserIds(tx, 'admin')),
-  ];
+  return [...(await guardianIdsOf(tx, childId)), ...(await staffIdsOver(tx, childId))];
 }
 
 /** Silently brings every reader's copy of a child's shared feedback up to date. */

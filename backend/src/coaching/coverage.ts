@@ -1,7 +1,7 @@
 import { COVERED_WEEKS, type SquadCoverage } from '@academy/contract/coaching';
 import type { Paged, PageQuery } from '@academy/contract/http';
 import { DAY_MS } from '@academy/contract/time';
-import { groupBy, pastCursor, toPage } from '../db/queries';
+import { groupBy, idsOf, pastCursor, toPage } from '../db/queries';
 import { stamp, type Context } from '../platform/context';
 import { readNoteIds } from '../story/reads';
 import { lastSharedNotes, noteIdsOf } from './lastNotes';
@@ -16,10 +16,7 @@ export async function listCoverage(ctx: Context, { cursor, limit }: PageQuery): 
     .limit(limit + 1)
     .execute();
   const { items: squads, nextCursor } = toPage(rows, limit, ({ plainName, id }) => [plainName, id]);
-  const lastNotes = await lastSharedNotes(
-    ctx,
-    squads.map(({ id }) => id),
-  );
+  const lastNotes = await lastSharedNotes(ctx, idsOf(squads));
   const read = await readNoteIds(ctx, noteIdsOf(lastNotes));
   const bySquad = groupBy(lastNotes, ({ squadId }) => squadId);
   const coveredFrom = stamp(ctx, -COVERED_WEEKS * 7 * DAY_MS);

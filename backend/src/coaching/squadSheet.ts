@@ -4,7 +4,7 @@ import { DAY_MS } from '@academy/contract/time';
 import { forAnySquad } from '../access/events';
 import { checkSeesSquadSheet } from '../access/feedback';
 import type { Viewer } from '../access/viewer';
-import { among, groupBy } from '../db/queries';
+import { among, groupBy, idsOf } from '../db/queries';
 import { squadPlayers } from '../feedback/players';
 import { readNotes } from '../feedback/reading';
 import { stamp, type Context } from '../platform/context';
@@ -33,12 +33,7 @@ async function recentEvents(ctx: Context, squadId: string, childIds: string[]): 
   const rsvps = await ctx.db
     .selectFrom('rsvps')
     .select(['eventId', 'childId', 'answer'])
-    .where(
-      among(
-        'eventId',
-        events.map(({ id }) => id),
-      ),
-    )
+    .where(among('eventId', idsOf(events)))
     .where(among('childId', childIds))
     .execute();
   const byEvent = groupBy(rsvps, ({ eventId }) => eventId);
@@ -56,7 +51,7 @@ export async function readSquadSheet(ctx: Context, viewer: Viewer, squadId: stri
   const squad = await ctx.db.selectFrom('squads').select('name').where('id', '=', squadId).executeTakeFirst();
   const squadName = found(squad, 'squad').name;
   const members = await squadPlayers(ctx, viewer, squadId);
-  const childIds = members.map(({ id }) => id);
+  const childIds = idsOf(members);
   const ownNotes = await ctx.db
     .selectFrom('feedback')
     .select(['id', 'childId', 'draftKey', 'visibility'])

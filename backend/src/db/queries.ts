@@ -5,12 +5,18 @@ import { invalid } from '../platform/refusals';
 import type { Tables } from './tables';
 
 export const ALWAYS: Expression<SqlBool> = sql`1 = 1`;
+export const NEVER: Expression<SqlBool> = sql`1 = 0`;
 
 const compare = expressionBuilder<Tables>();
 
 /** `column in (…)`, which PostgreSQL would reject for an empty list. */
 export function among(column: string, values: readonly (string | number)[]): Expression<SqlBool> {
-  return values.length === 0 ? sql`1 = 0` : compare(sql.ref(column), 'in', values);
+  return values.length === 0 ? NEVER : compare(sql.ref(column), 'in', values);
+}
+
+/** Whether each of these different ids is a row of the table. */
+export async function allExist(db: Kysely<Tables>, table: 'squads' | 'users', ids: string[]): Promise<boolean> {
+  return (await db.selectFrom(table).select('id').where(among('id', ids)).execute()).length >= ids.length;
 }
 
 const ROWS_PER_STATEMENT = 500;
@@ -88,4 +94,8 @@ export function groupBy<Row, Key>(rows: Iterable<Row>, keyOf: (row: Row) => Key)
     else groups.set(keyOf(row), [row]);
   }
   return groups;
+}
+
+export function idsOf<Id>(rows: { id: Id }[]): Id[] {
+  return rows.map((row) => row.id);
 }

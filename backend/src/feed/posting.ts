@@ -3,7 +3,7 @@ import { mayAddress, mayPin } from '../access/posts';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
 import { bit } from '../db/columns';
-import { among, insertAll } from '../db/queries';
+import { allExist, insertAll } from '../db/queries';
 import { withdrawPushes } from '../outbox/pushes';
 import { newId, stamp, type Context } from '../platform/context';
 import { forbidden, invalid } from '../platform/refusals';
@@ -16,8 +16,7 @@ const ONLY_ADMINS_PIN = 'Only a club admin can pin or unpin a post.';
 async function checkedAudience(tx: Context, viewer: Viewer, audience: Audience): Promise<Audience> {
   if (!mayAddress(viewer, audience)) throw forbidden('A coach can post only to their own squads.');
   if (audience.all) return { all: true, squadIds: [] };
-  const squads = await tx.db.selectFrom('squads').select('id').where(among('id', audience.squadIds)).execute();
-  if (squads.length < audience.squadIds.length) {
+  if (!(await allExist(tx.db, 'squads', audience.squadIds))) {
     throw invalid('audience.squadIds', 'Audience: one of the squads no longer exists.');
   }
   return audience;

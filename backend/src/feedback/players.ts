@@ -4,9 +4,9 @@ import type { Paged } from '@academy/contract/http';
 import type { ChildProfile } from '@academy/contract/people';
 import { sql } from 'kysely';
 import { readablePlayers, writesFeedbackFor } from '../access/feedback';
-import { managesSquad } from '../access/standing';
 import type { Viewer } from '../access/viewer';
-import { ALWAYS, among, groupBy, pastCursor, toPage } from '../db/queries';
+import { ALWAYS, among, idsOf, pastCursor, toPage } from '../db/queries';
+import { namesakeHintsInSquads } from '../people/namesakes';
 import type { Context } from '../platform/context';
 import { forbidden, found } from '../platform/refusals';
 
@@ -31,28 +31,6 @@ async function tallyShared(ctx: Context, childIds: string[]): Promise<Map<string
   return tallies;
 }
 
-/** The guardians of those children who share a first name and initial with a teammate. */
-async function namesakeGuardians(ctx: Context, childIds: string[]): Promise<Map<string, { displayName: string }[]>> {
-  if (childIds.length === 0) return new Map();
-  const rows = await ctx.db
-    .selectFrom('children as child')
-    .innerJoin('children as teammate', (join) =>
-      join
-        .onRef('teammate.squadId', '=', 'child.squadId')
-        .onRef('teammate.id', '<>', 'child.id')
-        .on((eb) => eb(eb.fn('lower', ['teammate.firstName']), '=', eb.fn('lower', ['child.firstName'])))
-        .onRef('teammate.lastInitial', '=', 'child.lastInitial')
-        .on('teammate.archivedAt', 'is', null),
-    )
-    .innerJoin('guardianships', 'guardianships.childId', 'child.id')
-    .innerJoin('users', 'users.id', 'guardianships.userId')
-    .select(['child.id', 'displayName'])
-    .where(among('child.id', childIds))
-    .orderBy('displayName')
-    .execute();
-  return groupBy(rows, (row) => row.id);
-}
-
 type PlayerRow = ChildProfile &
   Pick<Player, 'squadName' | 'ageGroup'> &
   Record<'stage' | 'insteadOf', AgeStage | null> & { archivedAt: string | null };
@@ -72,19 +50,13 @@ async function findPlayers(ctx: Context, viewer: Viewer, filter: PlayersQuery & 
     left join "stageOverrides" on "stageOverrides"."childId" = children.id
     where ${sql.join(conditions, sql` and `)}
     order by "firstName", children.id limit ${filter.limit}`.execute(ctx.db);
-  const tallies = await tallyShared(
-    ctx,
-    rows.map((row) => row.id),
-  );
-  const guardians = await namesakeGuardians(
-    ctx,
-    rows.filter((row) => managesSquad(viewer, row.squadId)).map((row) => row.id),
-  );
+  const tallies = await tallyShared(ctx, idsOf(rows));
+  const hints = await namesakeHintsInSquads(ctx, viewer, rows);
   return rows.map(({ archivedAt, stage, insteadOf, ...child }) => ({
     ...child,
     ...(tallies.get(child.id) ?? emptyTally()),
     stage: stage && insteadOf === ageStage(child, ctx.now()) ? stage : ageStage(child, ctx.now()),
-    guardianHint: guardians.get(child.id)?.[0]?.displayName ?? null,
+    guardianHint: hints.get(child.id)?.toSorted()[0] ?? null,
     canWrite: writesFeedbackFor(viewer, { squadId: child.squadId, archivedAt }),
   }));
 }

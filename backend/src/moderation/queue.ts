@@ -3,50 +3,15 @@ import type { QueuedReport, ReportAction, ReportsQuery } from '@academy/contract
 import { moderatorIdsFor } from '../access/messages';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
-import { among, pastCursor, toPage } from '../db/queries';
+import { among, idsOf, toPage } from '../db/queries';
 import { queuePush } from '../outbox/pushes';
 import { suspendUser } from '../people/suspension';
 import type { Context } from '../platform/context';
 import { conflict, found } from '../platform/refusals';
 import { answerReports } from './answerReports';
-import { toAuthor, type QueueFilter } from './evidence';
+import type { QueueFilter } from './evidence';
+import { messageReports } from './messageReports';
 import { removeMessage } from './removal';
-
-async function messageReports(
-  ctx: Context,
-  viewer: Viewer,
-  { id, status, cursor, limit, moderatesOwn }: QueueFilter,
-): Promise<QueuedReport[]> {
-  let query = ctx.db
-    .selectFrom('reports as r')
-    .innerJoin('messages as m', 'm.id', 'r.messageId')
-    .leftJoin('users as author', 'author.id', 'm.senderId')
-    .leftJoin('users as reporter', 'reporter.id', 'r.reporterId')
-    .selectAll('r')
-    .select(['m.conversationId', 'm.text', 'm.status as messageStatus', 'm.createdAt as sentAt', 'm.senderId'])
-    .select(['author.displayName', 'author.role', 'author.status as authorStatus'])
-    .select('reporter.displayName as reporterName')
-    .where(pastCursor(cursor, 'desc', { 'r.id': 'text' }));
-  if (id !== undefined) query = query.where('r.id', '=', id);
-  if (status) query = query.where('r.status', '=', status);
-  if (!moderatesOwn) query = query.where((eb) => eb('m.senderId', 'is', null).or('m.senderId', '<>', viewer.id));
-
-  return (await query.orderBy('r.id', 'desc').limit(limit).execute()).map((row) => {
-    const aboutViewer = row.senderId === viewer.id;
-    return {
-      id: row.id,
-      messageId: row.messageId,
-      channelId: row.conversationId,
-      reporterId: aboutViewer ? null : row.reporterId,
-      reporterName: aboutViewer ? null : row.reporterName,
-      reason: row.reason,
-      status: row.status,
-      createdAt: row.createdAt,
-      message: { text: row.text, status: row.messageStatus, createdAt: row.sentAt },
-      author: toAuthor(row),
-    };
-  });
-}
 
 async function visibleReports(
   ctx: Context,
@@ -74,7 +39,7 @@ async function openReportIdsOn(ctx: Context, messageId: string): Promise<string[
     .where('messageId', '=', messageId)
     .where('status', '=', 'open')
     .execute();
-  return rows.map((row) => row.id);
+  return idsOf(rows);
 }
 
 /** An actioned report takes the other action too, so a message can be removed and its author suspended. */

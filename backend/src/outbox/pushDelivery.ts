@@ -2,7 +2,7 @@ import type { Push } from '@academy/contract/pushes';
 import { SECOND_MS } from '@academy/contract/time';
 import type { Selectable } from 'kysely';
 import { STILL_DELIVERABLE } from '../access/pushes';
-import { among } from '../db/queries';
+import { among, idsOf } from '../db/queries';
 import type { Tables } from '../db/tables';
 import { stamp, write, type Context } from '../platform/context';
 import type { Job } from '../platform/jobRunner';
@@ -49,10 +49,7 @@ export function pushDeliveryJob(deliver: PushAdapter): Job {
         ctx,
         claimed.filter((row) => row.deliverable).map((row) => ({ userId: row.userId, push: toPush(row) })),
       );
-      const delivered = among(
-        'id',
-        claimed.map((row) => row.id),
-      );
+      const delivered = among('id', idsOf(claimed));
       await write(ctx, (tx) => tx.db.updateTable('pushes').set({ dueAt: null }).where(delivered).execute());
     }
   }

@@ -5,9 +5,9 @@ import { sql } from 'kysely';
 import { checkChangesAccount, checkSeesAccount } from '../access/people';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
-import { disconnectThoseOwing } from '../auth/twoStep';
+import { disconnectThoseOwing } from '../auth/twoStepPolicy';
 import { matchingSearch, plainName } from '../db/plainNames';
-import { among, groupBy, pastCursor, toPage } from '../db/queries';
+import { among, groupBy, idsOf, pastCursor, toPage } from '../db/queries';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusals';
 import { announceChange } from './announce';
@@ -18,7 +18,7 @@ const USER_COLUMNS = ['id', 'email', 'displayName', 'role', 'status', 'invitedAt
 type AccountRow = Pick<Account, (typeof USER_COLUMNS)[number]>;
 
 async function withLinks(ctx: Context, users: AccountRow[]): Promise<Account[]> {
-  const ids = users.map((user) => user.id);
+  const ids = idsOf(users);
   const children = await ctx.db
     .selectFrom('guardianships')
     .innerJoin('children', 'children.id', 'guardianships.childId')

@@ -2,7 +2,7 @@ import type { Account } from '@academy/contract/directory';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
 import { endSignInsOf } from '../auth/signIns';
-import { stamp, type Context } from '../platform/context';
+import type { Context } from '../platform/context';
 import { conflict } from '../platform/refusals';
 import { readAccount } from './accounts';
 import { announceChange } from './announce';
@@ -18,18 +18,9 @@ async function checkStillInvited(tx: Context, viewer: Viewer, id: string): Promi
   return account;
 }
 
-async function inviteAgain(tx: Context, id: string): Promise<void> {
-  await tx.db
-    .updateTable('users')
-    .set({ invitedAt: stamp(tx) })
-    .where('id', '=', id)
-    .execute();
-  await sendInvitation(tx, id);
-}
-
 export async function resendInvitation(tx: Context, viewer: Viewer, id: string): Promise<void> {
   await checkStillInvited(tx, viewer, id);
-  await inviteAgain(tx, id);
+  await sendInvitation(tx, id);
   await recordAct(tx, { action: 'user.reinvited', actorId: viewer.id, target: { type: 'user', id } });
   await announceChange(tx);
 }
@@ -63,7 +54,7 @@ export async function correctEmail(tx: Context, viewer: Viewer, id: string, emai
   await tx.db.deleteFrom('emails').where('userId', '=', id).execute();
   await endSignInsOf(tx, id);
   const awaitsFirstInvitation = account.status === 'invited' && !account.invitedAt;
-  if (account.status !== 'suspended' && !awaitsFirstInvitation) await inviteAgain(tx, id);
+  if (account.status !== 'suspended' && !awaitsFirstInvitation) await sendInvitation(tx, id);
   await recordAct(tx, { action: 'user.email_corrected', actorId: viewer.id, target: { type: 'user', id } });
   await announceChange(tx);
   return readAccount(tx, viewer, id);

@@ -1,18 +1,13 @@
 import type { Child, ChildQuery } from '@academy/contract/directory';
 import type { Paged } from '@academy/contract/http';
-import { childName, type ChildProfile } from '@academy/contract/people';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { checkSeesChild, listedChildren } from '../access/people';
-import { managesSquad } from '../access/standing';
+import { squadOfSeenChild, listedChildren } from '../access/people';
 import type { Viewer } from '../access/viewer';
 import { matchingSearch } from '../db/plainNames';
-import { ALWAYS, among, groupBy, pastCursor, toPage } from '../db/queries';
+import { ALWAYS, among, groupBy, idsOf, pastCursor, toPage } from '../db/queries';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusals';
-
-function lookOf(child: Pick<ChildProfile, 'firstName' | 'lastInitial' | 'squadId'>): string {
-  return `${child.squadId} ${childName(child).toLowerCase()}`;
-}
+import { namesakeHintsInSquads } from './namesakes';
 
 async function childrenWithIds(ctx: Context, viewer: Viewer, ids: string[]): Promise<Child[]> {
   const children = await ctx.db
@@ -29,25 +24,17 @@ async function childrenWithIds(ctx: Context, viewer: Viewer, ids: string[]): Pro
     .where(among('childId', ids))
     .orderBy('users.id')
     .execute();
-  const staffedSquadIds = [...new Set(children.map((child) => child.squadId))].filter((id) => managesSquad(viewer, id));
-  const teammates = await ctx.db
-    .selectFrom('children')
-    .select(['firstName', 'lastInitial', 'squadId'])
-    .where(among('squadId', staffedSquadIds))
-    .where('archivedAt', 'is', null)
-    .execute();
+  const hints = await namesakeHintsInSquads(ctx, viewer, children);
 
   const linksOf = groupBy(links, (link) => link.childId);
-  const lookalikes = groupBy(teammates, lookOf);
   return children.map((child) => {
     const guardians = (linksOf.get(child.id) ?? []).map(({ id, displayName }) => ({ id, displayName }));
-    const isAmbiguous = (lookalikes.get(lookOf(child))?.length ?? 0) > 1;
     return {
       ...child,
       archivedAt: child.archivedAt ?? undefined,
-      guardianIds: guardians.map((guardian) => guardian.id),
+      guardianIds: idsOf(guardians),
       guardians,
-      toldApartBy: isAmbiguous ? (guardians[0]?.displayName ?? null) : null,
+      toldApartBy: hints.get(child.id)?.[0] ?? null,
     };
   });
 }
@@ -71,11 +58,11 @@ export async function listChildren(ctx: Context, viewer: Viewer, query: ChildQue
     .limit(query.limit + 1)
     .execute();
   const page = toPage(rows, query.limit, (child) => [child.plainName, child.id]);
-  const ids = page.items.map((child) => child.id);
+  const ids = idsOf(page.items);
   return { ...page, items: await childrenWithIds(ctx, viewer, ids) };
 }
 
 export async function readChild(ctx: Context, viewer: Viewer, childId: string): Promise<Child> {
-  await checkSeesChild(ctx, viewer, childId);
+  await squadOfSeenChild(ctx, viewer, childId);
   return found((await childrenWithIds(ctx, viewer, [childId]))[0], 'child');
 }

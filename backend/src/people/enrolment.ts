@@ -5,7 +5,7 @@ import { coachIdsOf } from '../access/recipients';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
 import { plainName } from '../db/plainNames';
-import { among, insertAll } from '../db/queries';
+import { allExist, among, insertAll } from '../db/queries';
 import { newId, type Context } from '../platform/context';
 import { invalid } from '../platform/refusals';
 import { announceChange } from './announce';
@@ -16,11 +16,10 @@ export async function checkDetails(tx: Context, { birthYear, squadId, guardianId
   if (birthYear && birthYear > new Date(tx.now()).getUTCFullYear()) {
     throw invalid('birthYear', 'Birth year cannot be in the future.');
   }
-  if (squadId && !(await tx.db.selectFrom('squads').select('id').where('id', '=', squadId).executeTakeFirst())) {
+  if (squadId && !(await allExist(tx.db, 'squads', [squadId]))) {
     throw invalid('squadId', 'Squad must be one of the club’s squads.');
   }
-  const guardians = await tx.db.selectFrom('users').select('id').where(among('id', guardianIds)).execute();
-  if (guardians.length < guardianIds.length) throw invalid('guardianIds', 'Guardians must be invited first.');
+  if (!(await allExist(tx.db, 'users', guardianIds))) throw invalid('guardianIds', 'Guardians must be invited first.');
 }
 
 async function relink(tx: Context, actorId: string, childId: string, changes: LinkChanges): Promise<void> {

@@ -10,6 +10,11 @@ import { Refusal } from '../platform/refusals';
 import { announceChange } from './announce';
 
 export async function sendInvitation(tx: Context, userId: string): Promise<void> {
+  await tx.db
+    .updateTable('users')
+    .set({ invitedAt: stamp(tx) })
+    .where('id', '=', userId)
+    .execute();
   const club = await readClub(tx);
   await queueEmail(tx, userId, {
     toUnprovenAddress: true,
@@ -37,7 +42,7 @@ export async function inviteUser(tx: Context, actorId: string | null, invitation
   const user: User = { id: newId(), email, displayName, role, status: 'invited' };
   await tx.db
     .insertInto('users')
-    .values({ ...user, plainName: plainName(displayName), createdAt: stamp(tx), invitedAt: stamp(tx) })
+    .values({ ...user, plainName: plainName(displayName), createdAt: stamp(tx) })
     .execute();
 
   await sendInvitation(tx, user.id);

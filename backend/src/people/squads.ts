@@ -7,17 +7,14 @@ import { guardianLinks } from '../access/recipients';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
 import { matchingSearch, numberedName } from '../db/plainNames';
-import { among, groupBy, insertAll, pastCursor, toPage } from '../db/queries';
+import { among, groupBy, idsOf, insertAll, pastCursor, toPage } from '../db/queries';
 import { newId, type Context } from '../platform/context';
 import { conflict, found, invalid } from '../platform/refusals';
 import { announceChange } from './announce';
 import { linkChanges, recordLinks, type LinkChanges } from './links';
 
 async function withPeople(ctx: Context, squads: SquadLabel[]): Promise<Squad[]> {
-  const ofThese = among(
-    'squadId',
-    squads.map((squad) => squad.id),
-  );
+  const ofThese = among('squadId', idsOf(squads));
   const links = await ctx.db
     .selectFrom('squadCoaches')
     .innerJoin('users', 'users.id', 'squadCoaches.userId')
@@ -40,7 +37,7 @@ async function withPeople(ctx: Context, squads: SquadLabel[]): Promise<Squad[]> 
       id,
       name,
       ageGroup,
-      coachIds: coaches.map((coach) => coach.id),
+      coachIds: idsOf(coaches),
       coaches,
       playerCount: playersIn.get(id) ?? 0,
     };

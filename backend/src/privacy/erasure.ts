@@ -3,13 +3,13 @@ import { coachIdsOf, guardianLinks } from '../access/recipients';
 import { recordAct } from '../audit/record';
 import { endSignInsOf } from '../auth/signIns';
 import { releaseBookingsOf } from '../bookings/release';
-import { among } from '../db/queries';
+import { among, idsOf } from '../db/queries';
 import { withdrawAnswers } from '../http/answerOnce';
 import { announceChange } from '../people/announce';
 import { keepAnAdminBesides } from '../people/suspension';
 import type { Context } from '../platform/context';
 import { forbidden } from '../platform/refusals';
-import { idsOf, readFamily } from './family';
+import { readFamily } from './family';
 
 /** Empties the family's threads of all but reported messages. Answers with the staff who were in them. */
 async function eraseConversations(tx: Context, userId: string, childIds: string[]): Promise<string[]> {

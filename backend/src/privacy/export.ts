@@ -1,9 +1,10 @@
 import { childName } from '@academy/contract/people';
 import { recordAct } from '../audit/record';
+import { idsOf } from '../db/queries';
 import { stamp, type Context } from '../platform/context';
 import { reachRecords } from '../reminders/records';
 import { ensureStories } from '../story/rebuild';
-import { idsOf, readFamily, type Family } from './family';
+import { readFamily, type Family } from './family';
 
 const ACCOUNT_COLUMNS = [
   'email',

@@ -1,7 +1,7 @@
 import { childName } from '@academy/contract/people';
 import type { FamilyData } from '@academy/contract/privacy';
 import type { Selectable } from 'kysely';
-import { among } from '../db/queries';
+import { among, idsOf } from '../db/queries';
 import type { Tables } from '../db/tables';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusals';
@@ -31,10 +31,6 @@ export async function readFamily(ctx: Context, userId: string): Promise<Family> 
     .execute();
   const sharedIds = new Set(otherLinks.map((link) => link.childId));
   return { adult, children: children.map((child) => ({ ...child, hasOtherGuardian: sharedIds.has(child.id) })) };
-}
-
-export function idsOf(rows: { id: string }[]): string[] {
-  return rows.map((row) => row.id);
 }
 
 export async function describeFamilyData(ctx: Context, userId: string): Promise<FamilyData> {

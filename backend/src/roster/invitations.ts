@@ -2,7 +2,7 @@ import type { WaitingInvitations } from '@academy/contract/roster';
 import { recordAct } from '../audit/record';
 import { announceChange } from '../people/announce';
 import { sendInvitation } from '../people/invitations';
-import { stamp, type Context } from '../platform/context';
+import type { Context } from '../platform/context';
 
 /** Imported guardians who have not been written to, and who still have a child in the club. */
 export function awaitingInvitation(ctx: Context): Promise<{ id: string; role: string }[]> {
@@ -21,11 +21,6 @@ export function awaitingInvitation(ctx: Context): Promise<{ id: string; role: st
 export async function inviteImported(tx: Context, actorId: string): Promise<WaitingInvitations> {
   const waiting = await awaitingInvitation(tx);
   for (const { id, role } of waiting) {
-    await tx.db
-      .updateTable('users')
-      .set({ invitedAt: stamp(tx) })
-      .where('id', '=', id)
-      .execute();
     await sendInvitation(tx, id);
     await recordAct(tx, { action: 'user.invited', actorId, target: { type: 'user', id }, detail: { role } });
   }

@@ -4,7 +4,7 @@ import { coachIdsOf } from '../access/recipients';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
 import { releaseBookingsOf } from '../bookings/release';
-import { among } from '../db/queries';
+import { among, idsOf } from '../db/queries';
 import { announceChange } from '../people/announce';
 import { readChild } from '../people/children';
 import { checkDetails } from '../people/enrolment';
@@ -26,7 +26,7 @@ async function parentsLeftWithNone(tx: Context, guardianIds: string[]): Promise<
     .where('status', '<>', 'suspended')
     .where('id', 'not in', stillGuardians)
     .execute();
-  return parents.map(({ id }) => id);
+  return idsOf(parents);
 }
 
 export async function archiveChild(tx: Context, viewer: Viewer, id: string, endAccess: boolean): Promise<Archived> {
@@ -68,7 +68,7 @@ export async function moveChildren(tx: Context, viewer: Viewer, move: SquadMove)
   const movers = children.filter((child) => child.squadId !== squadId);
   if (movers.length === 0) return { moved: 0 };
 
-  const moverIds = movers.map(({ id }) => id);
+  const moverIds = idsOf(movers);
   await tx.db.updateTable('children').set({ squadId }).where(among('id', moverIds)).execute();
   for (const { id, squadId: from } of movers) {
     const detail = { from, to: squadId };

@@ -1,8 +1,8 @@
 import { agendaQuery, eventChange, newEvent } from '@academy/contract/events';
 import { route } from '../http/route';
 import { listEvents, readEvent } from '../schedule/agenda';
+import { readAttendance } from '../schedule/attendance';
 import { addEvent, changeEvent } from '../schedule/editing';
-import { readAttendance } from '../schedule/rsvps';
 
 export const eventRoutes = [
   route(

@@ -1,5 +1,4 @@
-import { describeApi } from '../http/openApi';
-import { route, type Route } from '../http/route';
+import { route } from '../http/route';
 import { Refusal } from '../platform/refusals';
 
 export const healthRoutes = [
@@ -17,11 +16,3 @@ export const healthRoutes = [
     },
   ),
 ];
-
-export function openApiRoute(allRoutes: () => Route[]): Route {
-  let document: string | undefined;
-  return route('GET /openapi.json', { summary: 'Read this description', admits: 'anyone' }, async ({ reply }) => {
-    reply.type('application/json');
-    return (document ??= JSON.stringify(describeApi(allRoutes())));
-  });
-}

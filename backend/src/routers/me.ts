@@ -1,6 +1,7 @@
 import { preferencesChange } from '@academy/contract/preferences';
 import { route } from '../http/route';
-import { changePreferences, readMe } from '../people/me';
+import { readMe } from '../people/me';
+import { changePreferences } from '../people/preferences';
 
 export const meRoutes = [
   route('GET /users/me', { summary: 'Read your own account', admits: 'signedIn' }, ({ ctx, viewer }) =>

@@ -3,13 +3,12 @@ import { networkOf } from '../auth/network';
 import {
   confirmTwoStep,
   offerTwoStep,
-  readTwoStepPolicy,
   readTwoStepStatus,
   renewRecoveryCodes,
   resetTwoStep,
-  setTwoStepPolicy,
   turnOffTwoStep,
 } from '../auth/twoStep';
+import { readTwoStepPolicy, setTwoStepPolicy } from '../auth/twoStepPolicy';
 import { route } from '../http/route';
 
 const proven = { admits: 'members', body: twoStepProof, ownTransaction: true } as const;

@@ -1,7 +1,8 @@
 import { answersCloseAt, RSVP_ANSWERS, type AgendaQuery, type ClubEvent } from '@academy/contract/events';
 import type { Paged } from '@academy/contract/http';
 import { sql, type Expression } from 'kysely';
-import { EVENT_COLUMNS, eventsSeenBy, forAnySquad, squadOfSeenChild, type StoredEvent } from '../access/events';
+import { EVENT_COLUMNS, eventsSeenBy, forAnySquad, type StoredEvent } from '../access/events';
+import { squadOfSeenChild } from '../access/people';
 import { followedSquadIds, ownChildIds } from '../access/standing';
 import type { Viewer } from '../access/viewer';
 import { ALWAYS, among, endsAfter, pastCursor, splitIds, toPage } from '../db/queries';

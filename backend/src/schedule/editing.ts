@@ -2,7 +2,7 @@ import { timeOrderProblem, type ClubEvent, type EventChange, type NewEvent } fro
 import { assertSchedulesFor, visibleEvent, type StoredEvent } from '../access/events';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
-import { among, insertAll } from '../db/queries';
+import { allExist, insertAll } from '../db/queries';
 import { newId, stamp, type Context } from '../platform/context';
 import { conflict, invalid } from '../platform/refusals';
 import { settleReminders } from '../reminders/cover';
@@ -14,8 +14,7 @@ async function store(tx: Context, viewer: Viewer, event: StoredEvent): Promise<v
   assertSchedulesFor(viewer, squadIds);
   const problem = timeOrderProblem(event);
   if (problem) throw invalid(problem.field, problem.message);
-  const squads = await tx.db.selectFrom('squads').select('id').where(among('id', squadIds)).execute();
-  if (squads.length < squadIds.length) throw invalid('squadIds', 'Squads: one of them no longer exists.');
+  if (!(await allExist(tx.db, 'squads', squadIds))) throw invalid('squadIds', 'Squads: one of them no longer exists.');
 
   // Reminders that are already due follow the event as it was, and one that this change puts in the past is not owed.
   await settleReminders(tx);

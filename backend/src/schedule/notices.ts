@@ -3,9 +3,9 @@ import type { RsvpAnswer } from '@academy/contract/events';
 import { reminderTiming, type ReminderSettings } from '@academy/contract/reminderPlan';
 import type { ClubZone } from '@academy/contract/time';
 import type { StoredEvent } from '../access/events';
-import { activeUserIds, coachIdsOf, guardianLinks, type GuardianLink } from '../access/recipients';
+import { guardianLinks, squadFollowerIds, type GuardianLink } from '../access/recipients';
 import { readClub } from '../club/profile';
-import { among, groupBy } from '../db/queries';
+import { among, groupBy, idsOf } from '../db/queries';
 import { queuePush, withdrawPushes } from '../outbox/pushes';
 import { stamp, type Context } from '../platform/context';
 import { coverNews, NEAR_MS } from '../reminders/news';
@@ -73,11 +73,6 @@ function newsFor(guardian: Guardian, before: StoredEvent | null, after: StoredEv
   return after.status === 'scheduled' && missesReminder ? 'soon' : null;
 }
 
-async function followersOf(tx: Context, squadIds: string[]): Promise<Set<string>> {
-  const guardianIds = (await guardianLinks(tx, { squadIds })).map((link) => link.userId);
-  return new Set([...guardianIds, ...(await coachIdsOf(tx, squadIds)), ...(await activeUserIds(tx, 'admin'))]);
-}
-
 /** Child by child, since one sibling's squad can join or leave an event that the other's stays at. */
 async function coverByEmail(
   tx: Context,
@@ -124,8 +119,8 @@ function whenAndWhere(event: StoredEvent, zone: ClubZone): string {
 /** Queues one push for everyone who sees the event or saw it: an alert if it is news to them, else a re-sync. */
 export async function tellOfEvent(tx: Context, before: StoredEvent | null, after: StoredEvent): Promise<void> {
   const about = { topic: 'events', subjectId: after.id } as const;
-  const followers = await followersOf(tx, after.squadIds);
-  const dropped = before ? [...(await followersOf(tx, before.squadIds))].filter((id) => !followers.has(id)) : [];
+  const followers = new Set(await squadFollowerIds(tx, after.squadIds));
+  const dropped = before ? (await squadFollowerIds(tx, before.squadIds)).filter((id) => !followers.has(id)) : [];
   await withdrawPushes(tx, after.id, dropped);
 
   const isHistory = [before ?? after, after].every((event) => event.endAt <= stamp(tx));
@@ -135,7 +130,7 @@ export async function tellOfEvent(tx: Context, before: StoredEvent | null, after
   const byNews = groupBy(guardians, (guardian) => newsFor(guardian, before, after, tx.now()));
   for (const [news, group] of byNews) {
     if (!news) continue;
-    const userIds = group.map((guardian) => guardian.id);
+    const userIds = idsOf(group);
     const alert = { title: `${HEADLINES[news]}: ${after.title}`, body, path: `/events/${after.id}` };
     await queuePush(tx, userIds, { ...about, alert });
     for (const id of userIds) followers.delete(id);

@@ -1,18 +1,11 @@
-import {
-  answersCloseAt,
-  DEADLINE_PASSED,
-  type ExpectedPlayer,
-  type Rsvp,
-  type RsvpChoice,
-  type RsvpQuery,
-} from '@academy/contract/events';
+import { answersCloseAt, DEADLINE_PASSED, type Rsvp, type RsvpChoice, type RsvpQuery } from '@academy/contract/events';
 import type { Paged } from '@academy/contract/http';
-import { childName } from '@academy/contract/people';
-import { attendanceSquadIds, squadOfSeenChild, visibleEvent } from '../access/events';
+import { attendanceSquadIds, visibleEvent } from '../access/events';
+import { squadOfSeenChild } from '../access/people';
 import { coachIdsOf, guardianIdsOf } from '../access/recipients';
 import { isGuardianOf, ownChildIds } from '../access/standing';
 import type { Viewer } from '../access/viewer';
-import { among, groupBy, pastCursor, toPage } from '../db/queries';
+import { among, pastCursor, toPage } from '../db/queries';
 import { queuePush } from '../outbox/pushes';
 import { newId, stamp, type Context } from '../platform/context';
 import { conflict, forbidden, invalid } from '../platform/refusals';
@@ -54,32 +47,4 @@ export async function listRsvps(ctx: Context, viewer: Viewer, query: RsvpQuery):
     .limit(query.limit + 1)
     .execute();
   return toPage(rows, query.limit, (row) => [row.childId]);
-}
-
-/** Every player of the event's squads that the viewer runs, with or without an answer. */
-export async function readAttendance(ctx: Context, viewer: Viewer, eventId: string): Promise<Paged<ExpectedPlayer>> {
-  const squadIds = attendanceSquadIds(viewer, await visibleEvent(ctx, viewer, eventId));
-  if (squadIds.length === 0) throw forbidden('Only the squad’s coaches and admins can see who is attending.');
-  const players = await ctx.db
-    .selectFrom('children')
-    .leftJoin('rsvps', (join) => join.onRef('rsvps.childId', '=', 'children.id').on('eventId', '=', eventId))
-    .select(['children.id as childId', 'firstName', 'lastInitial', 'squadId', 'answer'])
-    .select((eb) =>
-      eb
-        .selectFrom('guardianships')
-        .innerJoin('users', 'users.id', 'guardianships.userId')
-        .select('displayName')
-        .whereRef('guardianships.childId', '=', 'children.id')
-        .orderBy('users.id')
-        .limit(1)
-        .as('guardianName'),
-    )
-    .where(among('squadId', squadIds))
-    .where('archivedAt', 'is', null)
-    .orderBy('children.id')
-    .execute();
-  const items = [...groupBy(players, (player) => childName(player).toLowerCase())]
-    .sort(([a], [b]) => a.localeCompare(b, 'en'))
-    .flatMap(([, alike]) => (alike.length > 1 ? alike : alike.map((player) => ({ ...player, guardianName: null }))));
-  return { items, nextCursor: null };
 }

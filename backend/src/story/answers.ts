@@ -1,8 +1,8 @@
 import { questionFor } from '@academy/contract/childQuestions';
 import type { ChildAnswer } from '@academy/contract/playerStory';
-import { readableAnswers, readsAsFamily, removesAnswers } from '../access/story';
 import { sql } from 'kysely';
-import { activeUserIds, coachIdsOf } from '../access/recipients';
+import { staffIdsOver } from '../access/recipients';
+import { readableAnswers, readsAsFamily, removesAnswers } from '../access/story';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
 import { among, groupBy, insertAll } from '../db/queries';
@@ -62,12 +62,7 @@ export async function findAnswers(
 }
 
 async function resyncAnswerReaders(tx: Context, { childId, guardianId }: AnswerRow): Promise<void> {
-  const child = await tx.db
-    .selectFrom('children')
-    .select('squadId')
-    .where('id', '=', childId)
-    .executeTakeFirstOrThrow();
-  const staffIds = [...(await coachIdsOf(tx, [child.squadId])), ...(await activeUserIds(tx, 'admin'))];
+  const staffIds = await staffIdsOver(tx, childId);
   await queuePush(tx, guardianId ? [guardianId, ...staffIds] : staffIds, { topic: 'feedback' });
 }
 

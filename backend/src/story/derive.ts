@@ -1,7 +1,7 @@
 import { CORNERS, guideOf, POINT_KINDS } from '@academy/contract/phrases';
 import type { RecurringStrength, ReviewedTarget, SeasonPicture } from '@academy/contract/playerStory';
 import type { Target } from '@academy/contract/targets';
-import { groupBy } from '../db/queries';
+import { groupBy, idsOf } from '../db/queries';
 import type { History, SharedNote } from './history';
 import { targetIdOf, wordingKey } from './wording';
 
@@ -62,7 +62,7 @@ export function targetsOf({ childId, notes, renamed }: History): Target[] {
 export function recurringStrengths(notes: SharedNote[]): RecurringStrength[] {
   const mentions = notes.toReversed().flatMap(({ id, strengths }) => strengths.map((text) => ({ id, text })));
   return [...groupBy(mentions, ({ text }) => wordingKey(text)).values()]
-    .map((same) => ({ text: same[0]?.text ?? '', notes: new Set(same.map(({ id }) => id)).size }))
+    .map((same) => ({ text: same[0]?.text ?? '', notes: new Set(idsOf(same)).size }))
     .filter((strength) => strength.notes > 1)
     .sort((first, second) => second.notes - first.notes)
     .slice(0, MAX_STRENGTHS);

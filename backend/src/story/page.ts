@@ -2,7 +2,7 @@ import type { Feedback, FeedbackQuery } from '@academy/contract/feedback';
 import type { PlayerPage, PlayerStory, StoryNote } from '@academy/contract/playerStory';
 import { readsAsFamily } from '../access/story';
 import type { Viewer } from '../access/viewer';
-import { among, groupBy } from '../db/queries';
+import { among, groupBy, idsOf } from '../db/queries';
 import { readPlayer } from '../feedback/players';
 import { listFeedback, readFeedback } from '../feedback/reading';
 import type { Context } from '../platform/context';
@@ -35,7 +35,7 @@ async function reviewedBy(
 
 /** Takes notes of one child that the viewer may read. */
 async function tellNotes(ctx: Context, viewer: Viewer, notes: Feedback[], summary: StorySummary): Promise<StoryNote[]> {
-  const noteIds = notes.map((note) => note.id);
+  const noteIds = idsOf(notes);
   const readIds = await readNoteIds(ctx, noteIds, viewer.id);
   const answersByNote = groupBy(await findAnswers(ctx, viewer, 'feedbackId', noteIds), (row) => row.feedbackId);
   const targets = await reviewedBy(ctx, notes, summary);

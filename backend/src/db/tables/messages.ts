@@ -1,4 +1,5 @@
 import type { Instant } from '@academy/contract/fields';
+import type { Message } from '@academy/contract/messages';
 import type { MessageStatus, Report } from '@academy/contract/moderation';
 
 export interface MessageTables {
@@ -11,17 +12,8 @@ export interface MessageTables {
     lastSeq: number;
     activeAt: Instant;
   };
-  messages: {
-    id: string;
-    conversationId: string;
-    /** 0 for a blocked message, which takes no place in the thread. */
-    seq: number;
-    clientId: string;
-    senderId: string | null;
-    text: string;
-    status: MessageStatus;
-    createdAt: Instant;
-  };
+  /** A blocked message has the `seq` 0, and takes no place in the thread. */
+  messages: Message & { status: MessageStatus };
   reports: Omit<Report, 'channelId'>;
   /** How many new items an admin has yet to be emailed about, and the earliest that the email may go. */
   moderationAlerts: { userId: string; waiting: number; dueAt: Instant };

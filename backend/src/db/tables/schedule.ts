@@ -1,4 +1,4 @@
-import type { ClubEvent, RsvpAnswer } from '@academy/contract/events';
+import type { ClubEvent, Rsvp } from '@academy/contract/events';
 import type { Instant } from '@academy/contract/fields';
 import type { Generated } from 'kysely';
 
@@ -6,12 +6,5 @@ export interface ScheduleTables {
   events: Omit<ClubEvent, 'squadIds' | 'rsvps' | 'answersClosed'> & { updatedAt: Instant };
   /** Triggers keep the two times equal to the event's own. */
   eventSquads: { eventId: string; squadId: string; eventStartAt: Generated<Instant>; eventEndAt: Generated<Instant> };
-  rsvps: {
-    id: string;
-    eventId: string;
-    childId: string;
-    guardianId: string | null;
-    answer: RsvpAnswer;
-    updatedAt: Instant;
-  };
+  rsvps: Rsvp;
 }

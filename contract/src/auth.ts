@@ -5,7 +5,7 @@ import { displayName } from './preferences';
 
 export const CODE_LIFE_MIN = 10;
 export const MIN_PASSWORD_LENGTH = 15;
-export const MAX_PASSWORD_LENGTH = 128;
+const MAX_PASSWORD_LENGTH = 128;
 
 export const emailedCode = string()
   .label('Code')
@@ -15,7 +15,6 @@ export const emailedCode = string()
 export const codeRequest = object({ email: emailAddress() });
 
 export const codeAnswer = object({ email: emailAddress(), code: emailedCode.required() });
-export type CodeAnswer = InferType<typeof codeAnswer>;
 
 // A password is never trimmed, and its length is counted in characters and not in UTF-16 units.
 const password = string()
@@ -28,7 +27,6 @@ const password = string()
   );
 
 export const passwordAnswer = object({ email: emailAddress(), password });
-export type PasswordAnswer = InferType<typeof passwordAnswer>;
 
 export const passwordChange = object({
   password: password.test(

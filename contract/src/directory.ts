@@ -99,7 +99,6 @@ export const squadQuery = pageQuery.shape({ search });
 export type SquadQuery = InferType<typeof squadQuery>;
 
 export const clubDetails = object({ name: requiredText('Club name', 80), timeZone: requiredText('Time zone', 64) });
-export type ClubDetails = InferType<typeof clubDetails>;
 
 export const clubChange = object({
   name: optionalText('Club name', 80).min(1, '${path} is required.'),

@@ -64,7 +64,7 @@ export function answersCloseAt(event: Pick<ClubEvent, 'rsvpDeadline' | 'startAt'
 
 export const DEADLINE_PASSED = 'Deadline passed; message the coach.';
 
-export const eventFields = {
+const eventFields = {
   kind: oneOf('Kind', EVENT_KINDS),
   title: requiredText('Title', 120),
   squadIds: recordIds('Squads').min(1),

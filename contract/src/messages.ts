@@ -3,7 +3,7 @@ import { oneOf, recordId, requiredText, wholeNumber, type Instant } from './fiel
 import { MAX_PAGE_SIZE, pageQuery, type Paged } from './http';
 import type { Role } from './people';
 
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 export const BLOCKED_MESSAGE = 'Message not sent: it breaks club messaging rules.';
 
 export interface Correspondent {

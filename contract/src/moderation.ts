@@ -28,7 +28,6 @@ export interface QueuedReport extends Omit<Report, 'channelId'> {
 }
 
 export const reportReason = object({ reason: requiredText('Reason', 1000) });
-export type ReportReason = InferType<typeof reportReason>;
 
 export const newReport = reportReason.shape({ messageId: recordId('Message') });
 export type NewReport = InferType<typeof newReport>;

@@ -1,4 +1,4 @@
-import { object, type InferType } from 'yup';
+import { object } from 'yup';
 import type { Feedback, Player } from './feedback';
 import { requiredText, wholeNumber, type Instant } from './fields';
 import type { Paged } from './http';
@@ -7,7 +7,6 @@ import type { Corner, PointKind } from './phrases';
 import type { Target, TargetReview } from './targets';
 
 export const newAnswer = object({ text: requiredText('Answer', 1000) });
-export type NewAnswer = InferType<typeof newAnswer>;
 
 /** What a child said to the question that ends a note, as their guardian sent it. */
 export interface ChildAnswer {

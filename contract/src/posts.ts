@@ -5,8 +5,8 @@ import type { Role } from './people';
 export const POST_TYPES = ['announcement', 'news', 'achievement', 'update'] as const;
 export type PostType = (typeof POST_TYPES)[number];
 
-export const MAX_POST_TITLE = 120;
-export const MAX_POST_BODY = 4000;
+const MAX_POST_TITLE = 120;
+const MAX_POST_BODY = 4000;
 export const MAX_IMAGE_BYTES = 5 * 1024 * 1024;
 /** The longer side of a stored image, in pixels. */
 export const MAX_IMAGE_SIDE = 1600;

@@ -37,7 +37,7 @@ export interface PlannedReminder extends Attendance {
   fireAt: Instant;
 }
 
-export type NoReminderReason = 'off' | 'cancelled' | 'not_going' | 'passed';
+type NoReminderReason = 'off' | 'cancelled' | 'not_going' | 'passed';
 
 type Timing = Pick<Attendance, 'startAt' | 'cancelled' | 'reminderLeadMin' | 'answer'>;
 

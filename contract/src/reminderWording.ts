@@ -8,7 +8,7 @@ const WEEKDAY_REACH_MS = 5 * DAY_MS;
 const TITLE_LENGTH = 44;
 const KIT_NOTE_LENGTH = 240;
 
-export interface ReminderWords {
+interface ReminderWords {
   /** "Maya · Training, Sat 10:00, Riverside Park" */
   headline: string;
   /** On one line, and empty when there is none. */
@@ -20,7 +20,7 @@ export interface ReminderWords {
   path: string;
 }
 
-export function attendancePath({ kind, eventId }: Pick<Attendance, 'kind' | 'eventId'>): string {
+function attendancePath({ kind, eventId }: Pick<Attendance, 'kind' | 'eventId'>): string {
   return kind === 'booking' ? '/bookings' : `/events/${eventId}`;
 }
 

@@ -5,11 +5,11 @@ import { plainWords } from './phrases';
 
 export type NoteWords = Pick<FeedbackContent, 'title' | 'body' | 'strengths' | 'focusAreas'>;
 
-export type ShareWarning =
+type ShareWarning =
   | { kind: 'namesTeammate' | 'repeatsTeammate' | 'comparesOrLabels' | 'commentsOnBody' | 'hardWords'; found: string }
   | { kind: 'tooLong' | 'longSentence'; words: number; guide: number };
 
-export interface Teammate {
+interface Teammate {
   firstName: string;
   /** The bodies of their latest notes, those about to be shared included. */
   bodies: string[];

@@ -2,7 +2,7 @@ import { MAX_IMAGE_SIDE } from '@academy/contract/posts';
 import pLimit from 'p-limit';
 import { invalid } from '../platform/refusals';
 
-export interface CleanImage {
+interface CleanImage {
   bytes: Buffer;
   width: number;
   height: number;

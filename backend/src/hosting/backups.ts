@@ -9,7 +9,7 @@ import { DATABASE_FILES, fileStamp, flush, prepareFolder } from './dataFolder';
 
 type Occasion = 'daily' | 'manual' | 'upgrade';
 
-export interface Backup {
+interface Backup {
   path: string;
   madeAt: number;
 }

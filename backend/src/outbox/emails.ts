@@ -22,7 +22,7 @@ export interface Prepared {
   record?(tx: Context): Promise<void>;
 }
 
-export interface EmailDraft extends Letter {
+interface EmailDraft extends Letter {
   /** Only an invitation or a code may go to an address that no sign-in has proven. Neither names a child. */
   toUnprovenAddress?: boolean;
   /** It is dropped if it cannot be sent by then. A week by default. */

@@ -13,7 +13,7 @@ const TIMEOUTS_MS = { dnsTimeout: 10_000, connectionTimeout: 10_000, greetingTim
 /** The pool never tries again by itself: the outbox does, with a letter that is up to date. */
 const POOL = { pool: true, maxConnections: SMTP_CONNECTIONS, maxRequeues: 0 };
 
-export function smtpMailer(smtpUrl: string, mailFrom: string): Mailer {
+function smtpMailer(smtpUrl: string, mailFrom: string): Mailer {
   // As defaults in the URL's query, where an operator can override them.
   const url = new URL(smtpUrl);
   for (const [name, value] of Object.entries({ ...TIMEOUTS_MS, ...POOL })) {
@@ -40,7 +40,7 @@ export function smtpMailer(smtpUrl: string, mailFrom: string): Mailer {
 }
 
 /** For a trial with no mail server. */
-export const terminalMailer: Mailer = {
+const terminalMailer: Mailer = {
   async send({ to, subject, text }) {
     process.stdout.write(`\n--- Email to ${to} ---\n${subject}\n\n${text}\n---\n`);
   },

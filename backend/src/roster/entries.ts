@@ -24,14 +24,14 @@ export interface Entry {
   guardians: ListedGuardian[];
 }
 
-export interface LineReading {
+interface LineReading {
   entry?: Entry;
   faults: string[];
   note?: string;
   asksShortYear?: boolean;
 }
 
-export interface Layout extends Pick<RosterChoices, 'shortYear'> {
+interface Layout extends Pick<RosterChoices, 'shortYear'> {
   meanings: ColumnMeaning[];
   thisYear: number;
 }

@@ -17,7 +17,7 @@ export interface Line {
   cells: string[];
 }
 
-export interface Sheet {
+interface Sheet {
   name: string;
   lines: Line[];
   spellings?: RosterSpelling[];

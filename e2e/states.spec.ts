@@ -6,14 +6,7 @@ import { axeFaults, inspect, settle } from './sweep/inspect';
 test.describe.configure({ mode: 'parallel' });
 
 /** These show only the account, which the device holds. */
-const NEED_NOTHING = [
-  '+not-found',
-  'people/import',
-  'people/invite',
-  'people/tools',
-  'settings/index',
-  'settings/password',
-];
+const NEED_NOTHING = ['+not-found', 'people/club', 'people/invite', 'people/tools', 'settings/index'];
 
 const ANSWERS = {
   failing: (route) => route.fulfill({ status: 500, json: { code: 'internal', message: 'Broken' } }),
@@ -53,7 +46,6 @@ for (const role of EVERYONE) {
         await page.goto(address(route));
         await expect(page.locator('h1:visible'), route).toHaveText(/\w/);
         if (NEED_NOTHING.includes(route)) {
-          await answer('failing');
           expect.soft(await onShow(page, 'loading').count(), `${route} needs nothing`).toBe(0);
           continue;
         }

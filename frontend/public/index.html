@@ -23,7 +23,7 @@
         outline-offset: -2px;
         box-shadow: 0 0 0 2px Canvas !important;
       }
-      :is([role], a):focus-visible {
+      :is([role], a, input, textarea):focus-visible {
         outline-offset: 2px;
       }
       :is(h1, h2):focus-visible {

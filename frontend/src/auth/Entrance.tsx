@@ -25,6 +25,12 @@ interface Heading {
   lede?: string;
 }
 
+interface EntranceProps extends Heading {
+  /** For the browser's tab, where the headline would not do. */
+  tabName?: string;
+  children: ReactNode;
+}
+
 function Masthead({ overline, headline, lede, onNavy }: Heading & { onNavy?: boolean }): ReactElement {
   const quiet = onNavy ? palette.onNavyQuiet : palette.quiet;
   return (
@@ -70,11 +76,10 @@ function SidePanel(heading: Heading): ReactElement {
 }
 
 /** The frame of every screen on the way in: a card under a headline, or beside a navy panel when wide. */
-export function Entrance({ children, ...heading }: Heading & { children: ReactNode }): ReactElement {
+export function Entrance({ children, tabName, ...heading }: EntranceProps): ReactElement {
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
-  const t = useAuthText();
-  const windowName = [t('signIn'), heading.overline].filter(Boolean).join(' · ');
+  const windowName = [tabName ?? heading.headline, heading.overline].filter(Boolean).join(' · ');
   useEffect(() => nameWindow(windowName), [windowName]);
   return (
     <View style={styles.screen}>

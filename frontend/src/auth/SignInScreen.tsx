@@ -21,7 +21,7 @@ export function SignInScreen(): ReactElement {
     <Toggle testID="keep-signed-in" label={t('keep')} hint={t('keepHint')} value={keep} onChange={setKeep} />
   );
   return (
-    <Entrance overline={club.data?.name} headline={t('headline')} lede={t('lede')}>
+    <Entrance tabName={t('signIn')} overline={club.data?.name} headline={t('headline')} lede={t('lede')}>
       {place.ticket ? (
         <SecondStep
           email={place.email}

@@ -45,7 +45,11 @@ export function WelcomeScreen(): ReactElement {
 
   const name = me.displayName;
   const isUnnamed = Object.values(UNNAMED).includes(name);
-  const heading = { overline: me.club.name, headline: t(isUnnamed ? 'welcomeUnnamed' : 'welcome', { name }) };
+  const heading = {
+    tabName: t('welcomeUnnamed'),
+    overline: me.club.name,
+    headline: t(isUnnamed ? 'welcomeUnnamed' : 'welcome', { name }),
+  };
   if (asksExactAlarms) {
     return (
       <Entrance key="exact-alarms" {...heading}>

@@ -58,6 +58,6 @@ export function Medallion({
 }
 
 const styles = StyleSheet.create({
-  pill: { borderRadius: corner.round, paddingHorizontal: space.md, paddingVertical: space.xs, maxWidth: '100%' },
+  pill: { borderRadius: corner.card, paddingHorizontal: space.md, paddingVertical: space.xs, maxWidth: '100%' },
   circle: { width: 44, height: 44, borderRadius: corner.round, alignItems: 'center', justifyContent: 'center' },
 });

@@ -76,7 +76,7 @@ export function Page({ title, overline, tab, action, footer, scroll = true, chil
               />
             </Row>
           )}
-          <Row wrap style={!shortcuts && styles.lead}>
+          <Row wrap style={[styles.titleRow, !shortcuts && styles.lead]}>
             {!tab && <IconButton testID="back" icon="chevron-left" label={t('back')} onPress={goBack} />}
             <Column gap="xs" grow style={{ minWidth: titleRoom }}>
               {!shortcuts && !cramped && !!overline && (
@@ -119,6 +119,7 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   header: { gap: 0, paddingBottom: space.md },
+  titleRow: { justifyContent: 'flex-end' },
   lead: { paddingTop: space.lg },
   fill: { flex: 1 },
   footer: { borderTopWidth: 1, borderTopColor: palette.line, backgroundColor: palette.card },

@@ -111,16 +111,10 @@ export function AdultsField<Values extends FieldValues>({
         <SearchBox testID={testID} label={searchLabel} value={typed} onChangeText={setTyped} />
         {!candidates && <NotLoaded query={query} />}
         {offered?.map((account) => (
-          <Tap
-            key={account.id}
-            testID={`${testID}-add`}
-            aria-label={t('add', { name: account.displayName })}
-            onPress={() => add(account)}
-            style={styles.candidate}
-          >
+          <Tap key={account.id} testID={`${testID}-add`} onPress={() => add(account)} style={styles.candidate}>
             <Icon name="plus-circle" color={palette.action} />
             <Column gap="xs" grow>
-              <Words kind="label">{account.displayName}</Words>
+              <Words kind="label">{t('add', { name: account.displayName })}</Words>
               <Words kind="small">{account.email}</Words>
             </Column>
           </Tap>

@@ -26,13 +26,13 @@ export function SideRail(): ReactElement {
       style={[styles.rail, clearOfBars]}
       contentContainerStyle={styles.content}
     >
-      <Words kind="strong" color={palette.onNavy} style={styles.club}>
+      <Words kind="strong" color={palette.onNavy} numberOfLines={3} style={styles.club}>
         {me.club.name}
       </Words>
       <Row style={styles.account}>
         <Medallion name={me.displayName} />
         <Column gap="xs" grow>
-          <Words kind="label" color={palette.onNavy}>
+          <Words kind="label" color={palette.onNavy} numberOfLines={2}>
             {me.displayName}
           </Words>
           <Words kind="tag" color={palette.onNavyQuiet}>
@@ -66,7 +66,7 @@ export function SideRail(): ReactElement {
 const styles = StyleSheet.create({
   rail: { width: widths.rail, flexGrow: 0, flexShrink: 0, backgroundColor: palette.navy },
   content: { padding: space.md, gap: space.xs },
-  club: { padding: space.md },
+  club: { margin: space.md },
   account: {
     backgroundColor: palette.navyDeep,
     borderRadius: corner.control,

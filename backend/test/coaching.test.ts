@@ -36,6 +36,22 @@ test('a copy whose answer was lost carries on, and another device’s copy never
   expect(await bodies(coach)).toEqual(['Other words.']);
 });
 
+test('a save that arrives after a later one from the same device undoes nothing', async () => {
+  const { coach, maya } = await peopledClub();
+  await save(coach, copy(maya, { copyEdits: 9, body: 'The whole sentence.' }));
+  await save(coach, copy(maya, { copyEdits: 4, body: 'The wh' }));
+  expect(await bodies(coach)).toEqual(['The whole sentence.']);
+});
+
+test('a note read only by a guardian who has since been unlinked counts as unread', async () => {
+  const { admin, coach, parent, squadParent, maya } = await peopledClub();
+  await parent.put(`/feedback/${(await share(coach, maya)).id}/read`, {});
+  const readCount = async () => (await admin.get('/coverage')).body.items[0].lastNoteRead;
+  expect(await readCount()).toBe(1);
+  await admin.patch(`/children/${maya.id}`, { guardianIds: [squadParent.id] });
+  expect(await readCount()).toBe(0);
+});
+
 test('a draft made or changed by the plain routes is the same draft, under its id', async () => {
   const { coach, maya } = await peopledClub();
   const { id, draftKey } = await share(coach, maya, { visibility: 'draft' });

@@ -15,6 +15,8 @@ export const COVERED_WEEKS = 6;
 export const draftCopy = newFeedback.omit(['visibility']).shape({
   draftKey: requiredText('Draft key', 200),
   copyId: recordId('Copy'),
+  /** Rises as this copy is typed in, so that a request which arrives late cannot undo a later one. */
+  copyEdits: wholeNumber('Edits', 0, 1_000_000_000).default(0),
   /** The revision that this copy started from, or 0. */
   baseRevision: wholeNumber('Base revision', 0, 1_000_000_000),
 });

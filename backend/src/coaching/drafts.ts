@@ -11,7 +11,7 @@ import { changeFeedback, createFeedback } from './writing';
 export async function storeCopy(
   tx: Context,
   viewer: Viewer,
-  { draftKey, copyId, baseRevision, ...fields }: DraftCopy,
+  { draftKey, copyId, copyEdits, baseRevision, ...fields }: DraftCopy,
   visibility: FeedbackVisibility,
 ): Promise<DraftResult> {
   await writablePlayer(tx, viewer, fields.childId);
@@ -23,15 +23,16 @@ export async function storeCopy(
     .where((eb) => eb('draftKey', '=', draftKey).or('id', '=', draftKey))
     .executeTakeFirst();
   const input = { ...fields, visibility };
-  if (!held) return { outcome: 'stored', note: await createFeedback(tx, viewer, input, { draftKey, copyId }) };
+  const copy = { copyId, copyEdits };
+  if (!held) return { outcome: 'stored', note: await createFeedback(tx, viewer, input, { draftKey, ...copy }) };
   if (held.visibility === 'shared') return { outcome: 'alreadyShared', note: await readFeedback(tx, viewer, held.id) };
 
-  // A copy that wrote last may never have heard the answer, and is not in conflict with itself.
-  const isCurrent = held.revision === baseRevision || held.copyId === copyId;
+  // A copy that wrote last may never have heard the answer, and is not in conflict with its earlier self.
+  const isCurrent = held.revision === baseRevision || (held.copyId === copyId && held.copyEdits <= copyEdits);
   if (!isCurrent && !sameContent(toContent(held), fields)) {
     return { outcome: 'changedElsewhere', note: await readFeedback(tx, viewer, held.id) };
   }
-  return { outcome: 'stored', note: await changeFeedback(tx, viewer, held.id, input, copyId) };
+  return { outcome: 'stored', note: await changeFeedback(tx, viewer, held.id, input, copy) };
 }
 
 /** A refusal of any note undoes them all, since they share a transaction. */

@@ -1,3 +1,4 @@
+import type { DraftCopy } from '@academy/contract/coaching';
 import type { Feedback, FeedbackChange, NewFeedback } from '@academy/contract/feedback';
 import { visibleEvent } from '../access/events';
 import type { Viewer } from '../access/viewer';
@@ -49,7 +50,7 @@ export async function createFeedback(
   tx: Context,
   viewer: Viewer,
   input: NewFeedback,
-  origin?: { draftKey: string; copyId: string },
+  origin?: Pick<DraftCopy, 'draftKey' | 'copyId' | 'copyEdits'>,
 ): Promise<Feedback> {
   const player = await writablePlayer(tx, viewer, input.childId);
   const eventId = input.eventId || null;
@@ -77,7 +78,7 @@ export async function changeFeedback(
   viewer: Viewer,
   id: string,
   change: FeedbackChange,
-  copyId: string | null = null,
+  copy?: Pick<DraftCopy, 'copyId' | 'copyEdits'>,
 ): Promise<Feedback> {
   const note = await readFeedback(tx, viewer, id);
   if (!note.canEdit) throw forbidden('Only the coach who wrote this feedback can change it.');
@@ -88,7 +89,7 @@ export async function changeFeedback(
   const update = tx.db
     .updateTable('feedback')
     .where('id', '=', id)
-    .set({ ...toColumns(changed), pointGuides, revision: note.revision + 1, copyId });
+    .set({ ...toColumns(changed), pointGuides, revision: note.revision + 1, copyId: null, ...copy });
 
   if (note.visibility === 'draft') {
     await update.set({ visibility: change.visibility ?? 'draft', datedAt: stamp(tx) }).execute();

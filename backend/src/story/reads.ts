@@ -1,16 +1,19 @@
 import { sql } from 'kysely';
 import { readsAsFamily } from '../access/story';
 import type { Viewer } from '../access/viewer';
-import { ALWAYS, among } from '../db/queries';
+import { among } from '../db/queries';
 import { readFeedback } from '../feedback/reading';
 import { stamp, type Context } from '../platform/context';
 import { forbidden } from '../platform/refusals';
 
-/** Those of the notes that any guardian has read, or that one guardian has. */
+const STILL_GUARDIAN = sql`exists (select 1 from feedback join guardianships g on g."childId" = feedback."childId"
+  where feedback.id = "feedbackId" and g."userId" = "noteReads"."userId")`;
+
+/** Those of the notes that any present guardian has read, or that one guardian has. */
 export async function readNoteIds(ctx: Context, noteIds: string[], userId?: string): Promise<Set<string>> {
   const { rows } = await sql<{ feedbackId: string }>`
     select "feedbackId" from "noteReads"
-    where ${among('feedbackId', noteIds)} and ${userId ? sql`"userId" = ${userId}` : ALWAYS}`.execute(ctx.db);
+    where ${among('feedbackId', noteIds)} and ${userId ? sql`"userId" = ${userId}` : STILL_GUARDIAN}`.execute(ctx.db);
   return new Set(rows.map((row) => row.feedbackId));
 }
 

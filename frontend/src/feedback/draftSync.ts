@@ -21,8 +21,8 @@ function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
   return turn;
 }
 
-function copyOf(draftKey: string, { childId, values, baseRevision, copyId }: KeptDraft): DraftCopy {
-  return { ...tidied(values), childId, draftKey, baseRevision, copyId };
+function copyOf(draftKey: string, { childId, values, baseRevision, copyId, copyEdits = 0 }: KeptDraft): DraftCopy {
+  return { ...tidied(values), childId, draftKey, baseRevision, copyId, copyEdits };
 }
 
 /** The device's copy is forgotten only if the server now has every word of it, those typed meanwhile included. */

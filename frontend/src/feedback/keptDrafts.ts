@@ -10,6 +10,7 @@ export interface KeptDraft {
   /** The revision that the typing started from, or 0 for a note that was never saved. */
   baseRevision: number;
   copyId: string;
+  copyEdits?: number;
   /** Why saving by itself has stopped: the coach has a choice to make, or the note is already shared. */
   held?: 'changedElsewhere' | 'correction';
   /** The server's reason for turning these words down. */
@@ -64,7 +65,15 @@ export function keepDraft(key: string, values: FeedbackContent | null, childId =
   if (!values) return writeAll(others);
   writeAll({
     ...others,
-    [key]: { childId, baseRevision, copyId: randomKey(), ...earlier, values, refusal: undefined },
+    [key]: {
+      childId,
+      baseRevision,
+      copyId: randomKey(),
+      ...earlier,
+      values,
+      copyEdits: (earlier?.copyEdits ?? 0) + 1,
+      refusal: undefined,
+    },
   });
 }
 

@@ -23,6 +23,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await db.schema.alterTable('feedback').addColumn('revision', 'integer', defaulting(1)).execute();
   await db.schema.alterTable('feedback').addColumn('draftKey', 'text').execute();
   await db.schema.alterTable('feedback').addColumn('copyId', 'text').execute();
+  await db.schema.alterTable('feedback').addColumn('copyEdits', 'integer', defaulting(0)).execute();
   await addIndex(db, 'feedback', 'childId', 'draftKey');
   await guideExistingNotes(db);
 

@@ -29,6 +29,7 @@ export interface FeedbackTables {
     draftKey: string | null;
     /** Which device's copy wrote it last. */
     copyId: string | null;
+    copyEdits: Generated<number>;
     /** When it was shared, or for a draft last saved. Lists sort by it. */
     datedAt: Instant;
     editedAt: Instant | null;

@@ -2,7 +2,7 @@
 import { SECOND_MS } from '@academy/contract/time';
 import { setupLinkIfEmpty } from './auth/setup';
 import { prepareFolder } from './hosting/dataFolder';
-import { logRequests } from './hosting/requestLog';
+import { logRequests } from './http/requestLog';
 import { readConfig } from './platform/config';
 import { exitWith } from './platform/fatal';
 import { RELEASE } from './platform/paths';

@@ -4,13 +4,13 @@ import { Server } from 'socket.io';
 import { authJobs } from './auth/jobs';
 import { feedJobs } from './feed/jobs';
 import { hostingJobs } from './hosting/jobs';
+import { openClub, type ClubParts } from './hosting/openClub';
 import { buildHttpApp } from './http/app';
 import { attachSockets } from './live/attach';
 import { relayThrough } from './live/relay';
 import { liveOver, serveSockets } from './live/sockets';
 import { socketSweepJob } from './live/sweep';
 import { moderationJobs } from './moderation/jobs';
-import { openClub, type ClubParts } from './open';
 import { emailDeliveryJob } from './outbox/emailDelivery';
 import { mailerFor, type Mailer } from './outbox/mailer';
 import { pushDeliveryJob, socketPushAdapter, type PushAdapter } from './outbox/pushDelivery';
@@ -19,6 +19,7 @@ import { createAllowance } from './platform/allowance';
 import type { Config } from './platform/config';
 import type { Context } from './platform/context';
 import { createJobRunner, type JobRunner } from './platform/jobRunner';
+import { gatherEmail } from './reminders/gather';
 import { reminderJobs } from './reminders/jobs';
 import { routes } from './routers';
 import { chatEvents } from './routers/chat';
@@ -51,7 +52,7 @@ export async function createClubServer(config: Config, parts: ServerParts = {}):
     ...hostingJobs,
     tidyOutboxJob,
     pushDeliveryJob(parts.pushAdapter ?? socketPushAdapter),
-    emailDeliveryJob(mailer),
+    emailDeliveryJob(mailer, gatherEmail),
   ]);
   const spend = createAllowance(ctx.now);
   const app = await buildHttpApp(ctx, routes, spend);

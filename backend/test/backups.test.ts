@@ -18,17 +18,9 @@ import { onPostgres } from '../../bench/support/postgres';
 import { seedDemoClub } from '../src/demo/seed';
 import { takeBackup } from '../src/hosting/backups';
 import { readConfig } from '../src/platform/config';
+import { hasPostgres } from './support/club';
 import { operator, scratchFolder } from './support/operator';
-import {
-  command,
-  emptyPostgres,
-  hasPostgres,
-  onSqlite,
-  recordsIn,
-  rowsIn,
-  serve,
-  storedClub,
-} from './support/storedClubs';
+import { command, emptyPostgres, onSqlite, recordsIn, rowsIn, serve, storedClub } from './support/storedClubs';
 
 const pathIn = (said) => said.match(/\/\S+-manual/)[0];
 const keyIn = (folder) => readFileSync(join(folder, 'club.key'), 'utf8');

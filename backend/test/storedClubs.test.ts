@@ -1,15 +1,7 @@
 import { TOTP } from 'otpauth';
 import { describe, expect, test } from 'vitest';
-import {
-  command,
-  comparable,
-  emptyPostgres,
-  hasPostgres,
-  rowsIn,
-  serve,
-  STORED_RELEASES,
-  storedClub,
-} from './support/storedClubs';
+import { hasPostgres } from './support/club';
+import { command, comparable, emptyPostgres, rowsIn, serve, STORED_RELEASES, storedClub } from './support/storedClubs';
 
 const DATABASES = hasPostgres ? ['SQLite', 'PostgreSQL'] : ['SQLite'];
 

@@ -7,16 +7,16 @@ import { migrate } from '../src/db/migrate';
 import { kyselyOver } from '../src/hosting/backupCheck';
 import { copyClub } from '../src/hosting/copyClub';
 import { openAlone } from '../src/hosting/dataFolder';
-import { openClub } from '../src/open';
+import { openClub } from '../src/hosting/openClub';
 import { readConfig } from '../src/platform/config';
 import { createLogger } from '../src/platform/logger';
 import { photo } from './matrix/scene';
+import { hasPostgres } from './support/club';
 import { scratchFolder } from './support/operator';
 import {
   command,
   comparable,
   emptyPostgres,
-  hasPostgres,
   onSqlite,
   recordsIn,
   rowsIn,

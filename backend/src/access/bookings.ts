@@ -26,7 +26,7 @@ export function sessionsSeenBy(viewer: Viewer): Expression<SqlBool> {
     union all select "sessionId" from bookings where bookings.status <> 'cancelled' and ${ofOwnChildren(viewer)})`;
 }
 
-export async function assertBooksFor(
+export async function checkBooksFor(
   ctx: Context,
   viewer: Viewer,
   session: BookableSession,

@@ -48,7 +48,7 @@ export async function visibleEvent(ctx: Context, viewer: Viewer, eventId: string
 }
 
 /** A change reaches every squad of an event, so it takes someone who runs them all. */
-export function assertSchedulesFor(viewer: Viewer, squadIds: string[]): void {
+export function checkSchedulesFor(viewer: Viewer, squadIds: string[]): void {
   if (viewer.role === 'parent') throw forbidden('Only coaches and admins can change an event.');
   if (!squadIds.every((squadId) => managesSquad(viewer, squadId))) {
     throw forbidden('You can only add or change events that are for your own squads alone.');

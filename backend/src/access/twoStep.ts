@@ -1,5 +1,5 @@
 import type { Role } from '@academy/contract/people';
-import type { Bit } from '../db/columns';
+import type { Bit } from '../db/tables/bit';
 import type { Config } from '../platform/config';
 
 export function needsTwoStep(config: Config, role: Role, club: { coachesNeedTwoStep: Bit }): boolean {

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import type { Role } from '@academy/contract/people';
 import { sql } from 'kysely';
-import type { Bit } from '../db/columns';
+import type { Bit } from '../db/tables/bit';
 import { stamp, type Context } from '../platform/context';
 import { unauthenticated } from '../platform/refusals';
 import { needsTwoStep } from './twoStep';

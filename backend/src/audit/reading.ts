@@ -4,7 +4,8 @@ import { childName } from '@academy/contract/people';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { actsSeenBy } from '../access/audit';
 import type { Viewer } from '../access/viewer';
-import { ALWAYS, among, pastCursor, toPage } from '../db/queries';
+import { pastCursor, toPage } from '../db/paging';
+import { ALWAYS, among } from '../db/queries';
 import type { Context } from '../platform/context';
 
 type Act = Omit<AuditEntry, 'names'>;

@@ -5,8 +5,8 @@ import { DAY_MS, MINUTE_MS } from '@academy/contract/time';
 import type { Expression, SqlBool } from 'kysely';
 import { tokenHash } from '../access/viewer';
 import { recordAct } from '../audit/record';
-import { bit } from '../db/columns';
 import { among, idsOf } from '../db/queries';
+import { bit } from '../db/tables/bit';
 import { newId, stamp, write, type Context } from '../platform/context';
 import { unauthenticated } from '../platform/refusals';
 

@@ -1,8 +1,8 @@
 import type { TwoStepPolicy } from '@academy/contract/security';
 import { needsTwoStep } from '../access/twoStep';
 import { recordAct } from '../audit/record';
-import { bit } from '../db/columns';
 import { among, idsOf } from '../db/queries';
+import { bit } from '../db/tables/bit';
 import type { Context } from '../platform/context';
 
 export async function readTwoStepPolicy(ctx: Context): Promise<TwoStepPolicy> {

@@ -2,11 +2,12 @@ import type { Booking, BookingsQuery, NewBooking } from '@academy/contract/booki
 import type { Paged } from '@academy/contract/http';
 import { childName } from '@academy/contract/people';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { assertBooksFor, bookingsSeenBy, ofOwnChildren } from '../access/bookings';
+import { checkBooksFor, bookingsSeenBy, ofOwnChildren } from '../access/bookings';
 import { activeUserIds } from '../access/recipients';
 import { isGuardianOf } from '../access/standing';
 import type { Viewer } from '../access/viewer';
-import { among, insertAll, pastCursor, toPage } from '../db/queries';
+import { pastCursor, toPage } from '../db/paging';
+import { among, insertAll } from '../db/queries';
 import { newId, stamp, type Context } from '../platform/context';
 import { conflict, found } from '../platform/refusals';
 import { alertFamilies, refreshFamilies } from './notices';
@@ -57,7 +58,7 @@ export async function readBooking(ctx: Context, viewer: Viewer, id: string): Pro
 
 export async function book(tx: Context, viewer: Viewer, { sessionId, childId }: NewBooking): Promise<Booking> {
   const session = await readSession(tx, viewer, sessionId);
-  await assertBooksFor(tx, viewer, session, childId);
+  await checkBooksFor(tx, viewer, session, childId);
   if (session.status !== 'open')
     throw conflict('session_closed', `This session is ${session.status}, so it cannot be booked.`);
   if (session.started) throw conflict('session_started', 'This session has already started.');

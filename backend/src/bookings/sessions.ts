@@ -7,8 +7,8 @@ import {
 import { sessionAudienceIds } from '../access/bookings';
 import { admit } from '../access/standing';
 import type { Viewer } from '../access/viewer';
-import { bit } from '../db/columns';
 import { allExist, insertAll } from '../db/queries';
+import { bit } from '../db/tables/bit';
 import { newId, stamp, type Context } from '../platform/context';
 import { conflict, invalid } from '../platform/refusals';
 import { alertFamilies, refreshFamilies } from './notices';

@@ -1,6 +1,6 @@
 import { emailAddress } from '@academy/contract/fields';
 import { resetTwoStep } from '../auth/twoStep';
-import { openClub } from '../open';
+import { openClub } from '../hosting/openClub';
 import { mailerFor } from '../outbox/mailer';
 import { inviteUser } from '../people/invitations';
 import type { Config } from '../platform/config';

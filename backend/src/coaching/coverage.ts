@@ -1,7 +1,8 @@
 import { COVERED_WEEKS, type SquadCoverage } from '@academy/contract/coaching';
 import type { Paged, PageQuery } from '@academy/contract/http';
 import { DAY_MS } from '@academy/contract/time';
-import { groupBy, idsOf, pastCursor, toPage } from '../db/queries';
+import { pastCursor, toPage } from '../db/paging';
+import { groupBy, idsOf } from '../db/queries';
 import { stamp, type Context } from '../platform/context';
 import { readNoteIds } from '../story/reads';
 import { lastSharedNotes, noteIdsOf } from './lastNotes';

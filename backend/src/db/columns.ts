@@ -2,13 +2,6 @@ import { SqliteAdapter, type ColumnDefinitionBuilder, type CreateTableBuilder, t
 
 type Modifier = (column: ColumnDefinitionBuilder) => ColumnDefinitionBuilder;
 
-/** Both databases store a boolean as 0 or 1, and a time as ISO text. */
-export type Bit = 0 | 1;
-
-export function bit(value: boolean): Bit {
-  return value ? 1 : 0;
-}
-
 export function isSqlite<Schema>(db: Kysely<Schema>): boolean {
   return db.getExecutor().adapter instanceof SqliteAdapter;
 }

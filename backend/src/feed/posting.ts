@@ -2,8 +2,8 @@ import type { Audience, NewPost, Post, PostChange } from '@academy/contract/post
 import { mayAddress, mayPin } from '../access/posts';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
-import { bit } from '../db/columns';
 import { allExist, insertAll } from '../db/queries';
+import { bit } from '../db/tables/bit';
 import { withdrawPushes } from '../outbox/pushes';
 import { newId, stamp, type Context } from '../platform/context';
 import { forbidden, invalid } from '../platform/refusals';

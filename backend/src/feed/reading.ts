@@ -4,9 +4,10 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { mayDeletePost, mayEditPost, postsSeenBy, seesPostImage } from '../access/posts';
 import { followedSquadIds } from '../access/standing';
 import type { Viewer } from '../access/viewer';
-import { bit } from '../db/columns';
-import { ALWAYS, pastCursor, readCursor, splitIds, toPage } from '../db/queries';
+import { pastCursor, readCursor, toPage } from '../db/paging';
+import { ALWAYS, splitIds } from '../db/queries';
 import type { Tables } from '../db/tables';
+import { bit } from '../db/tables/bit';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusals';
 

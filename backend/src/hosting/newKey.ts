@@ -2,7 +2,6 @@ import { join } from 'node:path';
 import { resetTwoStep } from '../auth/twoStep';
 import { ofAnyRelease } from '../db/discover';
 import { migrate } from '../db/migrate';
-import { contextOver } from '../open';
 import type { StoredConfig } from '../platform/config';
 import { write } from '../platform/context';
 import { KEY_FILE, newClubKey, readClubKey, writeKeyFile } from '../platform/keyFile';
@@ -10,6 +9,7 @@ import { createLogger } from '../platform/logger';
 import { withExistingClub } from './database';
 import { assertUnused, setAside } from './dataFolder';
 import { keyTestOf, recordKey, sealedColumns } from './keyCheck';
+import { contextOver } from './openClub';
 
 /** For a club that has lost every copy of its key. What the old key sealed can never be read, and so it goes. */
 export async function replaceLostKey(config: StoredConfig): Promise<void> {

@@ -2,12 +2,12 @@ import { RETRY_KEY_HEADER } from '@academy/contract/http';
 import { errorCodes, type FastifyInstance, type FastifyRequest } from 'fastify';
 import { admit } from '../access/standing';
 import { viewerOfToken, type Viewer } from '../access/viewer';
-import { networkOf } from '../auth/network';
+import { answerOnce } from '../outbox/answerOnce';
 import type { Spend } from '../platform/allowance';
 import { write, type Context } from '../platform/context';
 import { unauthenticated } from '../platform/refusals';
 import { takingTurns } from '../platform/turns';
-import { answerOnce } from './answerOnce';
+import { networkOf } from './network';
 import type { Route } from './route';
 import { assertPlain, parse } from './validate';
 

@@ -1,6 +1,6 @@
 import type { Paged } from '@academy/contract/http';
 import type { Contact, ContactsQuery, Correspondent } from '@academy/contract/messages';
-import { allowedPairings, type Pairing } from '../access/messages';
+import { allowedPairings, type Pairing } from '../access/pairings';
 import { coachIdsOf, guardianIdsOf } from '../access/recipients';
 import type { Viewer } from '../access/viewer';
 import { groupBy } from '../db/queries';

@@ -1,15 +1,16 @@
 import type { Paged } from '@academy/contract/http';
 import type { Conversation, ConversationsQuery, NewConversation } from '@academy/contract/messages';
 import {
-  allowedPairings,
   isMember,
   memberIdsOf,
   visibleConversation,
   visibleConversations,
   type ConversationRow,
 } from '../access/messages';
+import { allowedPairings } from '../access/pairings';
 import type { Viewer } from '../access/viewer';
-import { among, pastCursor, toPage } from '../db/queries';
+import { pastCursor, toPage } from '../db/paging';
+import { among } from '../db/queries';
 import { newId, stamp, type Context } from '../platform/context';
 import { found } from '../platform/refusals';
 import { otherParty } from './contacts';

@@ -1,9 +1,9 @@
 import { BLOCKED_MESSAGE, type Message, type MessageBlocked, type NewMessage } from '@academy/contract/messages';
-import { assertMaySend, memberIdsOf, visibleConversation, type ConversationRow } from '../access/messages';
+import { checkMaySend, memberIdsOf, visibleConversation, type ConversationRow } from '../access/messages';
 import type { Viewer } from '../access/viewer';
 import type { Tables } from '../db/tables';
 import { fileReport } from '../moderation/reports';
-import { isBlocked } from '../moderation/screening';
+import { BLOCKED_REASON, isBlocked } from '../moderation/screening';
 import { queuePush } from '../outbox/pushes';
 import { newId, stamp, write, type Context } from '../platform/context';
 import { conflict, Refusal } from '../platform/refusals';
@@ -47,7 +47,7 @@ async function storeOnce(tx: Context, viewer: Viewer, input: NewMessage, blocked
     .executeTakeFirst();
   if (earlier) return earlier;
 
-  assertMaySend(viewer, conversation);
+  checkMaySend(viewer, conversation);
   const row: MessageRow = {
     ...input,
     id: newId(),
@@ -57,7 +57,7 @@ async function storeOnce(tx: Context, viewer: Viewer, input: NewMessage, blocked
     createdAt: stamp(tx),
   };
   await tx.db.insertInto('messages').values(row).execute();
-  if (blocked) await fileReport(tx, row, null, 'Blocked by the word filter.');
+  if (blocked) await fileReport(tx, row, null, BLOCKED_REASON);
   else await deliver(tx, viewer, conversation, row);
   return row;
 }

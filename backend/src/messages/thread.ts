@@ -2,7 +2,7 @@ import type { MessagePage, MessagesQuery } from '@academy/contract/messages';
 import { isMember, visibleConversation } from '../access/messages';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
-import { pastCursor, toPage } from '../db/queries';
+import { pastCursor, toPage } from '../db/paging';
 import { write, type Context } from '../platform/context';
 
 export async function readThread(

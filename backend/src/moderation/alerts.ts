@@ -1,4 +1,4 @@
-import { moderatorIdsFor } from '../access/messages';
+import { moderatorIdsFor } from '../access/moderation';
 import { queuePush } from '../outbox/pushes';
 import { stamp, type Context } from '../platform/context';
 

@@ -1,9 +1,10 @@
 import type { QueuedReport } from '@academy/contract/moderation';
 import { childName } from '@academy/contract/people';
 import type { Viewer } from '../access/viewer';
-import { pastCursor } from '../db/queries';
+import { pastCursor } from '../db/paging';
 import type { Context } from '../platform/context';
 import { toAuthor, type QueueFilter } from './evidence';
+import { BLOCKED_REASON } from './screening';
 
 /** Children's answers that the filter blocked or an admin removed. Each is its own report, under its own id. */
 export async function answerReports(
@@ -35,7 +36,7 @@ export async function answerReports(
     },
     reporterId: null,
     reporterName: null,
-    reason: row.status === 'blocked' ? 'Blocked by the word filter.' : 'Removed by a club admin.',
+    reason: row.status === 'blocked' ? BLOCKED_REASON : 'Removed by a club admin.',
     status: row.reportStatus,
     createdAt: row.createdAt,
     message: { text: row.text, status: row.status, createdAt: row.createdAt },

@@ -3,7 +3,6 @@ import type { Role } from '@academy/contract/people';
 
 export interface QueueFilter extends ReportsQuery {
   id?: string;
-  /** Only the club's sole admin sees a report about their own words. */
   moderatesOwn: boolean;
 }
 

@@ -1,6 +1,6 @@
 import type { QueuedReport } from '@academy/contract/moderation';
 import type { Viewer } from '../access/viewer';
-import { pastCursor } from '../db/queries';
+import { pastCursor } from '../db/paging';
 import type { Context } from '../platform/context';
 import { toAuthor, type QueueFilter } from './evidence';
 

@@ -1,9 +1,10 @@
 import type { Paged } from '@academy/contract/http';
 import type { QueuedReport, ReportAction, ReportsQuery } from '@academy/contract/moderation';
-import { moderatorIdsFor } from '../access/messages';
+import { moderatesOwnWords, moderatorIdsFor } from '../access/moderation';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
-import { among, idsOf, toPage } from '../db/queries';
+import { toPage } from '../db/paging';
+import { among, idsOf } from '../db/queries';
 import { queuePush } from '../outbox/pushes';
 import { suspendUser } from '../people/suspension';
 import type { Context } from '../platform/context';
@@ -18,7 +19,7 @@ async function visibleReports(
   viewer: Viewer,
   query: Omit<QueueFilter, 'moderatesOwn'>,
 ): Promise<QueuedReport[]> {
-  const filter = { ...query, moderatesOwn: (await moderatorIdsFor(ctx, viewer.id)).includes(viewer.id) };
+  const filter = { ...query, moderatesOwn: await moderatesOwnWords(ctx, viewer) };
   const reports = [...(await messageReports(ctx, viewer, filter)), ...(await answerReports(ctx, viewer, filter))];
   return reports.sort((first, second) => (first.id < second.id ? 1 : -1)).slice(0, query.limit);
 }

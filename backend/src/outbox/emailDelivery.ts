@@ -6,7 +6,6 @@ import { readClub } from '../club/profile';
 import type { Tables } from '../db/tables';
 import { stamp, write, type Context } from '../platform/context';
 import type { Job } from '../platform/jobRunner';
-import { gatherEmail } from '../reminders/gather';
 import { EMAIL_JOB, type Letter, type Prepared } from './emails';
 import { SMTP_CONNECTIONS, type Mailer } from './mailer';
 import { faultOf, noteFault, noteSent, type MailFault } from './mailHealth';
@@ -14,6 +13,8 @@ import { faultOf, noteFault, noteSent, type MailFault } from './mailHealth';
 type QueuedEmail = Selectable<Tables['emails']>;
 /** A reminder that was queued before an upgrade is already written, and lists the children that it names. */
 type StoredLetter = Letter & { childIds?: string[] };
+/** Writes the email that gathers a user's notices, at the moment of sending. */
+type Gather = (ctx: Context, userId: string) => Promise<Prepared>;
 type Outcome = { email: QueuedEmail } & ({ fault: MailFault } | Prepared);
 
 /** Longer than the mailer's timeouts, so no other process takes an email that is still being sent. */
@@ -52,13 +53,11 @@ async function unsealIfWanted(
   return letter;
 }
 
-async function attempt(ctx: Context, mailer: Mailer, email: QueuedEmail): Promise<Outcome> {
+async function attempt(ctx: Context, mailer: Mailer, gather: Gather, email: QueuedEmail): Promise<Outcome> {
   try {
     const user = await ctx.db.selectFrom('users').selectAll().where('id', '=', email.userId).executeTakeFirst();
     if (!user) return { email, letter: null };
-    const prepared = email.gathers
-      ? await gatherEmail(ctx, user.id)
-      : { letter: await unsealIfWanted(ctx, email, user) };
+    const prepared = email.gathers ? await gather(ctx, user.id) : { letter: await unsealIfWanted(ctx, email, user) };
     if (prepared.letter)
       await mailer.send({ ...prepared.letter, to: user.email, fromName: (await readClub(ctx)).name });
     return { email, ...prepared };
@@ -94,7 +93,7 @@ async function recordOutcomes(tx: Context, outcomes: Outcome[]): Promise<void> {
   if (sentTo.length > 0) await noteSent(tx, sentTo);
 }
 
-export function emailDeliveryJob(mailer: Mailer): Job {
+export function emailDeliveryJob(mailer: Mailer, gather: Gather): Job {
   // These outlive a run that fails, so an email that went is recorded once the database is back.
   const sending = new Set<Promise<unknown>>();
   const outcomes: Outcome[] = [];
@@ -109,7 +108,7 @@ export function emailDeliveryJob(mailer: Mailer): Job {
     });
     outcomes.splice(0, finished.length);
     for (const email of claimed) {
-      const delivery: Promise<unknown> = attempt(ctx, mailer, email).then((outcome) => {
+      const delivery: Promise<unknown> = attempt(ctx, mailer, gather, email).then((outcome) => {
         sending.delete(delivery);
         outcomes.push(outcome);
       });

@@ -1,6 +1,6 @@
 import type { Instant } from '@academy/contract/fields';
 import { DAY_MS } from '@academy/contract/time';
-import { bit } from '../db/columns';
+import { bit } from '../db/tables/bit';
 import { stamp, type Context } from '../platform/context';
 
 export const EMAIL_JOB = 'send emails';

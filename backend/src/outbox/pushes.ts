@@ -1,7 +1,7 @@
 import type { Topic } from '@academy/contract/pushes';
 import { sql } from 'kysely';
-import { bit } from '../db/columns';
 import { among } from '../db/queries';
+import { bit } from '../db/tables/bit';
 import { stamp, type Context } from '../platform/context';
 
 export const PUSH_JOB = 'deliver pushes';

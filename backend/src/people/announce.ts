@@ -1,6 +1,6 @@
 import { activeUserIds } from '../access/recipients';
 import { among } from '../db/queries';
-import { withdrawAnswers } from '../http/answerOnce';
+import { withdrawAnswers } from '../outbox/answerOnce';
 import { queuePush } from '../outbox/pushes';
 import type { Context } from '../platform/context';
 

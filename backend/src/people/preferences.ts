@@ -1,8 +1,8 @@
 import type { Me } from '@academy/contract/people';
 import type { PreferencesChange } from '@academy/contract/preferences';
 import type { Viewer } from '../access/viewer';
-import { bit, type Bit } from '../db/columns';
 import { plainName } from '../db/plainNames';
+import { bit, type Bit } from '../db/tables/bit';
 import { queuePush } from '../outbox/pushes';
 import type { Context } from '../platform/context';
 import { readMe } from './me';

@@ -2,7 +2,7 @@ import { plainWords, type Phrase, type PhraseInput } from '@academy/contract/phr
 import { SHIPPED_PHRASES } from '@academy/contract/shippedPhrases';
 import { checkChangesPhrase, keepsClubPhrases } from '../access/feedback';
 import type { Viewer } from '../access/viewer';
-import { bit } from '../db/columns';
+import { bit } from '../db/tables/bit';
 import { newId, type Context } from '../platform/context';
 import { conflict, found, invalid } from '../platform/refusals';
 import { readBank } from './bank';

@@ -4,7 +4,7 @@ import { recordAct } from '../audit/record';
 import { endSignInsOf } from '../auth/signIns';
 import { releaseBookingsOf } from '../bookings/release';
 import { among, idsOf } from '../db/queries';
-import { withdrawAnswers } from '../http/answerOnce';
+import { withdrawAnswers } from '../outbox/answerOnce';
 import { announceChange } from '../people/announce';
 import { keepAnAdminBesides } from '../people/suspension';
 import type { Context } from '../platform/context';

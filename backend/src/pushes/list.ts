@@ -2,7 +2,7 @@ import type { Paged } from '@academy/contract/http';
 import type { Push, PushQuery } from '@academy/contract/pushes';
 import { pushIsVisible } from '../access/pushes';
 import type { Viewer } from '../access/viewer';
-import { pastCursor, toPage } from '../db/queries';
+import { pastCursor, toPage } from '../db/paging';
 import { toPush } from '../outbox/pushDelivery';
 import type { Context } from '../platform/context';
 

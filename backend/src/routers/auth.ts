@@ -2,11 +2,11 @@ import { CODE_LIFE_MIN, codeAnswer, codeRequest, passwordAnswer, refreshRequest 
 import { twoStepAnswer } from '@academy/contract/security';
 import type { FastifyRequest } from 'fastify';
 import { enterWithCode, enterWithPassword, enterWithSecondStep, requestCode, type Entrant } from '../auth/entry';
-import { endCarriedSignIn, handOver, handOverNew, isFromBrowser } from '../auth/handOver';
-import { networkOf } from '../auth/network';
-import { dropRefreshCookie, tokenToRefresh } from '../auth/refreshCookie';
 import { refreshSignIn } from '../auth/signIns';
 import { readClub } from '../club/profile';
+import { endCarriedSignIn, handOver, handOverNew, isFromBrowser } from '../http/handOver';
+import { networkOf } from '../http/network';
+import { dropRefreshCookie, tokenToRefresh } from '../http/refreshCookie';
 import { route } from '../http/route';
 import { mailIsFailing } from '../outbox/mailHealth';
 

@@ -1,8 +1,8 @@
 import { childChange, childQuery, newChild } from '@academy/contract/directory';
 import { route } from '../http/route';
+import { withSearchHeader } from '../http/searchHeader';
 import { listChildren, readChild } from '../people/children';
 import { addChild, changeChild } from '../people/enrolment';
-import { withSearchHeader } from '../people/searchHeader';
 
 export const childRoutes = [
   route(

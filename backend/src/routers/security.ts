@@ -1,6 +1,6 @@
 import { passwordChange } from '@academy/contract/auth';
-import { networkOf } from '../auth/network';
 import { readPasswordStatus, setPassword } from '../auth/passwords';
+import { networkOf } from '../http/network';
 import { route } from '../http/route';
 
 export const securityRoutes = [

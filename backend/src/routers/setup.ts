@@ -1,6 +1,6 @@
 import { setupRequest } from '@academy/contract/auth';
-import { handOver, isFromBrowser } from '../auth/handOver';
 import { readSetupChoices, setUpClub } from '../auth/setup';
+import { handOver, isFromBrowser } from '../http/handOver';
 import { route } from '../http/route';
 
 export const setupRoutes = [

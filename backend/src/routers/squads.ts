@@ -1,6 +1,6 @@
 import { newSquad, squadChange, squadQuery } from '@academy/contract/directory';
 import { route } from '../http/route';
-import { withSearchHeader } from '../people/searchHeader';
+import { withSearchHeader } from '../http/searchHeader';
 import { addSquad, changeSquad, deleteSquad, listSquads, readSquad } from '../people/squads';
 
 export const squadRoutes = [

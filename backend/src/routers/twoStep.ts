@@ -1,5 +1,4 @@
 import { appCode, enrolmentStart, twoStepPolicy, twoStepProof } from '@academy/contract/security';
-import { networkOf } from '../auth/network';
 import {
   confirmTwoStep,
   offerTwoStep,
@@ -9,6 +8,7 @@ import {
   turnOffTwoStep,
 } from '../auth/twoStep';
 import { readTwoStepPolicy, setTwoStepPolicy } from '../auth/twoStepPolicy';
+import { networkOf } from '../http/network';
 import { route } from '../http/route';
 
 const proven = { admits: 'members', body: twoStepProof, ownTransaction: true } as const;

@@ -1,8 +1,8 @@
 import { accountChange, accountQuery, invitation } from '@academy/contract/directory';
 import { route } from '../http/route';
+import { withSearchHeader } from '../http/searchHeader';
 import { changeAccount, listAccounts, readAccount } from '../people/accounts';
 import { inviteUser } from '../people/invitations';
-import { withSearchHeader } from '../people/searchHeader';
 
 export const userRoutes = [
   route(

@@ -5,7 +5,8 @@ import { EVENT_COLUMNS, eventsSeenBy, forAnySquad, type StoredEvent } from '../a
 import { squadOfSeenChild } from '../access/people';
 import { followedSquadIds, ownChildIds } from '../access/standing';
 import type { Viewer } from '../access/viewer';
-import { ALWAYS, among, endsAfter, pastCursor, splitIds, toPage } from '../db/queries';
+import { pastCursor, toPage } from '../db/paging';
+import { ALWAYS, among, endsAfter, splitIds } from '../db/queries';
 import { stamp, type Context } from '../platform/context';
 import { found } from '../platform/refusals';
 

@@ -1,5 +1,5 @@
 import { timeOrderProblem, type ClubEvent, type EventChange, type NewEvent } from '@academy/contract/events';
-import { assertSchedulesFor, visibleEvent, type StoredEvent } from '../access/events';
+import { checkSchedulesFor, visibleEvent, type StoredEvent } from '../access/events';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
 import { allExist, insertAll } from '../db/queries';
@@ -11,7 +11,7 @@ import { tellOfEvent } from './notices';
 
 async function store(tx: Context, viewer: Viewer, event: StoredEvent): Promise<void> {
   const { squadIds, ...columns } = event;
-  assertSchedulesFor(viewer, squadIds);
+  checkSchedulesFor(viewer, squadIds);
   const problem = timeOrderProblem(event);
   if (problem) throw invalid(problem.field, problem.message);
   if (!(await allExist(tx.db, 'squads', squadIds))) throw invalid('squadIds', 'Squads: one of them no longer exists.');
@@ -38,7 +38,7 @@ export async function addEvent(tx: Context, viewer: Viewer, details: NewEvent): 
 
 export async function changeEvent(tx: Context, viewer: Viewer, id: string, change: EventChange): Promise<ClubEvent> {
   const before = await visibleEvent(tx, viewer, id);
-  assertSchedulesFor(viewer, before.squadIds);
+  checkSchedulesFor(viewer, before.squadIds);
   if (before.status === 'cancelled') {
     if (change.status === 'cancelled') return readEvent(tx, viewer, id);
     throw conflict('event_cancelled', 'This event is cancelled and cannot be changed. Add a new one instead.');

@@ -6,7 +6,8 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { write } from '../../src/platform/context';
 import { send } from '../support/chat';
-import { column, eventually, mailServer, newsPost, ON_POSTGRES, storedClub } from './rig';
+import { hasPostgres } from '../support/club';
+import { column, eventually, mailServer, newsPost, storedClub } from './rig';
 
 const KILLS = 50;
 
@@ -85,7 +86,7 @@ test(`${KILLS} kills under mixed writes lose no acknowledged write, push or emai
   const invited = (await column(club, 'users', 'email')).filter((email) => email.startsWith('write-'));
   const emailed = mail.inbox.flatMap(({ recipients }) => recipients);
   expect(invited.filter((email) => !emailed.includes(email))).toEqual([]);
-  if (!ON_POSTGRES)
+  if (!hasPostgres)
     expect((await sql`pragma integrity_check`.execute(club.ctx.db)).rows).toEqual([{ integrity_check: 'ok' }]);
 }, 600_000);
 

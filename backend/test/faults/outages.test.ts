@@ -6,9 +6,10 @@ import { expect, test } from 'vitest';
 import { write } from '../../src/platform/context';
 import { peopledClub } from '../support';
 import { send } from '../support/chat';
+import { hasPostgres } from '../support/club';
 import { scratchFolder } from '../support/operator';
 import { openDevice } from './device';
-import { column, eventually, lineToDatabase, mailServer, newsPost, ON_POSTGRES, storedClub } from './rig';
+import { column, eventually, lineToDatabase, mailServer, newsPost, storedClub } from './rig';
 
 const FULL = { status: 507, body: { code: 'storage_full', message: expect.stringContaining('storage is full') } };
 const AWAY = {
@@ -35,7 +36,7 @@ async function fillAndRecover(api, makeRoom) {
   expect(await titles()).toEqual(saved.toSorted());
 }
 
-test.runIf(!ON_POSTGRES && !spawnSync('prlimit').error)(
+test.runIf(!hasPostgres && !spawnSync('prlimit').error)(
   'a process whose files cannot grow says so and recovers',
   async () => {
     const { admin, parent, dataDir, start } = await storedClub();
@@ -48,14 +49,14 @@ test.runIf(!ON_POSTGRES && !spawnSync('prlimit').error)(
   },
 );
 
-test.runIf(!ON_POSTGRES)('a full SQLite file is reported, and not the rollback that it makes needless', async () => {
+test.runIf(!hasPostgres)('a full SQLite file is reported, and not the rollback that it makes needless', async () => {
   const { club, admin } = await peopledClub({ config: { dataDir: scratchFolder(), logLevel: 'silent' } });
   const run = async (statement) => (await sql.raw(statement).execute(club.ctx.db)).rows[0];
   await run(`pragma max_page_count = ${(await run('pragma page_count')).page_count + 20}`);
   await fillAndRecover(admin, () => run('pragma max_page_count = 1000000'));
 });
 
-test.runIf(ON_POSTGRES)('PostgreSQL’s error for a full disk is put into words', async () => {
+test.runIf(hasPostgres)('PostgreSQL’s error for a full disk is put into words', async () => {
   const { club, admin, start } = await storedClub();
   const run = (statement) => sql.raw(statement).execute(club.ctx.db);
   await run(`create function fill() returns trigger language plpgsql as $$ begin
@@ -104,7 +105,7 @@ async function clubOnALine() {
   return { ...cast, line, server, id, device: await openDevice(server, parent, id) };
 }
 
-test.runIf(ON_POSTGRES)(
+test.runIf(hasPostgres)(
   'a database restart is explained, loses nothing and needs no help',
   async () => {
     const { club, admin, coach, line, server, id, device } = await clubOnALine();
@@ -136,7 +137,7 @@ test.runIf(ON_POSTGRES)(
   120_000,
 );
 
-test.runIf(ON_POSTGRES)('what is sent while a process is not listening reaches its devices', async () => {
+test.runIf(hasPostgres)('what is sent while a process is not listening reaches its devices', async () => {
   const { club, coach, id, device } = await clubOnALine();
   expect((await terminate(club, 'LISTEN%')).rows).toHaveLength(1);
   await send(await coach.socket(), id, 'Unheard');
@@ -145,7 +146,7 @@ test.runIf(ON_POSTGRES)('what is sent while a process is not listening reaches i
   await eventually(() => device.pushes.filter(({ alert }) => alert)).toMatchObject([{ title: 'New message' }]);
 });
 
-test.runIf(ON_POSTGRES)('a server stops cleanly while its database is away', async () => {
+test.runIf(hasPostgres)('a server stops cleanly while its database is away', async () => {
   const { line, server } = await clubOnALine();
   line.cut();
   await eventually(server.output).toContain('check that PostgreSQL is running');

@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { photo } from '../matrix/scene';
 import { heard, send } from '../support/chat';
+import { hasPostgres } from '../support/club';
 import { openDevice } from './device';
-import { eventually, newsPost, ON_POSTGRES, storedClub } from './rig';
+import { eventually, newsPost, storedClub } from './rig';
 
 async function twoProcesses() {
   const cast = await storedClub();
@@ -49,7 +50,7 @@ test('images and limits on guesses are the same at either process', async () => 
   expect(guesses.map(({ status }) => status).sort()).toEqual([...Array(5).fill(400), ...Array(7).fill(429)]);
 });
 
-test.runIf(ON_POSTGRES)('a push reaches a device at either process, once', async () => {
+test.runIf(hasPostgres)('a push reaches a device at either process, once', async () => {
   const { admin, parent, otherParent, one, two } = await twoProcesses();
   const inboxes = [heard(await one.as(parent).socket(), 'push'), heard(await two.as(otherParent).socket(), 'push')];
   await one.as(admin).post('/posts', newsPost('From one'));
@@ -61,7 +62,7 @@ test.runIf(ON_POSTGRES)('a push reaches a device at either process, once', async
 test('messages and their pushes arrive once and in order through dropped connections', async () => {
   const { club, coach, parent, maya, start } = await storedClub();
   // Only PostgreSQL carries live events between processes.
-  const [one, two = one] = await Promise.all(ON_POSTGRES ? [start(), start()] : [start()]);
+  const [one, two = one] = await Promise.all(hasPostgres ? [start(), start()] : [start()]);
   const { id } = (await parent.post('/conversations', { withUserId: coach.id, childId: maya.id })).body;
   const devices = { parent: await openDevice(one, parent, id), coach: await openDevice(two, coach, id) };
   await Promise.all(

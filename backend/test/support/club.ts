@@ -131,3 +131,5 @@ export async function startClub({ config = {}, parts = {}, startAt = undefined, 
     },
   };
 }
+
+export const hasPostgres = Boolean(process.env.TEST_DATABASE_URL);

@@ -11,7 +11,6 @@ import { scratchFolder } from './operator';
 
 const CLUBS = fileURLToPath(new URL('../fixtures/clubs', import.meta.url));
 export const STORED_RELEASES = readdirSync(CLUBS);
-export const hasPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
 export function onSqlite(folder, work) {
   const sqlite = new Sqlite(join(folder, 'club.sqlite'));

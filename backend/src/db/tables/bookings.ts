@@ -1,6 +1,6 @@
 import type { BookableSession, Booking } from '@academy/contract/bookings';
 import type { Instant } from '@academy/contract/fields';
-import type { Bit } from '../columns';
+import type { Bit } from './bit';
 
 export interface BookingTables {
   sessions: Omit<BookableSession, 'squadIds' | 'placesLeft' | 'waitlistLength' | 'started' | 'bookings'> & {

@@ -1,6 +1,6 @@
 import type { AgeStage } from '@academy/contract/ageStage';
 import type { Phrase } from '@academy/contract/phrases';
-import type { Bit } from '../columns';
+import type { Bit } from './bit';
 
 export interface CoachingTables {
   /** Holds only while the child's age gives `insteadOf`, so it lapses when they move up a stage. */

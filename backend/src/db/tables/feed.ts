@@ -1,7 +1,7 @@
 import type { Instant } from '@academy/contract/fields';
 import type { Role } from '@academy/contract/people';
 import type { PostImage, PostType } from '@academy/contract/posts';
-import type { Bit } from '../columns';
+import type { Bit } from './bit';
 
 export interface FeedTables {
   images: PostImage & {

@@ -1,7 +1,7 @@
 import type { Instant } from '@academy/contract/fields';
 import type { Topic } from '@academy/contract/pushes';
 import type { Generated } from 'kysely';
-import type { Bit } from '../columns';
+import type { Bit } from './bit';
 
 export interface OutboxTables {
   pushes: {

@@ -1,7 +1,7 @@
 import type { Instant } from '@academy/contract/fields';
 import type { AccountStatus, Role } from '@academy/contract/people';
 import type { Generated } from 'kysely';
-import type { Bit } from '../columns';
+import type { Bit } from './bit';
 
 export interface PeopleTables {
   /** One row, which every write transaction updates first. */

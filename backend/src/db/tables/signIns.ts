@@ -1,5 +1,5 @@
 import type { Instant } from '@academy/contract/fields';
-import type { Bit } from '../columns';
+import type { Bit } from './bit';
 
 export interface SignInTables {
   /** One user on one device. Ending a sign-in deletes its row, and with it all that the device reported. */

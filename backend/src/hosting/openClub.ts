@@ -1,14 +1,14 @@
 import { randomInt } from 'node:crypto';
 import type { Pool } from 'pg';
 import type { DestinationStream } from 'pino';
-import { connect } from './db/connect';
-import { migrate } from './db/migrate';
-import { bringUpToDate, reachDatabase } from './hosting/database';
-import { isStored, type Config } from './platform/config';
-import type { Context } from './platform/context';
-import { newClubKey } from './platform/keyFile';
-import { deriveKeys } from './platform/keys';
-import { createLogger } from './platform/logger';
+import { connect } from '../db/connect';
+import { migrate } from '../db/migrate';
+import { isStored, type Config } from '../platform/config';
+import type { Context } from '../platform/context';
+import { newClubKey } from '../platform/keyFile';
+import { deriveKeys } from '../platform/keys';
+import { createLogger } from '../platform/logger';
+import { bringUpToDate, reachDatabase } from './database';
 
 /** Parts that only code can replace: no setting reaches them. */
 export interface ClubParts extends Partial<Pick<Context, 'now' | 'newCode' | 'standingCode' | 'live' | 'wake'>> {

@@ -2,11 +2,11 @@ import { COOKIE_MODE_HEADER, type SignedIn } from '@academy/contract/auth';
 import type { TwoStepChallenge } from '@academy/contract/security';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { viewerOfSignIn } from '../access/viewer';
+import { noteDevice } from '../auth/devices';
+import { signOut, type Tokens } from '../auth/signIns';
 import { readMe } from '../people/me';
 import { write, type Context } from '../platform/context';
-import { noteDevice } from './devices';
 import { setRefreshCookie, tokenToEnd } from './refreshCookie';
-import { signOut, type Tokens } from './signIns';
 
 export function isFromBrowser(request: FastifyRequest): boolean {
   return COOKIE_MODE_HEADER in request.headers;

@@ -2,8 +2,8 @@ import { COOKIE_MODE_HEADER, TAB_KEY_HEADER } from '@academy/contract/auth';
 import { SECOND_MS } from '@academy/contract/time';
 import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { PARENT_LIFE_MS } from '../auth/signIns';
 import type { Context } from '../platform/context';
-import { PARENT_LIFE_MS } from './signIns';
 
 /**
  * A browser keeps even a session cookie after its tab has closed. So unless the user asked to stay signed in, the

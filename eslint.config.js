@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { layerConfigs } from './eslint.layers.js';
 
 const NATIVE = [
   'expo-*',
@@ -59,7 +60,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }] },
   },
   {
-    files: ['*/src/**/*.{ts,tsx}', 'scripts/*.ts'],
+    files: ['*/src/**/*.{ts,tsx}', 'scripts/*.ts', 'bench/**/*.ts'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
@@ -79,6 +80,6 @@ export default defineConfig(
   // Jest tests load app modules only once the server's address is known.
   { files: ['frontend/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   forbid(['contract/src/**'], ['../*'], 'The contract depends on nothing of ours.'),
-  forbid(['backend/src/*/**'], ['**/routers', '**/routers/*'], 'Routers call features, never the other way.'),
+  layerConfigs,
   forbid(['frontend/{app,src}/**'], NATIVE, 'Native modules belong in src/device.', ['frontend/src/device/**']),
 );

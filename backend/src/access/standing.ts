@@ -1,4 +1,4 @@
-import { idsOf } from '../db/queries';
+import { idsOf } from '../db/rows';
 import { forbidden, Refusal } from '../platform/refusals';
 import type { Viewer } from './viewer';
 

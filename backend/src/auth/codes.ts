@@ -1,7 +1,8 @@
 import { CODE_LIFE_MIN } from '@academy/contract/auth';
 import { MINUTE_MS } from '@academy/contract/time';
 import { readClub } from '../club/profile';
-import { among, idsOf } from '../db/queries';
+import { among } from '../db/queries';
+import { idsOf } from '../db/rows';
 import { queueEmail } from '../outbox/emails';
 import { newId, stamp, type Context } from '../platform/context';
 import { invalid, Refusal } from '../platform/refusals';

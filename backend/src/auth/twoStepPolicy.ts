@@ -1,7 +1,8 @@
 import type { TwoStepPolicy } from '@academy/contract/security';
 import { needsTwoStep } from '../access/twoStep';
 import { recordAct } from '../audit/record';
-import { among, idsOf } from '../db/queries';
+import { among } from '../db/queries';
+import { idsOf } from '../db/rows';
 import { bit } from '../db/tables/bit';
 import type { Context } from '../platform/context';
 

@@ -1,7 +1,8 @@
 import { showClubTime } from '@academy/contract/clubTime';
 import { guardianLinks } from '../access/recipients';
 import { readClub } from '../club/profile';
-import { among, groupBy } from '../db/queries';
+import { among } from '../db/queries';
+import { groupBy } from '../db/rows';
 import { queuePush } from '../outbox/pushes';
 import type { Context } from '../platform/context';
 import { coverNews, type Details, type News } from '../reminders/news';

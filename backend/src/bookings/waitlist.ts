@@ -1,5 +1,6 @@
 import { activeUserIds } from '../access/recipients';
-import { among, idsOf } from '../db/queries';
+import { among } from '../db/queries';
+import { idsOf } from '../db/rows';
 import { stamp, type Context } from '../platform/context';
 import { alertFamilies, refreshFamilies } from './notices';
 

@@ -2,7 +2,7 @@ import { COVERED_WEEKS, type SquadCoverage } from '@academy/contract/coaching';
 import type { Paged, PageQuery } from '@academy/contract/http';
 import { DAY_MS } from '@academy/contract/time';
 import { pastCursor, toPage } from '../db/paging';
-import { groupBy, idsOf } from '../db/queries';
+import { groupBy, idsOf } from '../db/rows';
 import { stamp, type Context } from '../platform/context';
 import { readNoteIds } from '../story/reads';
 import { lastSharedNotes, noteIdsOf } from './lastNotes';

@@ -41,22 +41,3 @@ export function endsAfter(table: 'events' | 'sessions', at: Instant): Expression
     select min("startAt" || '') from ${sql.table(table)}
     where substr("startAt", 1, 10) <> substr("endAt", 1, 10) and "endAt" > ${at} and "startAt" || '' < ${day}), ${day}))`;
 }
-
-/** Reads what `string_agg(id, ',')` gathered. */
-export function splitIds(gathered: string | null): string[] {
-  return gathered?.split(',').sort() ?? [];
-}
-
-export function groupBy<Row, Key>(rows: Iterable<Row>, keyOf: (row: Row) => Key): Map<Key, Row[]> {
-  const groups = new Map<Key, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(keyOf(row));
-    if (group) group.push(row);
-    else groups.set(keyOf(row), [row]);
-  }
-  return groups;
-}
-
-export function idsOf<Id>(rows: { id: Id }[]): Id[] {
-  return rows.map((row) => row.id);
-}

@@ -5,7 +5,8 @@ import { mayDeletePost, mayEditPost, postsSeenBy, seesPostImage } from '../acces
 import { followedSquadIds } from '../access/standing';
 import type { Viewer } from '../access/viewer';
 import { pastCursor, readCursor, toPage } from '../db/paging';
-import { ALWAYS, splitIds } from '../db/queries';
+import { ALWAYS } from '../db/queries';
+import { splitIds } from '../db/rows';
 import type { Tables } from '../db/tables';
 import { bit } from '../db/tables/bit';
 import type { Context } from '../platform/context';

@@ -1,5 +1,6 @@
 import type { Server } from 'socket.io';
 import { among } from '../db/queries';
+import { idsOf } from '../db/rows';
 import type { Job } from '../platform/jobRunner';
 
 /** Closes the sockets of sign-ins that were ended where this process could not hear, as by an operator's command. */
@@ -12,7 +13,7 @@ export function socketSweepJob(io: Server): Job {
       if (sockets.length === 0) return;
       const signInIds = sockets.map((socket): string => socket.data.signInId);
       const rows = await ctx.db.selectFrom('signIns').select('id').where(among('id', signInIds)).execute();
-      const standing = new Set(rows.map((row) => row.id));
+      const standing = new Set(idsOf(rows));
       for (const socket of sockets) if (!standing.has(socket.data.signInId)) socket.disconnect(true);
     },
   };

@@ -3,7 +3,7 @@ import type { Contact, ContactsQuery, Correspondent } from '@academy/contract/me
 import { allowedPairings, type Pairing } from '../access/pairings';
 import { coachIdsOf, guardianIdsOf } from '../access/recipients';
 import type { Viewer } from '../access/viewer';
-import { groupBy } from '../db/queries';
+import { groupBy } from '../db/rows';
 import type { Context } from '../platform/context';
 import { childNamesById, correspondentsById } from './directory';
 

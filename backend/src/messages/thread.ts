@@ -3,6 +3,7 @@ import { isMember, visibleConversation } from '../access/messages';
 import type { Viewer } from '../access/viewer';
 import { recordAct } from '../audit/record';
 import { pastCursor, toPage } from '../db/paging';
+import { idsOf } from '../db/rows';
 import { write, type Context } from '../platform/context';
 
 export async function readThread(
@@ -33,6 +34,20 @@ export async function readThread(
     items: items.sort((a, b) => a.seq - b.seq),
     nextCursor,
     lastSeq: conversation.lastSeq,
-    removedIds: removed.map((row) => row.id),
+    removedIds: idsOf(removed),
   };
+}
+
+/** An admin who only oversees the thread leaves no mark. */
+export async function markThreadRead(tx: Context, viewer: Viewer, conversationId: string, upTo: number): Promise<void> {
+  const conversation = await visibleConversation(tx, viewer, conversationId);
+  if (!isMember(viewer, conversation)) return;
+  const seq = Math.min(upTo, conversation.lastSeq);
+  await tx.db
+    .insertInto('conversationReads')
+    .values({ conversationId, userId: viewer.id, seq })
+    .onConflict((existing) =>
+      existing.columns(['userId', 'conversationId']).doUpdateSet({ seq }).where('conversationReads.seq', '<', seq),
+    )
+    .execute();
 }

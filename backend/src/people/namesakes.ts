@@ -2,7 +2,8 @@ import { childName, type ChildProfile } from '@academy/contract/people';
 import { sql } from 'kysely';
 import { managesSquad } from '../access/standing';
 import type { Viewer } from '../access/viewer';
-import { among, groupBy, idsOf } from '../db/queries';
+import { among } from '../db/queries';
+import { groupBy, idsOf } from '../db/rows';
 import type { Context } from '../platform/context';
 
 type Named = Pick<ChildProfile, 'id' | 'firstName' | 'lastInitial'>;

@@ -1,6 +1,6 @@
 import { childName } from '@academy/contract/people';
 import { recordAct } from '../audit/record';
-import { idsOf } from '../db/queries';
+import { idsOf } from '../db/rows';
 import { stamp, type Context } from '../platform/context';
 import { reachRecords } from '../reminders/records';
 import { ensureStories } from '../story/rebuild';

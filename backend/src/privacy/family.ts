@@ -1,7 +1,8 @@
 import { childName } from '@academy/contract/people';
 import type { FamilyData } from '@academy/contract/privacy';
 import type { Selectable } from 'kysely';
-import { among, idsOf } from '../db/queries';
+import { among } from '../db/queries';
+import { idsOf } from '../db/rows';
 import type { Tables } from '../db/tables';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusals';

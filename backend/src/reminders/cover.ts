@@ -5,7 +5,8 @@ import { wordReminder } from '@academy/contract/reminderWording';
 import { MINUTE_MS } from '@academy/contract/time';
 import { sql, type Insertable } from 'kysely';
 import { readClub } from '../club/profile';
-import { among, groupBy, insertAll } from '../db/queries';
+import { among, insertAll } from '../db/queries';
+import { groupBy, idsOf } from '../db/rows';
 import type { Tables } from '../db/tables';
 import { stamp, type Context } from '../platform/context';
 import { keepInList, type Kept } from '../pushes/keep';
@@ -32,7 +33,7 @@ export async function occasionsDue(ctx: Context, since: number, now = ctx.now())
       return fireAt > since && fireAt <= now;
     });
   });
-  return due.map((occasion) => occasion.id);
+  return idsOf(due);
 }
 
 /** One row for each child at these occasions and each of their guardians who wants reminders. */

@@ -1,7 +1,8 @@
 import type { Instant } from '@academy/contract/fields';
 import { planReminders, type Attendance, type PlannedReminder } from '@academy/contract/reminderPlan';
 import { sql, type Selectable } from 'kysely';
-import { among, groupBy } from '../db/queries';
+import { among } from '../db/queries';
+import { groupBy, idsOf } from '../db/rows';
 import type { Tables } from '../db/tables';
 import type { NewsKind, Notice } from '../db/tables/notices';
 import { stamp, type Context } from '../platform/context';
@@ -50,7 +51,7 @@ async function readPlaces(ctx: Context, userId: string, notices: Notice[]): Prom
     .where('userId', '=', userId)
     .where('archivedAt', 'is', null)
     .execute();
-  const childIds = children.map((child) => child.id);
+  const childIds = idsOf(children);
   const attendances = await readAttendances(ctx, childIds, ids);
   const held = await readHeld(ctx, [userId], ids);
   const { rows: occasions } = await sql<Details & { id: string; status: string }>`

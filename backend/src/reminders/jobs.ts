@@ -3,7 +3,7 @@ import { stamp, write, type Context } from '../platform/context';
 import type { Job } from '../platform/jobRunner';
 import { findWrongReminders, queueCorrections } from './corrections';
 import { occasionsDue, readSettledUntil, settleReminders } from './cover';
-import { queueGatherings, usersToEmail } from './gather';
+import { queueGatherings, usersToEmail } from './gatherQueue';
 import { unreadJob } from './unread';
 
 /** The mark moves even when nothing is due, or a new lead time could reach back to a reminder that was never owed. */

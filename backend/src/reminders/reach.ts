@@ -3,7 +3,8 @@ import type { ClubReach, EventReach, FamilyReach, Obstacle } from '@academy/cont
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { attendanceSquadIds, visibleEvent } from '../access/events';
 import type { Viewer } from '../access/viewer';
-import { among, groupBy } from '../db/queries';
+import { among } from '../db/queries';
+import { groupBy, idsOf } from '../db/rows';
 import { readMailHealth } from '../outbox/mailHealth';
 import { stamp, type Context } from '../platform/context';
 import { forbidden } from '../platform/refusals';
@@ -95,7 +96,7 @@ export async function readEventReach(ctx: Context, viewer: Viewer, eventId: stri
   const squadIds = attendanceSquadIds(viewer, event);
   if (squadIds.length === 0) throw forbidden('Only the squad’s coaches and admins can see who has the details.');
   const families = await readFamilies(ctx, squadIds);
-  const userIds = families.flatMap((family) => family.guardians.map((guardian) => guardian.id));
+  const userIds = families.flatMap((family) => idsOf(family.guardians));
   const informed = await informedUserIds(ctx, event.id, event.squadIds, userIds);
   const behind = families
     .filter((family) => !family.guardians.some((guardian) => informed.has(guardian.id)))

@@ -1,8 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@academy/contract/time';
 import type { Selectable } from 'kysely';
-import { isMember, readerIdsOf, visibleConversation } from '../access/messages';
+import { readerIdsOf } from '../access/messages';
 import { guardianIdsOf } from '../access/recipients';
-import type { Viewer } from '../access/viewer';
 import { insertAll } from '../db/queries';
 import type { Tables } from '../db/tables';
 import type { Notice } from '../db/tables/notices';
@@ -11,20 +10,6 @@ import type { Job } from '../platform/jobRunner';
 import { readNoteIds } from '../story/reads';
 
 const BATCH_SIZE = 200;
-
-/** An admin who only oversees the thread leaves no mark. */
-export async function markThreadRead(tx: Context, viewer: Viewer, conversationId: string, upTo: number): Promise<void> {
-  const conversation = await visibleConversation(tx, viewer, conversationId);
-  if (!isMember(viewer, conversation)) return;
-  const seq = Math.min(upTo, conversation.lastSeq);
-  await tx.db
-    .insertInto('conversationReads')
-    .values({ conversationId, userId: viewer.id, seq })
-    .onConflict((existing) =>
-      existing.columns(['userId', 'conversationId']).doUpdateSet({ seq }).where('conversationReads.seq', '<', seq),
-    )
-    .execute();
-}
 
 /** Replying counts as reading. */
 async function threadIsUnread(ctx: Context, { userId, subjectId, createdAt }: Notice): Promise<boolean> {

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { childName } from '@academy/contract/people';
 import type { RosterChange, RosterChangeKind, RosterPreview } from '@academy/contract/roster';
-import { groupBy } from '../db/queries';
+import { groupBy } from '../db/rows';
 import type { Context } from '../platform/context';
 import { namesakeKey, squadKey, type Entry } from './entries';
 import type { Reading } from './reading';

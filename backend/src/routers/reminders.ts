@@ -1,9 +1,9 @@
 import { heldReport } from '@academy/contract/heldReminders';
 import { readMark } from '@academy/contract/reach';
 import { route } from '../http/route';
+import { markThreadRead } from '../messages/thread';
 import { recordHeld } from '../reminders/held';
 import { readReminderSources } from '../reminders/sources';
-import { markThreadRead } from '../reminders/unread';
 
 export const reminderRoutes = [
   route(

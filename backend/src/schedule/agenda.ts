@@ -6,7 +6,8 @@ import { squadOfSeenChild } from '../access/people';
 import { followedSquadIds, ownChildIds } from '../access/standing';
 import type { Viewer } from '../access/viewer';
 import { pastCursor, toPage } from '../db/paging';
-import { ALWAYS, among, endsAfter, splitIds } from '../db/queries';
+import { ALWAYS, among, endsAfter } from '../db/queries';
+import { splitIds } from '../db/rows';
 import { stamp, type Context } from '../platform/context';
 import { found } from '../platform/refusals';
 

@@ -1,7 +1,7 @@
 import { CORNERS, guideOf, POINT_KINDS } from '@academy/contract/phrases';
 import type { RecurringStrength, ReviewedTarget, SeasonPicture } from '@academy/contract/playerStory';
 import type { Target } from '@academy/contract/targets';
-import { groupBy, idsOf } from '../db/queries';
+import { groupBy, idsOf } from '../db/rows';
 import type { History, SharedNote } from './history';
 import { targetIdOf, wordingKey } from './wording';
 

@@ -4,7 +4,7 @@ import type { FeedbackContent } from '@academy/contract/feedback';
 import type { Instant } from '@academy/contract/fields';
 import type { PointGuide } from '@academy/contract/phrases';
 import type { ClubZone } from '@academy/contract/time';
-import { groupBy } from '../db/queries';
+import { groupBy } from '../db/rows';
 import { toContent } from '../feedback/content';
 import type { Context } from '../platform/context';
 import { rewordings, targetIdOf } from './wording';

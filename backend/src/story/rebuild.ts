@@ -1,7 +1,8 @@
 import type { PlayerStory } from '@academy/contract/playerStory';
 import type { TargetOutcome } from '@academy/contract/targets';
 import { readClub } from '../club/profile';
-import { among, groupBy, insertAll } from '../db/queries';
+import { among, insertAll } from '../db/queries';
+import { groupBy } from '../db/rows';
 import { write, type Context } from '../platform/context';
 import { pictureOf, recurringStrengths, targetsOf } from './derive';
 import { readHistory, type History } from './history';

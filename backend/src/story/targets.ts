@@ -3,7 +3,8 @@ import { MAX_OPEN_TARGETS, type Target, type TargetOutcome, type TargetsQuery } 
 import { sql } from 'kysely';
 import type { Viewer } from '../access/viewer';
 import { pastCursor, toPage } from '../db/paging';
-import { among, groupBy } from '../db/queries';
+import { among } from '../db/queries';
+import { groupBy } from '../db/rows';
 import type { Tables } from '../db/tables';
 import { readPlayer } from '../feedback/players';
 import type { Context } from '../platform/context';

@@ -24,7 +24,7 @@ import { reminderJobs } from './reminders/jobs';
 import { routes } from './routers';
 import { chatEvents } from './routers/chat';
 
-export interface ServerParts extends Omit<ClubParts, 'live' | 'wake'> {
+interface ServerParts extends Omit<ClubParts, 'live' | 'wake'> {
   mailer?: Mailer;
   pushAdapter?: PushAdapter;
 }

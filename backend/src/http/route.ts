@@ -14,7 +14,7 @@ type ParamNames<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
 
 type Parsed<Schema> = Schema extends AnyObjectSchema ? InferType<Schema> : undefined;
 
-export interface RouteOptions<Who = Admits | 'anyone', Body = AnyObjectSchema, Query = AnyObjectSchema> {
+interface RouteOptions<Who = Admits | 'anyone', Body = AnyObjectSchema, Query = AnyObjectSchema> {
   summary: string;
   admits: Who;
   body?: Body;

@@ -6,7 +6,7 @@ import { assertPlain } from './validate';
 /** What a form may hold besides its file. */
 const FIELD_BYTES = 512 * 1024;
 
-export interface Upload {
+interface Upload {
   bytes: Buffer;
   /** The form's other fields. */
   fields: Record<string, string>;

@@ -1,3 +1,3 @@
 import './src/shell/start';
 // A background launch draws no screen, so its task has to be defined here.
-import './src/push/backgroundSync';
+import './src/shell/backgroundSync';

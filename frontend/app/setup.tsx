@@ -1,1 +1,1 @@
-export { SetupScreen as default } from '@/auth/SetupScreen';
+export { SetupScreen as default } from '@/firstSteps/SetupScreen';

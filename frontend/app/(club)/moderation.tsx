@@ -1,4 +1,4 @@
 import { ModerationScreen } from '@/moderation/ModerationScreen';
-import { onlyFor } from '@/shell/onlyFor';
+import { onlyFor } from '@/navigation/onlyFor';
 
 export default onlyFor(['admin'], ModerationScreen);

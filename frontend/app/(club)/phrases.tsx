@@ -1,4 +1,4 @@
+import { onlyFor } from '@/navigation/onlyFor';
 import { PhrasesScreen } from '@/phrases/PhrasesScreen';
-import { onlyFor } from '@/shell/onlyFor';
 
 export default onlyFor(['coach', 'admin'], PhrasesScreen);

@@ -1,4 +1,4 @@
+import { onlyFor } from '@/navigation/onlyFor';
 import { RoundScreen } from '@/round/RoundScreen';
-import { onlyFor } from '@/shell/onlyFor';
 
 export default onlyFor(['coach'], RoundScreen);

@@ -1,8 +1,8 @@
 import { SEARCH_HEADER } from '@academy/contract/directory';
 import { RETRY_KEY_HEADER } from '@academy/contract/http';
 import { isAxiosError, type AxiosRequestConfig } from 'axios';
-import { accessToken, renewAccessToken } from '@/session/tokens';
 import { refusalOf } from './failures';
+import { accessToken, renewAccessToken } from './tokens';
 import { send } from './transport';
 
 async function authorised<Answer>(request: AxiosRequestConfig): Promise<Answer> {

@@ -1,8 +1,8 @@
 import { io, type Socket } from 'socket.io-client';
 import { SERVER_URL } from '@/device/server';
-import { accessToken, renewAccessToken } from '@/session/tokens';
 import { queryClient } from './cache';
 import { useReachability } from './reachability';
+import { accessToken, renewAccessToken } from './tokens';
 
 const RETRY_MS = 5000;
 let lastToken = '';

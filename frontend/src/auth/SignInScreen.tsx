@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { Toggle } from '@/components/forms/Toggle';
 import { credentials } from '@/device/credentials';
 import { useBackButton } from '@/device/useBackButton';
-import { SecondStep } from '@/security/SecondStep';
 import { Entrance } from './Entrance';
 import { usePublicRecord } from './requests';
+import { SecondStep } from './SecondStep';
 import { CodeStep, EmailStep, PasswordStep, type StepName } from './signInSteps';
 import { useAuthText } from './text';
 

@@ -2,11 +2,11 @@ import type { CodeSent, SignedIn } from '@academy/contract/auth';
 import type { TwoStepChallenge } from '@academy/contract/security';
 import { useEffect, useState } from 'react';
 import { refusalOf } from '@/api/failures';
+import { tellSignOuts } from '@/api/tellSignOuts';
 import { postSignedOut, send } from '@/api/transport';
 import { credentials } from '@/device/credentials';
 import { storage } from '@/device/storage';
 import { beginSession, DRAFTS_KEY } from '@/session/store';
-import { tellSignOuts } from '@/session/tellSignOuts';
 
 export function requestCode(email: string): Promise<CodeSent> {
   return postSignedOut('/auth/request-code', { email });

@@ -1,6 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import { wipeIfOutOfTouch } from '@/session/retention';
+import { wipeIfOutOfTouch } from '@/leaving/retention';
 import { reportCrash } from './crashReports';
 import { rereadNetwork } from './network';
 

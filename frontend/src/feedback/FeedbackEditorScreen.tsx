@@ -5,12 +5,12 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Page } from '@/components/Page';
 import { Blank, NotLoaded, shownData, type Loadable } from '@/components/states';
 import { useRouteIds } from '@/components/useRouteIds';
-import { MissingScreen } from '@/shell/onlyFor';
-import { useNote } from '@/story/queries';
+import { MissingScreen } from '@/navigation/onlyFor';
 import { unlistedKey } from './drafts';
 import { useEditorText } from './editorText';
 import { randomKey, readKeptDrafts } from './keptDrafts';
 import { NoteEditor } from './NoteEditor';
+import { useNote } from './noteQueries';
 import { findPlayer, useCoachedSheets } from './squadSheets';
 import { useFeedbackText } from './text';
 

@@ -12,9 +12,9 @@ import { Column } from '@/components/Stack';
 import { corner, palette, space } from '@/components/theme';
 import { Words } from '@/components/Words';
 import { useClubTime } from '@/session/useClubTime';
+import { useStageText } from '@/text/stages';
 import type { Draft } from './drafts';
 import { useEditorText } from './editorText';
-import { useStageText } from './stageText';
 import { useFeedbackText } from './text';
 import { useWebRows } from './useWebRows';
 

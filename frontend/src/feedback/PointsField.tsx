@@ -12,9 +12,9 @@ import { PhraseDialog } from '@/phrases/PhraseDialog';
 import { PhrasePicker } from '@/phrases/PhrasePicker';
 import { usePhrases } from '@/phrases/queries';
 import { usePhraseText } from '@/phrases/text';
+import { useStageText } from '@/text/stages';
 import type { Draft } from './drafts';
 import { useEditorText } from './editorText';
-import { useStageText } from './stageText';
 import { useFeedbackText } from './text';
 import { useWebRows } from './useWebRows';
 

@@ -11,9 +11,9 @@ import { corner, palette, space } from '@/components/theme';
 import { useAction } from '@/components/useAction';
 import { Words } from '@/components/Words';
 import { useCommonText } from '@/text/common';
+import { useStageText } from '@/text/stages';
 import { useEditorText } from './editorText';
 import { SettingLine } from './SettingLine';
-import { useStageText } from './stageText';
 
 interface StageOptionProps {
   stage: AgeStage;

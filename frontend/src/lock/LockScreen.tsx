@@ -1,14 +1,14 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { AppState, Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { signOut } from '@/api/tokens';
 import { Medallion } from '@/components/Badges';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { palette, space } from '@/components/theme';
 import { Words } from '@/components/Words';
 import { Cover } from '@/device/Cover';
-import { signOutWarning } from '@/session/leaving';
+import { signOutWarning } from '@/leaving/signOutQuestion';
 import { useSession } from '@/session/store';
-import { signOut } from '@/session/tokens';
 import { useCommonText } from '@/text/common';
 import { lock, unlock, useLock } from './store';
 import { useLockText } from './text';

@@ -6,6 +6,7 @@ import { api } from '@/api/client';
 import { Button } from '@/components/Button';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { EditorPage } from '@/components/forms/EditorPage';
+import { FreshRecord } from '@/components/forms/FreshRecord';
 import { TextField } from '@/components/forms/TextField';
 import { useEditor } from '@/components/forms/useEditor';
 import { Notice } from '@/components/Notice';
@@ -14,7 +15,6 @@ import { ArchivedNotice, ArchiveSection } from '@/membership/ArchiveSection';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
 import { AdultsField } from './AdultsField';
-import { FreshRecord } from './FreshRecord';
 import { usePeopleText } from './text';
 
 function ChildForm({ child }: { child?: Child }): ReactElement {

@@ -5,13 +5,13 @@ import { api } from '@/api/client';
 import { Button } from '@/components/Button';
 import { askFirst } from '@/components/dialogs';
 import { EditorPage } from '@/components/forms/EditorPage';
+import { FreshRecord } from '@/components/forms/FreshRecord';
 import { TextField } from '@/components/forms/TextField';
 import { useEditor } from '@/components/forms/useEditor';
 import { useAction } from '@/components/useAction';
 import { useRouteIds } from '@/components/useRouteIds';
 import { useCommonText } from '@/text/common';
 import { AdultsField } from './AdultsField';
-import { FreshRecord } from './FreshRecord';
 import { usePeopleText } from './text';
 
 function SquadForm({ squad }: { squad?: Squad }): ReactElement {

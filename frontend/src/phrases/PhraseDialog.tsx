@@ -12,8 +12,8 @@ import { Notice } from '@/components/Notice';
 import { toast } from '@/components/toast';
 import { useAction } from '@/components/useAction';
 import { Words } from '@/components/Words';
-import { useStageText } from '@/feedback/stageText';
 import { useCommonText } from '@/text/common';
+import { useStageText } from '@/text/stages';
 import { usePhraseText } from './text';
 
 export type PhraseStart = Pick<PhraseInput, 'stage' | 'kind'> & Partial<PhraseInput> & { id?: string };

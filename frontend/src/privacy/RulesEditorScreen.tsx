@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
 import { EditorPage } from '@/components/forms/EditorPage';
+import { FreshRecord } from '@/components/forms/FreshRecord';
 import { TextField } from '@/components/forms/TextField';
 import { useEditor } from '@/components/forms/useEditor';
-import { FreshRecord } from '@/people/FreshRecord';
 import { useMe } from '@/session/useMe';
 import { usePrivacyText } from './text';
 

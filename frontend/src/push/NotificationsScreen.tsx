@@ -9,8 +9,8 @@ import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
 import { Column, Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
+import { openPath } from '@/navigation/openPath';
 import { useClubTime } from '@/session/useClubTime';
-import { openPath } from './openPath';
 import { ALERTS_KEY } from './receive';
 import { usePushText } from './text';
 

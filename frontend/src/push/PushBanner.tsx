@@ -9,7 +9,7 @@ import { corner, lift, palette, space } from '@/components/theme';
 import { Words } from '@/components/Words';
 import { notices } from '@/device/notices';
 import type { Notice } from '@/device/notificationTypes';
-import { openPath } from './openPath';
+import { openPath } from '@/navigation/openPath';
 import { usePushText } from './text';
 
 const SHOWN_MS = 7000;

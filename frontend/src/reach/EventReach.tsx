@@ -6,13 +6,13 @@ import { Medallion } from '@/components/Badges';
 import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
+import { Share } from '@/components/ShareBar';
 import { Column, Row } from '@/components/Stack';
 import { NotLoaded, shownData } from '@/components/states';
 import { palette, space } from '@/components/theme';
 import { Words } from '@/components/Words';
 import { useMe } from '@/session/useMe';
 import { useReach } from './queries';
-import { Share } from './Share';
 import { useReachText } from './text';
 
 const SHOWN_AT_FIRST = 4;

@@ -7,6 +7,7 @@ import { Card, RowCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
+import { Share } from '@/components/ShareBar';
 import { Column, Row } from '@/components/Stack';
 import { shownData } from '@/components/states';
 import { palette } from '@/components/theme';
@@ -15,7 +16,6 @@ import { useClubTime } from '@/session/useClubTime';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
 import { useReach } from './queries';
-import { Share } from './Share';
 import { useReachText } from './text';
 
 const MAIL_LOOKS = {

@@ -5,7 +5,7 @@ import { Pill } from '@/components/Badges';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
-import { openPath } from '@/push/openPath';
+import { openPath } from '@/navigation/openPath';
 import { useClubTime } from '@/session/useClubTime';
 import { useMe } from '@/session/useMe';
 import { useReminderText } from './text';

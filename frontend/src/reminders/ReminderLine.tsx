@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Stack';
+import { useNow } from '@/components/useNow';
 import { Words } from '@/components/Words';
 import { useClubTime } from '@/session/useClubTime';
 import { useMe } from '@/session/useMe';
 import { useReminderSync } from './sync';
 import { useReminderText } from './text';
-import { useNow } from './useNow';
 
 function routeOf(
   allowed: boolean,

@@ -1,8 +1,8 @@
 import type { ClubEvent } from '@academy/contract/events';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
+import { useNow } from '@/components/useNow';
 import { splitEvents, useCoachedSheets } from '@/feedback/squadSheets';
-import { useNow } from '@/reminders/useNow';
 import { useMe } from '@/session/useMe';
 import { useRoundText } from './text';
 import { openRound } from './useRound';

@@ -1,9 +1,9 @@
 import type { CoachedPlayer, RecentEvent, SquadSheet } from '@academy/contract/coaching';
 import type { FeedbackContent } from '@academy/contract/feedback';
+import type { Standing } from '@/components/eventLooks';
 import { draftOf, unfinishedKeys, type Draft } from '@/feedback/drafts';
 import type { KeptDrafts } from '@/feedback/keptDrafts';
 import { BLANK_NOTE, isBlank, isComplete } from '@/feedback/noteContent';
-import type { Standing } from '@/schedule/looks';
 
 export interface Step {
   player: CoachedPlayer;

@@ -6,11 +6,11 @@ import { StyleSheet } from 'react-native';
 import { useRecord } from '@/api/usePaged';
 import { Pill } from '@/components/Badges';
 import { Card } from '@/components/Card';
+import { ANSWER_LOOKS, type Standing } from '@/components/eventLooks';
 import { Column, Row } from '@/components/Stack';
 import { NotLoaded, shownData } from '@/components/states';
 import { tones, typeScale } from '@/components/theme';
 import { Words } from '@/components/Words';
-import { ANSWER_LOOKS, type Standing } from './looks';
 import { useScheduleText } from './text';
 
 const STANDINGS: Standing[] = ['going', 'not_going', 'unanswered'];

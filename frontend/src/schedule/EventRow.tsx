@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Medallion, Pill } from '@/components/Badges';
 import { Card } from '@/components/Card';
+import { ANSWER_LOOKS, KIND_ICONS } from '@/components/eventLooks';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import { palette } from '@/components/theme';
 import { Words } from '@/components/Words';
 import { useMe } from '@/session/useMe';
 import { squadNames, timeSpan } from './describe';
-import { ANSWER_LOOKS, KIND_ICONS } from './looks';
 import { useScheduleText } from './text';
 
 export function EventRow({ event }: { event: ClubEvent }): ReactElement {

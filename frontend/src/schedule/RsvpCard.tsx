@@ -7,6 +7,7 @@ import { useReachability } from '@/api/reachability';
 import { Medallion } from '@/components/Badges';
 import { Button, Tap } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { ANSWER_LOOKS } from '@/components/eventLooks';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Row, RowOrColumn } from '@/components/Stack';
@@ -15,7 +16,6 @@ import { toast } from '@/components/toast';
 import { Words } from '@/components/Words';
 import { ReminderLine } from '@/reminders/ReminderLine';
 import { commonText } from '@/text/common';
-import { ANSWER_LOOKS } from './looks';
 import { useAnswering } from './queries';
 import { useScheduleText } from './text';
 

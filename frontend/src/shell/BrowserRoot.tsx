@@ -1,11 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
+import { keepTellingSignOuts } from '@/api/tellSignOuts';
 import { SignInScreen } from '@/auth/SignInScreen';
 import { palette } from '@/components/theme';
 import { ToastHost } from '@/components/toast';
 import { useSession } from '@/session/store';
-import { keepTellingSignOuts } from '@/session/tellSignOuts';
 import { useCommonText } from '@/text/common';
 import { ProblemScreen } from './ProblemScreen';
 import { loadRoutedApp, prefetchRoutedApp, useRoutedApp } from './routedApp';

@@ -8,14 +8,14 @@ import { queryClient } from '@/api/cache';
 import { api } from '@/api/client';
 import { offlineCacheOf } from '@/api/offlineCache';
 import { keepSocketOpen } from '@/api/socket';
+import { OwedTwoStepScreen } from '@/auth/OwedTwoStepScreen';
 import { QuestionHost } from '@/components/dialogs';
 import { useIsWide } from '@/components/useIsWide';
 import { CoachSync } from '@/feedback/CoachSync';
-import { ClubSync } from '@/push/ClubSync';
-import { OwedTwoStepScreen } from '@/security/OwedTwoStepScreen';
 import { useFirstRun } from '@/session/firstRun';
 import { updateMe, useSession } from '@/session/store';
 import { MeContext } from '@/session/useMe';
+import { ClubSync } from './ClubSync';
 import { OfflineCopies } from './OfflineCopies';
 import { SideRail } from './SideRail';
 

@@ -1,9 +1,9 @@
 import { useIsFetching } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useBookingLists } from '@/bookings/queries';
+import { usePlayer } from '@/feedback/noteQueries';
 import { useAgenda } from '@/schedule/queries';
 import { useMe } from '@/session/useMe';
-import { usePlayer } from '@/story/queries';
 
 const IDLE_MS = 3000;
 

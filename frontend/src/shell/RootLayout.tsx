@@ -8,9 +8,9 @@ import { reportCrash } from '@/device/crashReports';
 import { storage } from '@/device/storage';
 import { LockScreen } from '@/lock/LockScreen';
 import { useSession } from '@/session/store';
-import { useDeviceCare } from '@/session/useDeviceCare';
 import { useCommonText } from '@/text/common';
 import { ProblemScreen } from './ProblemScreen';
+import { useDeviceCare } from './useDeviceCare';
 
 export function RootLayout(): ReactElement {
   useDeviceCare();

@@ -8,10 +8,10 @@ import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import { corner, palette, space, widths } from '@/components/theme';
 import { Words } from '@/components/Words';
-import { openPath } from '@/push/openPath';
+import { destinationsFor } from '@/navigation/destinations';
+import { openPath } from '@/navigation/openPath';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
-import { destinationsFor } from './destinations';
 
 export function SideRail(): ReactElement {
   const t = useCommonText();

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { palette, typeScale } from '@/components/theme';
 import { useIsWide } from '@/components/useIsWide';
+import { DESTINATIONS } from '@/navigation/destinations';
 import { useCommonText } from '@/text/common';
-import { DESTINATIONS } from './destinations';
 
 const BAR_HEIGHT = 60;
 

@@ -108,7 +108,7 @@ test('signing out leaves no reminder, cache or token on the phone', async () => 
   await openApp(parent, '/schedule');
   await waitFor(() => expect(reminderTimes()).toEqual([reminderAt]));
   await waitFor(() => expect(storage.getItem('REACT_QUERY_OFFLINE_CACHE')).toContain('Saturday training'));
-  await act(() => require('@/session/tokens').signOut());
+  await act(() => require('@/api/tokens').signOut());
   await screen.findByTestId('field-email');
   await waitFor(() => expect(reminderTimes()).toEqual([]));
   expect(storage.getItem('REACT_QUERY_OFFLINE_CACHE')).toBeNull();

@@ -1,7 +1,7 @@
 import { actAs, clubWithTraining, onServer, phone, signIn } from './support';
 
 function runTask() {
-  require('@/push/backgroundSync');
+  require('@/shell/backgroundSync');
   const [[, task]] = require('expo-task-manager').defineTask.mock.calls;
   return task();
 }

@@ -6,7 +6,7 @@ const drafts = () => require('@/feedback/keptDrafts');
 const storage = () => require('@/device/storage').storage;
 
 async function signIn(user) {
-  require('@/session/retention');
+  require('@/leaving/retention');
   const me = await actAs(user, 'get', '/users/me');
   store().beginSession({ user: me, accessToken: user.accessToken, refreshToken: user.refreshToken });
   return me;
@@ -14,17 +14,17 @@ async function signIn(user) {
 
 async function beRefused() {
   require('@/device/credentials').credentials.write({ refreshToken: 'ended.token' });
-  await expect(require('@/session/tokens').accessToken()).rejects.toThrow();
+  await expect(require('@/api/tokens').accessToken()).rejects.toThrow();
 }
 
 test('an offline sign-out is told later and leaves the next sign-in alone', async () => {
   const { parent, coach } = await onServer('cast');
   await signIn(parent);
   phone.setAirplaneMode(true);
-  await require('@/session/tokens').signOut();
+  await require('@/api/tokens').signOut();
   await signIn(coach);
   phone.setAirplaneMode(false);
-  await require('@/session/tellSignOuts').tellSignOuts();
+  await require('@/api/tellSignOuts').tellSignOuts();
   expect((await onServer('call', parent.accessToken, 'get', '/users/me')).status).toBe(401);
   await actAs(coach, 'get', '/users/me');
 });
@@ -62,7 +62,7 @@ test.each([
   );
   drafts().keepDraft('c', { body: 'a' });
   storage().setItem('last-contact', String(Date.now() - days * DAY));
-  require('@/session/retention').wipeIfOutOfTouch();
+  require('@/leaving/retention').wipeIfOutOfTouch();
   if (left === 0) await syncReminders();
   expect([drafts().countKeptDrafts(), phone.pending.size]).toEqual([left, left]);
   expect(store().useSession.getState().me).not.toBeNull();

@@ -42,7 +42,7 @@ test('A signs out in mid-sync and B signs in: no cache, draft, reminder or push 
     queryClient.fetchQuery({ queryKey: ['events', 'one'], queryFn: () => api.get(`/events/${event.id}`) });
   const arrive = await slowly(() => [syncReminders(), catchUpOnPushes(), readEvent()], 3);
 
-  await require('@/session/tokens').signOut();
+  await require('@/api/tokens').signOut();
   stored.mockClear();
   await signIn(otherParent);
   await arrive();
@@ -62,7 +62,7 @@ test('a write of A’s that is refused after B has signed in is not sent again a
   await signIn(parent);
   await actAs(parent, 'post', '/auth/logout');
   const arrive = await slowly(() => [require('@/api/client').api.patch('/users/me', { displayName: 'Renamed' })], 1);
-  await require('@/session/tokens').signOut();
+  await require('@/api/tokens').signOut();
   await signIn(otherParent);
   await arrive();
   expect((await actAs(otherParent, 'get', '/users/me')).displayName).toBe('Rob Stirling');

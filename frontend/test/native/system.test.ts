@@ -67,7 +67,7 @@ test('shared and picked files go at launch and at sign-out', async () => {
 
   await require('@/device/saveFile').saveFile('codes.txt', 'text/plain', 'abc');
   expect(files.get(shareAsync.mock.lastCall[0])).toBe('abc');
-  await act(() => require('@/session/tokens').signOut());
+  await act(() => require('@/api/tokens').signOut());
   expect(files.size).toBe(0);
 });
 

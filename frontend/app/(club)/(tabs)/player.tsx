@@ -1,1 +1,1 @@
-export { PlayerTabScreen as default } from '@/feedback/PlayerTabScreen';
+export { PlayerTabScreen as default } from '@/coverage/PlayerTabScreen';

@@ -1,4 +1,4 @@
-import { SquadCoverageScreen } from '@/feedback/SquadCoverageScreen';
-import { onlyFor } from '@/shell/onlyFor';
+import { SquadCoverageScreen } from '@/coverage/SquadCoverageScreen';
+import { onlyFor } from '@/navigation/onlyFor';
 
 export default onlyFor(['admin'], SquadCoverageScreen);

@@ -1,4 +1,4 @@
+import { onlyFor } from '@/navigation/onlyFor';
 import { EventEditorScreen } from '@/schedule/EventEditorScreen';
-import { onlyFor } from '@/shell/onlyFor';
 
 export default onlyFor(['coach', 'admin'], EventEditorScreen);

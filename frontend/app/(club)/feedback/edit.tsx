@@ -1,4 +1,4 @@
 import { FeedbackEditorScreen } from '@/feedback/FeedbackEditorScreen';
-import { onlyFor } from '@/shell/onlyFor';
+import { onlyFor } from '@/navigation/onlyFor';
 
 export default onlyFor(['coach'], FeedbackEditorScreen);

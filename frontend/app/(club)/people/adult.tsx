@@ -1,4 +1,4 @@
+import { onlyFor } from '@/navigation/onlyFor';
 import { AccountScreen } from '@/people/AccountScreen';
-import { onlyFor } from '@/shell/onlyFor';
 
 export default onlyFor(['admin'], AccountScreen);

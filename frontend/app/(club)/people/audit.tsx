@@ -1,4 +1,4 @@
 import { AuditScreen } from '@/audit/AuditScreen';
-import { onlyFor } from '@/shell/onlyFor';
+import { onlyFor } from '@/navigation/onlyFor';
 
 export default onlyFor(['admin'], AuditScreen);

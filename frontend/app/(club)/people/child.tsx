@@ -1,4 +1,4 @@
+import { onlyFor } from '@/navigation/onlyFor';
 import { ChildScreen } from '@/people/ChildScreen';
-import { onlyFor } from '@/shell/onlyFor';
 
 export default onlyFor(['admin'], ChildScreen);

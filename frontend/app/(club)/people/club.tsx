@@ -1,4 +1,4 @@
+import { onlyFor } from '@/navigation/onlyFor';
 import { ClubScreen } from '@/people/ClubScreen';
-import { onlyFor } from '@/shell/onlyFor';
 
 export default onlyFor(['admin'], ClubScreen);

@@ -1,4 +1,4 @@
+import { onlyFor } from '@/navigation/onlyFor';
 import { ImportScreen } from '@/roster/ImportScreen';
-import { onlyFor } from '@/shell/onlyFor';
 
 export default onlyFor(['admin'], ImportScreen);

@@ -1,4 +1,4 @@
+import { onlyFor } from '@/navigation/onlyFor';
 import { PeopleScreen } from '@/people/PeopleScreen';
-import { onlyFor } from '@/shell/onlyFor';
 
 export default onlyFor(['admin'], PeopleScreen);

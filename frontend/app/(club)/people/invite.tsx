@@ -1,4 +1,4 @@
+import { onlyFor } from '@/navigation/onlyFor';
 import { InviteScreen } from '@/people/InviteScreen';
-import { onlyFor } from '@/shell/onlyFor';
 
 export default onlyFor(['admin'], InviteScreen);

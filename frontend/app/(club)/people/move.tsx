@@ -1,4 +1,4 @@
 import { MoveScreen } from '@/membership/MoveScreen';
-import { onlyFor } from '@/shell/onlyFor';
+import { onlyFor } from '@/navigation/onlyFor';
 
 export default onlyFor(['admin'], MoveScreen);

@@ -1,4 +1,4 @@
+import { onlyFor } from '@/navigation/onlyFor';
 import { ReachScreen } from '@/reach/ReachScreen';
-import { onlyFor } from '@/shell/onlyFor';
 
 export default onlyFor(['admin'], ReachScreen);

@@ -1,4 +1,4 @@
+import { onlyFor } from '@/navigation/onlyFor';
 import { RulesEditorScreen } from '@/privacy/RulesEditorScreen';
-import { onlyFor } from '@/shell/onlyFor';
 
 export default onlyFor(['admin'], RulesEditorScreen);

@@ -1,4 +1,4 @@
+import { onlyFor } from '@/navigation/onlyFor';
 import { SquadScreen } from '@/people/SquadScreen';
-import { onlyFor } from '@/shell/onlyFor';
 
 export default onlyFor(['admin'], SquadScreen);

@@ -1,4 +1,4 @@
+import { onlyFor } from '@/navigation/onlyFor';
 import { ToolsScreen } from '@/people/ToolsScreen';
-import { onlyFor } from '@/shell/onlyFor';
 
 export default onlyFor(['admin'], ToolsScreen);

@@ -1,4 +1,4 @@
 import { PostEditorScreen } from '@/feed/PostEditorScreen';
-import { onlyFor } from '@/shell/onlyFor';
+import { onlyFor } from '@/navigation/onlyFor';
 
 export default onlyFor(['coach', 'admin'], PostEditorScreen);

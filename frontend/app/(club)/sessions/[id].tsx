@@ -1,4 +1,4 @@
 import { SessionScreen } from '@/bookings/SessionScreen';
-import { onlyFor } from '@/shell/onlyFor';
+import { onlyFor } from '@/navigation/onlyFor';
 
 export default onlyFor(['admin'], SessionScreen);

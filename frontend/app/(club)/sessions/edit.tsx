@@ -1,4 +1,4 @@
 import { SessionEditorScreen } from '@/bookings/SessionEditorScreen';
-import { onlyFor } from '@/shell/onlyFor';
+import { onlyFor } from '@/navigation/onlyFor';
 
 export default onlyFor(['admin'], SessionEditorScreen);

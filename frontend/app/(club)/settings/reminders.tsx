@@ -1,1 +1,1 @@
-export { RemindersScreen as default } from '@/reminders/RemindersScreen';
+export { RemindersScreen as default } from '@/settings/RemindersScreen';

@@ -1,1 +1,1 @@
-export { SecurityScreen as default } from '@/security/SecurityScreen';
+export { SecurityScreen as default } from '@/auth/SecurityScreen';

@@ -2,13 +2,13 @@ import { useEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { useIsOffline } from '@/api/reachability';
 import { socket } from '@/api/socket';
-import { NotificationTaps } from '@/reminders/NotificationTaps';
+import { pushGateway } from '@/push/gateway';
+import { PushBanner } from '@/push/PushBanner';
+import { catchUpOnPushes } from '@/push/receive';
 import { syncReminders, useReminderSync } from '@/reminders/sync';
 import { usePermission } from '@/reminders/usePermission';
 import { useMe } from '@/session/useMe';
-import { pushGateway } from './gateway';
-import { PushBanner } from './PushBanner';
-import { catchUpOnPushes } from './receive';
+import { NotificationTaps } from './NotificationTaps';
 
 /** For a request that is made again when the connection or the app comes back. */
 const tryLater = (): void => undefined;

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { DESTINATIONS } from '@/shell/destinations';
+import { DESTINATIONS } from './destinations';
 
 /** Opens the screen that a push or a reminder is about. A tab is gone back to, so the tabs are never stacked twice. */
 export function openPath(path: string): void {

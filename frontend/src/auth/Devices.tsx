@@ -1,16 +1,16 @@
 import type { Device } from '@academy/contract/security';
 import type { ReactElement } from 'react';
 import { api } from '@/api/client';
+import { signOut } from '@/api/tokens';
 import { Medallion, Pill } from '@/components/Badges';
 import { Button, IconButton } from '@/components/Button';
 import { RowCard } from '@/components/Card';
 import { askFirst } from '@/components/dialogs';
 import { toast } from '@/components/toast';
 import { useAction } from '@/components/useAction';
-import { signOutWarning } from '@/session/leaving';
-import { signOut } from '@/session/tokens';
+import { signOutWarning } from '@/leaving/signOutQuestion';
 import { useClubTime } from '@/session/useClubTime';
-import { useSecurityText } from './text';
+import { useSecurityText } from './securityText';
 
 export function Devices({ devices }: { devices: Device[] }): ReactElement {
   const t = useSecurityText();

@@ -6,7 +6,7 @@ import { corner, palette, space } from '@/components/theme';
 import { useAction } from '@/components/useAction';
 import { Words } from '@/components/Words';
 import { saveFile } from '@/device/saveFile';
-import { useSecurityText } from './text';
+import { useSecurityText } from './securityText';
 
 export function RecoveryCodeList({ codes, onKept }: { codes: string[]; onKept: () => void }): ReactElement {
   const t = useSecurityText();

@@ -4,7 +4,7 @@ import { OFFLINE_CACHE_KEY } from '@/api/offlineCache';
 import { storage } from '@/device/storage';
 import { dropDraftsAbout } from '@/feedback/keptDrafts';
 import { dropUnsentAbout } from '@/messages/unsent';
-import { LAST_CONTACT_KEY, useSession, wipeClubData } from './store';
+import { LAST_CONTACT_KEY, useSession, wipeClubData } from '@/session/store';
 
 const LONGEST_SILENCE_MS = 30 * DAY_MS;
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useRecord } from '@/api/usePaged';
-import { Page } from '@/components/Page';
-import { NotLoaded } from '@/components/states';
+import { Page } from '../Page';
+import { NotLoaded } from '../states';
 
 interface FreshRecordProps<Data> {
   title: string;

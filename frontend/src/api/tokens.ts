@@ -1,10 +1,10 @@
 import type { SignedIn } from '@academy/contract/auth';
 import { CanceledError, isAxiosError } from 'axios';
-import { postSignedOut } from '@/api/transport';
 import { credentials } from '@/device/credentials';
 import { owedSignOuts } from '@/device/owedSignOuts';
-import { endRefusedSession, endSession, onSignOut, updateMe, useSession } from './store';
+import { endRefusedSession, endSession, onSignOut, updateMe, useSession } from '@/session/store';
 import { tellSignOuts } from './tellSignOuts';
+import { postSignedOut } from './transport';
 
 let renewal: Promise<string> | null = null;
 let signOuts = 0;

@@ -10,9 +10,9 @@ import { toast } from '@/components/toast';
 import { Words } from '@/components/Words';
 import { notices } from '@/device/notices';
 import { useLock } from '@/lock/store';
-import { openPath } from '@/push/openPath';
+import { openPath } from '@/navigation/openPath';
+import { useReminderText } from '@/reminders/text';
 import { useMe } from '@/session/useMe';
-import { useReminderText } from './text';
 
 /** Opens what a tapped notification is about, and sends the answer if it was Going or Not going that was tapped. */
 export function NotificationTaps(): ReactElement | null {

@@ -2,6 +2,11 @@ import { clubSetup, type SetupChoices } from '@academy/contract/auth';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { failureWords, refusalOf } from '@/api/failures';
+import { Entrance } from '@/auth/Entrance';
+import { EmailField } from '@/auth/fields';
+import { signInAt, usePublicRecord } from '@/auth/requests';
+import { Submit } from '@/auth/Submit';
+import { useAuthText } from '@/auth/text';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/forms/TextField';
 import { useEditor } from '@/components/forms/useEditor';
@@ -10,11 +15,6 @@ import { Waiting } from '@/components/states';
 import { Words } from '@/components/Words';
 import { TimeZoneField } from '@/people/TimeZoneField';
 import { useCommonText } from '@/text/common';
-import { Entrance } from './Entrance';
-import { EmailField } from './fields';
-import { signInAt, usePublicRecord } from './requests';
-import { Submit } from './Submit';
-import { useAuthText } from './text';
 
 function SetupForm({ token, timeZones }: SetupChoices & { token: string }): ReactElement {
   const t = useAuthText();

@@ -1,6 +1,6 @@
 import type { EventKind, RsvpAnswer } from '@academy/contract/events';
-import type { Glyph } from '@/components/Icon';
-import type { Tone } from '@/components/theme';
+import type { Glyph } from './Icon';
+import type { Tone } from './theme';
 
 interface Look {
   icon: Glyph;

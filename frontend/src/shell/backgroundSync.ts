@@ -1,7 +1,7 @@
 import { repeatInBackground } from '@/device/backgroundTask';
+import { catchUpOnPushes } from '@/push/receive';
 import { recordBackgroundRun } from '@/reminders/backgroundRuns';
 import { syncReminders } from '@/reminders/sync';
-import { catchUpOnPushes } from './receive';
 
 repeatInBackground('club-sync', () => {
   recordBackgroundRun();

@@ -13,7 +13,7 @@ import { toast } from '@/components/toast';
 import { useAction } from '@/components/useAction';
 import { Words } from '@/components/Words';
 import { useMe } from '@/session/useMe';
-import { useSecurityText } from './text';
+import { useSecurityText } from './securityText';
 
 /** What an admin can see and do about how someone signs in. */
 export function AccountSignIns({ userId, name }: { userId: string; name: string }): ReactElement {

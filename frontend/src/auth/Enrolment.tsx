@@ -3,16 +3,16 @@ import { useState, type ReactElement } from 'react';
 import { Image, Linking, StyleSheet } from 'react-native';
 import { api } from '@/api/client';
 import { refusalOf } from '@/api/failures';
-import { CodeConfirmation } from '@/auth/CodeConfirmation';
-import { CodeField } from '@/auth/fields';
-import { Submit } from '@/auth/Submit';
 import { Button } from '@/components/Button';
 import { useEditor } from '@/components/forms/useEditor';
 import { toast } from '@/components/toast';
 import { useAction } from '@/components/useAction';
 import { Words } from '@/components/Words';
 import { useCommonText } from '@/text/common';
-import { useSecurityText } from './text';
+import { CodeConfirmation } from './CodeConfirmation';
+import { CodeField } from './fields';
+import { useSecurityText } from './securityText';
+import { Submit } from './Submit';
 
 interface EnrolmentProps {
   onEnrolled: (recoveryCodes: string[]) => void;

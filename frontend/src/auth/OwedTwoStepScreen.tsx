@@ -3,16 +3,16 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { api } from '@/api/client';
 import { failureWords } from '@/api/failures';
-import { Entrance } from '@/auth/Entrance';
 import { Button } from '@/components/Button';
 import { QuestionHost } from '@/components/dialogs';
 import { toast } from '@/components/toast';
-import { askToSignOut } from '@/session/leaving';
+import { askToSignOut } from '@/leaving/signOutQuestion';
 import { updateMe } from '@/session/store';
 import { useMe } from '@/session/useMe';
 import { Enrolment } from './Enrolment';
+import { Entrance } from './Entrance';
 import { RecoveryCodeList } from './RecoveryCodeList';
-import { useSecurityText } from './text';
+import { useSecurityText } from './securityText';
 
 /** Stands in for the whole app while the user's role needs two-step sign-in and they have none. */
 export function OwedTwoStepScreen(): ReactElement {

@@ -12,7 +12,7 @@ import { useCommonText } from '@/text/common';
 import { Enrolment } from './Enrolment';
 import { ProofForm } from './ProofForm';
 import { RecoveryCodeList } from './RecoveryCodeList';
-import { useSecurityText } from './text';
+import { useSecurityText } from './securityText';
 
 const CHANGES = { renew: '/two-step/recovery-codes', turnOff: '/two-step/turn-off' } as const;
 

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Page } from '@/components/Page';
 import { useMe } from '@/session/useMe';
-import { useCoverageText } from './coverageText';
 import { SquadPlayers } from './SquadPlayers';
+import { useCoverageText } from './text';
 
 export function SquadCoverageScreen(): ReactElement {
   const t = useCoverageText();

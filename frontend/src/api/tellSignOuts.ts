@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@academy/contract/time';
-import { useReachability } from '@/api/reachability';
-import { postSignedOut } from '@/api/transport';
 import { owedSignOuts } from '@/device/owedSignOuts';
+import { useReachability } from './reachability';
+import { postSignedOut } from './transport';
 
 let telling: Promise<void> | null = null;
 

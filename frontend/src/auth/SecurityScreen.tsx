@@ -13,7 +13,7 @@ import { Words } from '@/components/Words';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
 import { Devices } from './Devices';
-import { useSecurityText } from './text';
+import { useSecurityText } from './securityText';
 import { TwoStepCard } from './TwoStepCard';
 
 function ClubRule(): ReactElement {

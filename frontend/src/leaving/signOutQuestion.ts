@@ -1,8 +1,8 @@
+import { signOut } from '@/api/tokens';
 import { askFirst } from '@/components/dialogs';
 import { countKeptDrafts } from '@/feedback/keptDrafts';
 import { useUnsent } from '@/messages/unsent';
 import { sessionText } from './text';
-import { signOut } from './tokens';
 
 /** Every way of signing out says this first: what only this device holds, and then the `effect`. */
 export function signOutWarning(effect: string = sessionText('effect')): string {

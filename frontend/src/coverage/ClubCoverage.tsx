@@ -10,7 +10,7 @@ import { PagedList } from '@/components/PagedList';
 import { Column, Row } from '@/components/Stack';
 import { corner, palette, space } from '@/components/theme';
 import { Words } from '@/components/Words';
-import { useCoverageText } from './coverageText';
+import { useCoverageText } from './text';
 
 function SquadCard({
   squad: { id, name, players, covered, neverWritten, lastNoteRead },

@@ -2,6 +2,8 @@ import { UNNAMED } from '@academy/contract/people';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { refreshTopics } from '@/api/cache';
+import { Entrance } from '@/auth/Entrance';
+import { useAuthText } from '@/auth/text';
 import { Medallion } from '@/components/Badges';
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
@@ -15,8 +17,6 @@ import { useFirstRunRules } from '@/privacy/useFirstRunRules';
 import { ExactAlarmsStep } from '@/reminders/ExactAlarmsStep';
 import { finishFirstRun, useFirstRun } from '@/session/firstRun';
 import { useMe } from '@/session/useMe';
-import { Entrance } from './Entrance';
-import { useAuthText } from './text';
 
 export function WelcomeScreen(): ReactElement {
   const t = useAuthText();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { corner, palette, space } from '@/components/theme';
+import { corner, palette, space } from './theme';
 
 /** A bar that repeats the sentence beside it, so screen readers skip it. */
 export function Share({ part, whole }: { part: number; whole: number }): ReactElement {

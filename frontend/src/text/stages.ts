@@ -1,6 +1,6 @@
 import type { AgeStage } from '@academy/contract/ageStage';
 import type { FeedbackType } from '@academy/contract/feedback';
-import { defineText } from '@/text/defineText';
+import { defineText } from './defineText';
 
 type StageKey = `${AgeStage}_${'name' | 'voice' | 'focus' | `${FeedbackType}_prompts`}`;
 

@@ -1,10 +1,10 @@
 import { twoStepProof } from '@academy/contract/security';
 import { useState, type ReactElement } from 'react';
-import { CodeField } from '@/auth/fields';
-import { Submit } from '@/auth/Submit';
 import { Button } from '@/components/Button';
 import { useEditor } from '@/components/forms/useEditor';
-import { useSecurityText } from './text';
+import { CodeField } from './fields';
+import { useSecurityText } from './securityText';
+import { Submit } from './Submit';
 
 interface ProofFormProps {
   label: string;

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { wipeIfOutOfTouch } from './retention';
-import { keepTellingSignOuts } from './tellSignOuts';
+import { keepTellingSignOuts } from '@/api/tellSignOuts';
+import { wipeIfOutOfTouch } from '@/leaving/retention';
 
 export function useDeviceCare(): void {
   // Before any screen reads what is stored.

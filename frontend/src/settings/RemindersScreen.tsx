@@ -3,15 +3,15 @@ import { useMemo, type ReactElement } from 'react';
 import type { PagedQuery } from '@/api/usePaged';
 import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
+import { useNow } from '@/components/useNow';
 import { Words } from '@/components/Words';
+import { PhoneCheck } from '@/reminders/PhoneCheck';
+import { matcherFor, MAX_HELD_REMINDERS } from '@/reminders/reconciler';
+import { ReminderCard, type ComingReminder } from '@/reminders/ReminderCard';
+import { syncReminders, useReminderSync } from '@/reminders/sync';
+import { useReminderText } from '@/reminders/text';
 import { useMe } from '@/session/useMe';
-import { ReminderChoices } from '@/settings/Preferences';
-import { PhoneCheck } from './PhoneCheck';
-import { matcherFor, MAX_HELD_REMINDERS } from './reconciler';
-import { ReminderCard, type ComingReminder } from './ReminderCard';
-import { syncReminders, useReminderSync } from './sync';
-import { useReminderText } from './text';
-import { useNow } from './useNow';
+import { ReminderChoices } from './Preferences';
 
 function useComingReminders(): ComingReminder[] | undefined {
   const { zone } = useMe().club;

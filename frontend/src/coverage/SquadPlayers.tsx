@@ -11,15 +11,15 @@ import { PagedList } from '@/components/PagedList';
 import { Column, Row } from '@/components/Stack';
 import { shownData } from '@/components/states';
 import { space } from '@/components/theme';
+import { useNow } from '@/components/useNow';
 import { Words } from '@/components/Words';
-import { useNow } from '@/reminders/useNow';
+import { unfinishedKeys } from '@/feedback/drafts';
+import { useKeptDrafts } from '@/feedback/keptDrafts';
+import { useSquadSheet } from '@/feedback/squadSheets';
+import { usePlayerName } from '@/feedback/usePlayerName';
 import { RoundStarter } from '@/round/RoundStarter';
 import { useClubTime } from '@/session/useClubTime';
-import { useCoverageText } from './coverageText';
-import { unfinishedKeys } from './drafts';
-import { useKeptDrafts } from './keptDrafts';
-import { useSquadSheet } from './squadSheets';
-import { usePlayerName } from './usePlayerName';
+import { useCoverageText } from './text';
 
 function PlayerRow({ player, drafts, now }: { player: CoachedPlayer; drafts: number; now: number }): ReactElement {
   const t = useCoverageText();

@@ -7,8 +7,8 @@ import { PhrasesLink } from '@/phrases/PhrasesLink';
 import { useMe } from '@/session/useMe';
 import { PlayerNotes } from '@/story/PlayerNotes';
 import { ClubCoverage } from './ClubCoverage';
-import { useCoverageText } from './coverageText';
 import { SquadPlayers } from './SquadPlayers';
+import { useCoverageText } from './text';
 
 /** Guardians pick a child, coaches a squad, and admins see the club. Staff who are parents get both in one picker. */
 export function PlayerTabScreen(): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { signInAt } from '@/auth/requests';
 import { Button } from '@/components/Button';
 import { Words } from '@/components/Words';
 import { ProofForm } from './ProofForm';
-import { useSecurityText } from './text';
+import { signInAt } from './requests';
+import { useSecurityText } from './securityText';
 
 interface SecondStepProps {
   email: string;

@@ -128,7 +128,7 @@ test('a new club’s empty screens and its first import are accessible and fit',
     'Zoë,,x,U10,b',
   ];
   await (await chooser).setFiles({ name: 'players.csv', mimeType: 'text/csv', buffer: Buffer.from(rows.join('\n')) });
-  await page.getByTestId('roster-import').waitFor();
+  await page.getByRole('heading', { name: '1 problem to fix' }).waitFor();
   await inspect(page, 'roster review');
 });
 
@@ -142,6 +142,6 @@ test('a round’s last step is accessible and fits', async ({ club, demo, addres
     .first()
     .click();
   await page.getByTestId('round-review').click();
-  await page.getByTestId('share-round').waitFor();
+  await page.getByRole('heading', { name: 'Check and share' }).waitFor();
   await inspect(page, 'round review');
 });

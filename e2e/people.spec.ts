@@ -32,7 +32,7 @@ test('acceptance 1: an admin sets up a squad, a parent and a child, and the pare
   await button(admin, 'Add child').click();
   await fillIn(admin, { 'first-name': 'Sam', 'last-initial': 't', 'birth-year': '2017', 'guardian-ids': 'pat' });
   await admin.getByRole('radio', { name: 'U10' }).click();
-  await button(admin, 'Add Pat Turner').click();
+  await button(admin, /^Add Pat Turner/).click();
   await control(admin, 'save').click();
   await expect(control(admin, 'child-row')).toContainText('U10 · Pat Turner');
 
@@ -113,7 +113,7 @@ test('an admin gives a squad a coach, deletes it, and changes the club’s name 
   await control(admin, 'people-section-squads').click();
   const u8 = control(admin, 'squad-row').filter({ hasText: 'U8' });
   await u8.click();
-  await button(admin, 'Add Priya Nair').click();
+  await button(admin, /^Add Priya Nair/).click();
   await control(admin, 'save').click();
   await expect(u8).toContainText('Priya Nair');
   await u8.click();

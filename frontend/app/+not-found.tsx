@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/navigation/onlyFor';
+export { MissingScreen as default } from '@/navigation/MissingScreen';

@@ -1,1 +1,2 @@
-export { RootLayout as default, CrashScreen as ErrorBoundary } from '@/shell/RootLayout';
+export { CrashScreen as ErrorBoundary } from '@/shell/CrashScreen';
+export { RootLayout as default } from '@/shell/RootLayout';

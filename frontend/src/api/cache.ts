@@ -1,6 +1,7 @@
 import type { Topic } from '@academy/contract/pushes';
 import { focusManager, onlineManager, QueryClient, type QueryFilters } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { createListeners } from '@/device/listeners';
 import { onSignOut } from '@/session/store';
 import { useReachability } from './reachability';
 
@@ -14,16 +15,13 @@ export const queryClient = new QueryClient({
   },
 });
 
-const listeners = new Set<(topic: Topic) => void>();
+const listeners = createListeners<Topic>();
 
 /** Hears of every refresh, whether a write or a push caused it. Answers with the way to stop. */
-export function onTopicRefreshed(listener: (topic: Topic) => void): () => void {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
+export const onTopicRefreshed = listeners.add;
 
 export function tellTopicListeners(topics: Topic[]): void {
-  for (const topic of topics) for (const listener of listeners) listener(topic);
+  for (const topic of topics) listeners.tell(topic);
 }
 
 export function queriesOf(topics: Topic[]): QueryFilters {

@@ -1,6 +1,8 @@
 import { SEARCH_HEADER } from '@academy/contract/directory';
 import { RETRY_KEY_HEADER } from '@academy/contract/http';
+import { MINUTE_MS } from '@academy/contract/time';
 import { isAxiosError, type AxiosRequestConfig } from 'axios';
+import { randomKey } from '@/device/randomKey';
 import { refusalOf } from './failures';
 import { accessToken, renewAccessToken } from './tokens';
 import { send } from './transport';
@@ -22,7 +24,7 @@ let unanswered: { signature: string; key: string } | null = null;
 
 async function change<Answer>(method: string, url: string, data?: object): Promise<Answer> {
   const signature = JSON.stringify([method, url, data]);
-  const key = unanswered?.signature === signature ? unanswered.key : `${Date.now()}-${Math.random()}`;
+  const key = unanswered?.signature === signature ? unanswered.key : randomKey();
   unanswered = null;
   try {
     return await authorised({ method, url, data: data ?? {}, headers: { [RETRY_KEY_HEADER]: key } });
@@ -38,12 +40,22 @@ function get<Answer>(url: string, query: object = {}): Promise<Answer> {
   return authorised({ url, params, headers: search ? { [SEARCH_HEADER]: encodeURIComponent(search) } : {} });
 }
 
+export const TRANSFER_TIMEOUT_MS = 2 * MINUTE_MS;
+
+function upload<Answer>(url: string, parts: Record<string, string | Blob>): Promise<Answer> {
+  const data = new FormData();
+  for (const [name, part] of Object.entries(parts)) data.append(name, part);
+  const headers = { 'content-type': 'multipart/form-data' };
+  return authorised({ method: 'POST', url, data, headers, timeout: TRANSFER_TIMEOUT_MS });
+}
+
 export const api = {
   get,
   post: <Answer>(url: string, data?: object): Promise<Answer> => change('POST', url, data),
   put: <Answer>(url: string, data?: object): Promise<Answer> => change('PUT', url, data),
   patch: <Answer>(url: string, data?: object): Promise<Answer> => change('PATCH', url, data),
   delete: (url: string): Promise<void> => change('DELETE', url),
-  /** For uploads and downloads. */
+  upload,
+  /** For downloads, and for writes that need no retry key. */
   request: authorised,
 };

@@ -5,7 +5,7 @@ import { noteContact } from '@/session/store';
 import { isUnreachable } from './failures';
 import { useReachability } from './reachability';
 
-export const API_URL = `${SERVER_URL}/api`;
+const API_URL = `${SERVER_URL}/api`;
 const TIMEOUT_MS = 15_000;
 
 /** One request, with no bearer token and no retry. */

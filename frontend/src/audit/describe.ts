@@ -1,5 +1,6 @@
 import type { AuditEntry } from '@academy/contract/audit';
 import { ROSTER_COUNTS } from '@/roster/text';
+import { dotted } from '@/text/dotted';
 import { ACTS, TERMS, type useAuditText } from './text';
 
 type Text = ReturnType<typeof useAuditText>;
@@ -27,7 +28,7 @@ export function particulars(t: Text, entry: AuditEntry): string {
   const term = (value: unknown): string => (String(value) in TERMS ? t(value as keyof typeof TERMS) : '');
   const side = (value: unknown): string => (targetType === 'child' ? name('squad', value) : term(value));
   const isThread = targetType === 'conversation';
-  return [
+  return dotted(
     isThread && t('between', { guardian: name('user', detail.guardianId), staff: name('user', detail.staffId) }),
     userId && name('user', userId),
     childId && (isThread ? t('about', { child: name('child', childId) }) : name('child', childId)),
@@ -36,7 +37,5 @@ export function particulars(t: Text, entry: AuditEntry): string {
     term(detail.role ?? detail.method ?? detail.reason ?? detail.action),
     requiredOfCoaches !== undefined && t(requiredOfCoaches ? 'nowRequired' : 'nowOptional'),
     ...COUNTS.map((counted) => detail[counted] && t(counted, { count: Number(detail[counted]) })),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }

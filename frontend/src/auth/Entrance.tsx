@@ -11,6 +11,7 @@ import { Words } from '@/components/Words';
 import { nameWindow } from '@/device/focus';
 import { FormScroller } from '@/device/FormScroller';
 import { AboveKeyboard } from '@/device/keyboard';
+import { dotted } from '@/text/dotted';
 import { useAuthText } from './text';
 
 const PROMISES = [
@@ -79,7 +80,7 @@ function SidePanel(heading: Heading): ReactElement {
 export function Entrance({ children, tabName, ...heading }: EntranceProps): ReactElement {
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
-  const windowName = [tabName ?? heading.headline, heading.overline].filter(Boolean).join(' · ');
+  const windowName = dotted(tabName ?? heading.headline, heading.overline);
   useEffect(() => nameWindow(windowName), [windowName]);
   return (
     <View style={styles.screen}>

@@ -3,8 +3,8 @@ import type { Device, TwoStepPolicy, TwoStepStatus } from '@academy/contract/sec
 import type { ReactElement } from 'react';
 import { api } from '@/api/client';
 import { useRecord } from '@/api/usePaged';
+import { askFirst } from '@/components/askFirst';
 import { Card } from '@/components/Card';
-import { askFirst } from '@/components/dialogs';
 import { Toggle } from '@/components/forms/Toggle';
 import { Page } from '@/components/Page';
 import { Loaded, NotLoaded } from '@/components/states';

@@ -3,10 +3,10 @@ import { Toggle } from '@/components/forms/Toggle';
 import { credentials } from '@/device/credentials';
 import { useBackButton } from '@/device/useBackButton';
 import { Entrance } from './Entrance';
-import { usePublicRecord } from './requests';
 import { SecondStep } from './SecondStep';
 import { CodeStep, EmailStep, PasswordStep, type StepName } from './signInSteps';
 import { useAuthText } from './text';
+import { usePublicRecord } from './usePublicRecord';
 
 const STEPS = { email: EmailStep, code: CodeStep, password: PasswordStep };
 

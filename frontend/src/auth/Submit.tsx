@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import type { Editor } from '@/components/forms/useEditor';
-import { Notice } from '@/components/Notice';
+import { FailureNotice } from '@/components/Notice';
 
 interface SubmitProps {
   editor: Pick<Editor<FieldValues>, 'refusal' | 'busy' | 'submit'>;
@@ -14,7 +14,7 @@ interface SubmitProps {
 export function Submit({ editor, ...button }: SubmitProps): ReactElement {
   return (
     <>
-      {!!editor.refusal && <Notice testID="form-refusal" tone="bad" icon="alert-circle" message={editor.refusal} />}
+      <FailureNotice testID="form-refusal" message={editor.refusal} />
       <Button {...button} busy={editor.busy} onPress={editor.submit} />
     </>
   );

@@ -5,7 +5,7 @@ import { api } from '@/api/client';
 import { Pill } from '@/components/Badges';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Dialog } from '@/components/dialogs';
+import { Dialog } from '@/components/Dialog';
 import { Column, Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
 import { useCommonText } from '@/text/common';

@@ -5,9 +5,9 @@ import type { TextInputProps } from 'react-native';
 import { Button } from '@/components/Button';
 import type { FieldProps } from '@/components/forms/Labelled';
 import { useEditor } from '@/components/forms/useEditor';
+import { HintedHeading } from '@/components/headings';
 import { Column } from '@/components/Stack';
 import { toast } from '@/components/toast';
-import { Words } from '@/components/Words';
 import { CodeField, EmailField, PasswordField } from './fields';
 import { requestCode, signInAt } from './requests';
 import { SendCodeButton } from './SendCodeButton';
@@ -24,15 +24,6 @@ interface StepProps {
   goTo: (step: StepName, email: string, ticket?: string) => void;
 }
 
-function StepHeading({ title, hint }: { title: string; hint: string }): ReactElement {
-  return (
-    <Column gap="xs">
-      <Words kind="heading">{title}</Words>
-      <Words kind="small">{hint}</Words>
-    </Column>
-  );
-}
-
 type EmailPromptProps<Values extends FieldValues> = Omit<FieldProps<Values>, 'label'> & TextInputProps;
 
 /** How both ways of signing in begin. */
@@ -40,7 +31,7 @@ function EmailPrompt<Values extends FieldValues>(field: EmailPromptProps<Values>
   const t = useAuthText();
   return (
     <>
-      <StepHeading title={t('signIn')} hint={t('signInHint')} />
+      <HintedHeading title={t('signIn')} hint={t('signInHint')} />
       <EmailField label={t('email')} {...field} />
     </>
   );
@@ -81,7 +72,7 @@ export function CodeStep({ email, keep, goTo }: StepProps): ReactElement {
   });
   return (
     <>
-      <StepHeading title={t('checkEmail')} hint={t('codeSent', { email, minutes: CODE_LIFE_MIN })} />
+      <HintedHeading title={t('checkEmail')} hint={t('codeSent', { email, minutes: CODE_LIFE_MIN })} />
       <CodeField control={editor.control} name="code" label={t('code')} autoFocus onSubmitEditing={editor.submit} />
       <Submit testID="sign-in" editor={editor} label={t('signIn')} />
       <Column gap="xs">

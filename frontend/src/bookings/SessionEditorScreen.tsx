@@ -5,11 +5,11 @@ import {
   type BookableSession,
   type NewSession,
 } from '@academy/contract/bookings';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
 import { useRecord } from '@/api/usePaged';
+import { choicesOf } from '@/components/choicesOf';
 import { changedFields } from '@/components/forms/changedFields';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { EditorPage } from '@/components/forms/EditorPage';
@@ -17,6 +17,7 @@ import { TextField } from '@/components/forms/TextField';
 import { TimeField } from '@/components/forms/TimeField';
 import { useEditor } from '@/components/forms/useEditor';
 import { useFollowStart } from '@/components/forms/useFollowStart';
+import { goBackOr } from '@/components/goBack';
 import { Page } from '@/components/Page';
 import { Blank, NotLoaded, shownData } from '@/components/states';
 import { useRouteIds } from '@/components/useRouteIds';
@@ -55,7 +56,7 @@ function SessionForm({ session }: { session?: BookableSession }): ReactElement {
       editor={editor}
       overline={t('bookings')}
       title={t(session ? 'editSession' : 'newSession')}
-      onSaved={() => (router.canGoBack() ? router.back() : router.replace('/bookings'))}
+      onSaved={() => goBackOr('/bookings')}
     >
       <TextField control={control} name="title" label={t('title')} />
       <TextField control={control} name="description" label={t('description')} multiline />
@@ -79,7 +80,7 @@ function SessionForm({ session }: { session?: BookableSession }): ReactElement {
         name="squadIds"
         label={t('squads')}
         hint={t('squadsHint')}
-        choices={me.squads.map(({ id, name }) => ({ value: id, label: name }))}
+        choices={choicesOf(me.squads)}
       />
       <ChoiceField
         control={control}

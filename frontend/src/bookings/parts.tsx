@@ -1,9 +1,9 @@
 import type { Booking } from '@academy/contract/bookings';
 import type { ReactElement } from 'react';
 import { api } from '@/api/client';
+import { askFirst } from '@/components/askFirst';
 import { Pill } from '@/components/Badges';
 import { Button } from '@/components/Button';
-import { askFirst } from '@/components/dialogs';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import { useAction } from '@/components/useAction';

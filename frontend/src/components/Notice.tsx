@@ -28,6 +28,11 @@ export function Notice({ message, tone = 'neutral', icon = 'info', action, testI
   );
 }
 
+/** Says why something failed. With no message it draws nothing. */
+export function FailureNotice({ message, testID }: { message: string | null; testID?: string }): ReactElement | null {
+  return message ? <Notice testID={testID} tone="bad" icon="alert-circle" message={message} /> : null;
+}
+
 const styles = StyleSheet.create({
   notice: { borderRadius: corner.control, padding: space.md },
   message: { flex: 1 },

@@ -6,6 +6,7 @@ import { FormScroller } from '@/device/FormScroller';
 import { AboveKeyboard, useIsKeyboardOpen } from '@/device/keyboard';
 import { useCommonText } from '@/text/common';
 import { IconButton } from './Button';
+import { goBack } from './goBack';
 import { Column, Row } from './Stack';
 import { palette, space, TITLE_MAX_SCALE, widths } from './theme';
 import { useIsCramped, useIsWide } from './useIsWide';
@@ -24,12 +25,6 @@ export interface PageProps {
   /** False when the child scrolls by itself, as a PagedList does. */
   scroll?: boolean;
   children: ReactNode;
-}
-
-/** A page that was opened by a link has nothing behind it. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 const TITLE_LETTER_WIDTH = 15;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { corner, palette, space } from './theme';
 
 /** A bar that repeats the sentence beside it, so screen readers skip it. */
-export function Share({ part, whole }: { part: number; whole: number }): ReactElement {
+export function ShareBar({ part, whole }: { part: number; whole: number }): ReactElement {
   return (
     <View aria-hidden style={styles.track}>
       <View style={[styles.part, { width: `${(100 * part) / whole}%` }]} />

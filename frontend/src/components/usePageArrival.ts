@@ -5,6 +5,7 @@ import type { View } from 'react-native';
 import { enterPage, nameWindow } from '@/device/focus';
 import { useSession } from '@/session/store';
 import { useCommonText } from '@/text/common';
+import { dotted } from '@/text/dotted';
 
 /** A browser's history outlasts a sign-in, so a page that may be about a person is named there only by its kind. */
 const KINDS = {
@@ -26,7 +27,7 @@ export function usePageArrival(title: string): RefObject<View | null> {
   const { name, params = {} } = useRoute();
   const section = name.split('/')[0] as keyof typeof KINDS;
   const isPersonal = section in KINDS && (section === name || Object.keys(params).length > 0);
-  const windowName = [isPersonal ? t(KINDS[section]) : title, club].filter(Boolean).join(' · ');
+  const windowName = dotted(isPersonal ? t(KINDS[section]) : title, club);
   useFocusEffect(useCallback(() => nameWindow(windowName), [windowName]));
   useFocusEffect(useCallback(() => enterPage(page.current), []));
   return page;

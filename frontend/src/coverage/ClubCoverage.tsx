@@ -1,15 +1,14 @@
 import { COVERED_WEEKS, type SquadCoverage } from '@academy/contract/coaching';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { usePaged } from '@/api/usePaged';
 import { Pill } from '@/components/Badges';
 import { Card } from '@/components/Card';
+import { RowWords } from '@/components/headings';
 import { Icon } from '@/components/Icon';
 import { PagedList } from '@/components/PagedList';
-import { Column, Row } from '@/components/Stack';
-import { corner, palette, space } from '@/components/theme';
-import { Words } from '@/components/Words';
+import { ShareBar } from '@/components/ShareBar';
+import { Row } from '@/components/Stack';
 import { useCoverageText } from './text';
 
 function SquadCard({
@@ -22,19 +21,15 @@ function SquadCard({
   return (
     <Card testID={`coverage-${id}`} onPress={() => router.push(`/coverage/${id}`)}>
       <Row>
-        <Column gap="xs" grow>
-          <Words kind="strong">{name}</Words>
-          <Words kind="small">
-            {players > 0 ? t('covered', { covered, players, weeks: COVERED_WEEKS }) : t('noPlayers')}
-          </Words>
-        </Column>
+        <RowWords
+          title={name}
+          detail={players > 0 ? t('covered', { covered, players, weeks: COVERED_WEEKS }) : t('noPlayers')}
+        />
         <Icon name="chevron-right" />
       </Row>
       {players > 0 && (
         <>
-          <View aria-hidden style={styles.track}>
-            <View style={[styles.filled, { width: `${(100 * covered) / players}%` }]} />
-          </View>
+          <ShareBar part={covered} whole={players} />
           <Row wrap>
             {neverWritten > 0 && <Pill tone="caution" label={t('neverWritten', { count: neverWritten })} />}
             {written > 0 && <Pill label={t('readOf', { read: lastNoteRead, written })} />}
@@ -57,8 +52,3 @@ export function ClubCoverage({ above }: { above: ReactNode }): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  track: { height: space.sm, borderRadius: corner.round, backgroundColor: palette.line, overflow: 'hidden' },
-  filled: { height: space.sm, backgroundColor: palette.good },
-});

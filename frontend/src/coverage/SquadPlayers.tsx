@@ -4,6 +4,7 @@ import { DAY_MS } from '@academy/contract/time';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { asOnePage } from '@/api/usePaged';
 import { Medallion, Pill } from '@/components/Badges';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -54,11 +55,10 @@ export function SquadPlayers({ squadId, above }: { squadId: string; above?: Reac
   const now = useNow();
   const sheet = shownData(query);
   const [first] = sheet?.players ?? [];
-  const { error, dataUpdatedAt, refetch } = query;
   return (
     <PagedList
       testID="squad-players"
-      query={{ data: sheet?.players, error, dataUpdatedAt, refetch, hasMore: false, loadMore: () => undefined }}
+      query={asOnePage(query, sheet?.players)}
       header={
         <>
           {above}

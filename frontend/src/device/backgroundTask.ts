@@ -1,8 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import { wipeIfOutOfTouch } from '@/leaving/retention';
 import { reportCrash } from './crashReports';
-import { rereadNetwork } from './network';
 
 /** The shortest that Android allows. Both systems choose the real time. */
 const INTERVAL_MIN = 15;
@@ -11,8 +9,6 @@ const INTERVAL_MIN = 15;
 export function repeatInBackground(name: string, work: () => Promise<void>): void {
   defineTask(name, () =>
     Promise.resolve()
-      .then(wipeIfOutOfTouch)
-      .then(rereadNetwork)
       .then(work)
       .then(
         () => BackgroundTaskResult.Success,

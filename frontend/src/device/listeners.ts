@@ -1,4 +1,4 @@
-export interface Listeners<Value> {
+interface Listeners<Value> {
   add(handler: (value: Value) => void): () => void;
   /** Answers whether anybody was listening. */
   tell(value: Value): boolean;

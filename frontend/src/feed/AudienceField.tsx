@@ -3,6 +3,7 @@ import type { NewPost } from '@academy/contract/posts';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { Chips } from '@/components/Chips';
+import { choicesOf } from '@/components/choicesOf';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { Labelled } from '@/components/forms/Labelled';
 import { useMe } from '@/session/useMe';
@@ -17,7 +18,7 @@ export function AudienceField({ control }: { control: Control<NewPost> }): React
     { value: 'club', label: t('wholeClub') },
     { value: 'squads', label: t('chosenSquads') },
   ];
-  const squads = managedSquads(me).map((squad) => ({ value: squad.id, label: squad.name }));
+  const squads = choicesOf(managedSquads(me));
   return (
     <>
       {admin && (

@@ -1,13 +1,13 @@
 import type { ImageDecision, Post, PostImage } from '@academy/contract/posts';
 import type { ReactElement } from 'react';
 import { api } from '@/api/client';
+import { askFirst } from '@/components/askFirst';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { askFirst } from '@/components/dialogs';
+import { HintedHeading } from '@/components/headings';
 import { Notice } from '@/components/Notice';
 import { Column, Row } from '@/components/Stack';
 import { useAction } from '@/components/useAction';
-import { Words } from '@/components/Words';
 import { useCommonText } from '@/text/common';
 import { StoredPicture } from './Picture';
 import { PostByline, PostHeading } from './PostHeading';
@@ -64,10 +64,7 @@ export function PendingImages(): ReactElement | null {
   if (!posts?.length) return null;
   return (
     <Column>
-      <Column gap="xs">
-        <Words kind="heading">{t('pendingHeading')}</Words>
-        <Words kind="small">{t('pendingHint')}</Words>
-      </Column>
+      <HintedHeading title={t('pendingHeading')} hint={t('pendingHint')} />
       {posts.map((post) => post.image && <PendingImageCard key={post.image.id} post={post} image={post.image} />)}
       {hasMore && <Button testID="pending-images-more" look="plain" label={common('showMore')} onPress={loadMore} />}
     </Column>

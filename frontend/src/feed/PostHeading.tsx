@@ -9,6 +9,7 @@ import { Words } from '@/components/Words';
 import { useClubTime } from '@/session/useClubTime';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
+import { dotted } from '@/text/dotted';
 import { useFeedText } from './text';
 
 const LOOKS: Record<PostType, { icon: Glyph; tone: Tone }> = {
@@ -17,8 +18,6 @@ const LOOKS: Record<PostType, { icon: Glyph; tone: Tone }> = {
   achievement: { icon: 'award', tone: 'good' },
   update: { icon: 'alert-circle', tone: 'caution' },
 };
-
-const dotted = (...parts: (string | null)[]): string => parts.filter(Boolean).join(' · ');
 
 export function PostHeading({ post }: { post: Post }): ReactElement {
   const t = useFeedText();

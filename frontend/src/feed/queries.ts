@@ -1,11 +1,9 @@
 import type { Post, PostImage } from '@academy/contract/posts';
 import { MINUTE_MS } from '@academy/contract/time';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { api } from '@/api/client';
+import { api, TRANSFER_TIMEOUT_MS } from '@/api/client';
 import { usePaged, type PagedQuery } from '@/api/usePaged';
 import { useMe } from '@/session/useMe';
-
-const TRANSFER_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export function usePostsWithPendingImage(): PagedQuery<Post> {
   return usePaged<Post>('feed', '/images/pending', {}, useMe().role === 'admin');
@@ -26,8 +24,5 @@ export function useImageBlob(id: string): UseQueryResult<Blob> {
 }
 
 export function uploadImage(file: Blob): Promise<PostImage> {
-  const data = new FormData();
-  data.append('file', file);
-  const headers = { 'content-type': 'multipart/form-data' };
-  return api.request({ method: 'POST', url: '/images', data, headers, timeout: TRANSFER_TIMEOUT_MS });
+  return api.upload('/images', { file });
 }

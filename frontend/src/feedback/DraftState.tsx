@@ -1,9 +1,10 @@
 import type { Feedback } from '@academy/contract/feedback';
 import type { ReactElement } from 'react';
 import { useIsOffline } from '@/api/reachability';
+import { askFirst } from '@/components/askFirst';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { askFirst } from '@/components/dialogs';
+import { HintedHeading } from '@/components/headings';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Column, Row } from '@/components/Stack';
@@ -91,12 +92,10 @@ export function RivalChoice({
         />
       </Card>
       <Card>
-        <Column gap="xs">
-          <Words kind="heading">{t('theirs')}</Words>
-          <Words kind="small">
-            {t('theirsSaved', { time: time.recent(Date.parse(rival.editedAt ?? rival.datedAt)) })}
-          </Words>
-        </Column>
+        <HintedHeading
+          title={t('theirs')}
+          hint={t('theirsSaved', { time: time.recent(Date.parse(rival.editedAt ?? rival.datedAt)) })}
+        />
         <NoteSummary content={rival} targets={targets} />
         <Button
           testID="keep-theirs"

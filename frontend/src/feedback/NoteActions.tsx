@@ -1,9 +1,9 @@
 import type { Feedback } from '@academy/contract/feedback';
 import type { ReactElement } from 'react';
 import { api } from '@/api/client';
+import { askFirst } from '@/components/askFirst';
 import { Button } from '@/components/Button';
-import { askFirst } from '@/components/dialogs';
-import { goBack } from '@/components/Page';
+import { goBack } from '@/components/goBack';
 import { useAction } from '@/components/useAction';
 import { keepDraft, useHasKeptDraft } from './keptDrafts';
 import { tidied } from './noteContent';

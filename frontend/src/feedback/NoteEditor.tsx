@@ -3,10 +3,11 @@ import type { StoryNote } from '@academy/contract/playerStory';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { api } from '@/api/client';
+import { askFirst } from '@/components/askFirst';
 import { Button } from '@/components/Button';
-import { askFirst } from '@/components/dialogs';
-import { Notice } from '@/components/Notice';
-import { goBack, Page } from '@/components/Page';
+import { goBack } from '@/components/goBack';
+import { FailureNotice, Notice } from '@/components/Notice';
+import { Page } from '@/components/Page';
 import { Column, Row } from '@/components/Stack';
 import { toast } from '@/components/toast';
 import { useAction } from '@/components/useAction';
@@ -84,7 +85,7 @@ export function NoteEditor({ sheet, player, draftKey, opened }: NoteEditorProps)
   const [firstFault] = Object.values(faults);
   const footer = (
     <Column gap="sm">
-      {!!firstFault && <Notice testID="form-refusal" tone="bad" icon="alert-circle" message={t('unfinished')} />}
+      {!!firstFault && <FailureNotice testID="form-refusal" message={t('unfinished')} />}
       <DraftStatus draft={draft} />
       <Row>
         <Button

@@ -3,8 +3,9 @@ import type { CoachedPlayer } from '@academy/contract/coaching';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { api } from '@/api/client';
-import { Tap, Button } from '@/components/Button';
-import { Dialog } from '@/components/dialogs';
+import { Button, Tap } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { RowWords } from '@/components/headings';
 import { Icon } from '@/components/Icon';
 import { Column } from '@/components/Stack';
 import { corner, palette, space } from '@/components/theme';
@@ -35,10 +36,10 @@ function StageOption({ stage, player, onPick }: StageOptionProps): ReactElement 
       onPress={onPick}
     >
       <Icon name={isChosen ? 'check-circle' : 'circle'} color={isChosen ? palette.navy : palette.quiet} />
-      <Column gap="xs" grow>
-        <Words kind="strong">{stage === player.usualStage ? t('usualStage', { stage: name }) : name}</Words>
-        <Words kind="small">{stageText(`${stage}_voice`)}</Words>
-      </Column>
+      <RowWords
+        title={stage === player.usualStage ? t('usualStage', { stage: name }) : name}
+        detail={stageText(`${stage}_voice`)}
+      />
     </Tap>
   );
 }

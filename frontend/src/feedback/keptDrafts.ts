@@ -1,5 +1,7 @@
 import type { FeedbackContent } from '@academy/contract/feedback';
 import { useMemo, useSyncExternalStore } from 'react';
+import { createListeners } from '@/device/listeners';
+import { randomKey } from '@/device/randomKey';
 import { storage } from '@/device/storage';
 import { DRAFTS_KEY } from '@/session/store';
 
@@ -20,16 +22,7 @@ export interface KeptDraft {
 /** By draft key. */
 export type KeptDrafts = Record<string, KeptDraft>;
 
-const listeners = new Set<() => void>();
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
-
-export function randomKey(): string {
-  return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
-}
+const listeners = createListeners<void>();
 
 /** The first release kept a form's three boxes, under the note's id or, for a new note, the child's. */
 function upgraded(key: string, draft: KeptDraft): KeptDraft {
@@ -56,7 +49,7 @@ export const readKeptDrafts = (): KeptDrafts => parse(stored());
 function writeAll(drafts: KeptDrafts): void {
   if (Object.keys(drafts).length > 0) storage.setItem(DRAFTS_KEY, JSON.stringify(drafts));
   else storage.removeItem(DRAFTS_KEY);
-  for (const listener of listeners) listener();
+  listeners.tell();
 }
 
 /** Holds typing on the device until the server has it. Null forgets it, as signing out does. */
@@ -94,10 +87,10 @@ export function countKeptDrafts(): number {
 }
 
 export function useKeptDrafts(): KeptDrafts {
-  const json = useSyncExternalStore(subscribe, stored);
+  const json = useSyncExternalStore(listeners.add, stored);
   return useMemo(() => parse(json), [json]);
 }
 
 export function useHasKeptDraft(key: string): boolean {
-  return useSyncExternalStore(subscribe, () => key in readKeptDrafts());
+  return useSyncExternalStore(listeners.add, () => key in readKeptDrafts());
 }

@@ -4,7 +4,7 @@ import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-q
 import { queryClient } from '@/api/cache';
 import { api } from '@/api/client';
 import { isUnreachable } from '@/api/failures';
-import type { PagedQuery } from '@/api/usePaged';
+import { asPaged, type PagedQuery } from '@/api/usePaged';
 import { shownData, type Loadable } from '@/components/states';
 
 const PLAYER_PAGES = ['feedback', 'player'] as const;
@@ -12,24 +12,19 @@ const PLAYER_PAGES = ['feedback', 'player'] as const;
 type NotesQuery = PagedQuery<StoryNote> & { player: Player | undefined; story: PlayerStory | undefined };
 
 function usePlayerPages(childId: string, type: FeedbackType | null, enabled = true): NotesQuery {
-  const { data, error, dataUpdatedAt, hasNextPage, fetchNextPage, isFetching, refetch } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: [...PLAYER_PAGES, childId, type],
     queryFn: ({ pageParam }) => api.get<PlayerPage>(`/players/${childId}/feedback`, { type, cursor: pageParam }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     enabled,
   });
-  const first = shownData({ data: data?.pages[0], error, dataUpdatedAt, refetch });
-  return {
-    player: first?.player,
-    story: first?.story,
-    data: data?.pages.flatMap((page) => page.items),
-    error,
-    dataUpdatedAt,
-    refetch,
-    hasMore: hasNextPage,
-    loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
-  };
+  const notes = asPaged(
+    query,
+    query.data?.pages.flatMap((page) => page.items),
+  );
+  const first = shownData({ ...notes, data: query.data?.pages[0] });
+  return { ...notes, player: first?.player, story: first?.story };
 }
 
 /**

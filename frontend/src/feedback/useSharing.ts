@@ -1,5 +1,5 @@
 import type { SquadSheet } from '@academy/contract/coaching';
-import { askFirst } from '@/components/dialogs';
+import { askFirst } from '@/components/askFirst';
 import { toast } from '@/components/toast';
 import { useAction } from '@/components/useAction';
 import { shareDrafts, type SeenDraft } from './draftSync';

@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { failureWords, refusalOf } from '@/api/failures';
 import { Entrance } from '@/auth/Entrance';
 import { EmailField } from '@/auth/fields';
-import { signInAt, usePublicRecord } from '@/auth/requests';
+import { signInAt } from '@/auth/requests';
 import { Submit } from '@/auth/Submit';
 import { useAuthText } from '@/auth/text';
+import { usePublicRecord } from '@/auth/usePublicRecord';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/forms/TextField';
 import { useEditor } from '@/components/forms/useEditor';
-import { Notice } from '@/components/Notice';
+import { FailureNotice } from '@/components/Notice';
 import { Waiting } from '@/components/states';
 import { Words } from '@/components/Words';
 import { TimeZoneField } from '@/people/TimeZoneField';
@@ -48,7 +49,7 @@ function LinkProblem({ error, retry }: { error: unknown; retry: () => void }): R
   const common = useCommonText();
   return (
     <>
-      <Notice tone="bad" icon="alert-circle" message={failureWords(error)} />
+      <FailureNotice message={failureWords(error)} />
       {refusalOf(error) ? (
         <Button testID="go-to-sign-in" label={t('goToSignIn')} onPress={() => router.replace('/sign-in')} />
       ) : (
@@ -65,12 +66,7 @@ export function SetupScreen(): ReactElement {
   return (
     <Entrance overline={t('setupOverline')} headline={t('setupHeadline')} lede={t('setupLede')}>
       {!data && (error ? <LinkProblem error={error} retry={retry} /> : <Waiting />)}
-      {data &&
-        (token ? (
-          <SetupForm token={token} {...data} />
-        ) : (
-          <Notice tone="bad" icon="alert-circle" message={t('linkCutShort')} />
-        ))}
+      {data && (token ? <SetupForm token={token} {...data} /> : <FailureNotice message={t('linkCutShort')} />)}
     </Entrance>
   );
 }

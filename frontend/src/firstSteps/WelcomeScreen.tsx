@@ -4,10 +4,10 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { refreshTopics } from '@/api/cache';
 import { Entrance } from '@/auth/Entrance';
 import { useAuthText } from '@/auth/text';
-import { Medallion } from '@/components/Badges';
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
-import { Column, Row } from '@/components/Stack';
+import { IconHeading } from '@/components/headings';
+import { Column } from '@/components/Stack';
 import { Words } from '@/components/Words';
 import { reportCrash } from '@/device/crashReports';
 import { notificationPermission } from '@/device/notificationPermission';
@@ -67,10 +67,7 @@ export function WelcomeScreen(): ReactElement {
         />
       )}
       {rules.text}
-      <Row gap="md">
-        <Medallion icon="bell" tone="action" />
-        <Words kind="heading">{t('permissionTitle')}</Words>
-      </Row>
+      <IconHeading icon="bell" tone="action" title={t('permissionTitle')} />
       <Words>{t('permissionBody')}</Words>
       <Words kind="small">{t('permissionHint')}</Words>
       {rules.statement}

@@ -1,6 +1,6 @@
 import { defineText } from '@/text/defineText';
 
-export const { text: sessionText } = defineText('session', {
+export const { text: leavingText } = defineText('leaving', {
   question: 'Sign out?',
   signOut: 'Sign out',
   drafts_one: 'You have {{count}} unsaved feedback draft. Signing out deletes it.',

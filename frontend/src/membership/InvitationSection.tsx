@@ -4,11 +4,11 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
+import { EmailField } from '@/auth/fields';
+import { askFirst } from '@/components/askFirst';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
-import { askFirst } from '@/components/dialogs';
 import { FormDialog } from '@/components/forms/FormDialog';
-import { TextField } from '@/components/forms/TextField';
 import { useEditor } from '@/components/forms/useEditor';
 import { toast } from '@/components/toast';
 import { useAction } from '@/components/useAction';
@@ -30,14 +30,11 @@ function EmailDialog({ account, onClose }: { account: Account; onClose: () => vo
   return (
     <FormDialog testID="email" editor={editor} title={t('correctEmail')} onClose={onClose}>
       <Words>{t('correctEffect')}</Words>
-      <TextField
+      <EmailField
         control={editor.control}
         name="email"
         label={t('email')}
-        inputMode="email"
-        autoCapitalize="none"
         autoComplete="off"
-        autoCorrect={false}
         onSubmitEditing={editor.submit}
       />
     </FormDialog>

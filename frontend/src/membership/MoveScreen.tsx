@@ -6,10 +6,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { api } from '@/api/client';
 import { usePaged } from '@/api/usePaged';
+import { askFirst } from '@/components/askFirst';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chips } from '@/components/Chips';
-import { askFirst } from '@/components/dialogs';
+import { choicesOf } from '@/components/choicesOf';
 import { TickBox } from '@/components/forms/TickBox';
 import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
@@ -34,7 +35,7 @@ export function MoveScreen(): ReactElement {
   const query = usePaged<Child>('people', '/children', { squadId: fromId || null, limit: MAX_MOVED });
   const listedIds = (query.data ?? []).map(({ id }) => id);
   const childIds = listedIds.filter((id) => picked.includes(id));
-  const choices = squads.map(({ id, name }) => ({ value: id, label: name }));
+  const choices = choicesOf(squads);
   const destination = squads.find(({ id }) => id === toId && id !== fromId);
   const ready = destination && childIds.length > 0;
   const label = ready

@@ -1,7 +1,8 @@
 import { ROLES } from '@academy/contract/people';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { Chips, type Choice } from '@/components/Chips';
+import { choicesOf } from '@/components/choicesOf';
 import { Column } from '@/components/Stack';
 import { Words } from '@/components/Words';
 import { useMe } from '@/session/useMe';
@@ -29,7 +30,7 @@ function useFacets(section: PeopleFiltersProps['section']): Facet[] {
   const all = { value: null, label: t('all') };
   const roles = ROLES.map((value) => ({ value, label: common(value) }));
   const statuses = (['never_signed_in', 'suspended'] as const).map((value) => ({ value, label: t(value) }));
-  const squads = useMe().squads.map(({ id, name }) => ({ value: id, label: name }));
+  const squads = choicesOf(useMe().squads);
   const standings = [
     { value: null, label: t('current') },
     { value: 'true', label: t('archived') },

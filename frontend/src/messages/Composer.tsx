@@ -7,7 +7,8 @@ import { TextBox } from '@/components/forms/TextField';
 import { Row } from '@/components/Stack';
 import { palette, TOUCH_SIZE } from '@/components/theme';
 import { Words } from '@/components/Words';
-import { newClientId, sendMessage } from './send';
+import { randomKey } from '@/device/randomKey';
+import { sendMessage } from './send';
 import { useMessagesText } from './text';
 
 interface ComposerProps {
@@ -25,7 +26,7 @@ export function Composer({ conversation, draft, onChange }: ComposerProps): Reac
       const message = newMessage.validateSync({
         conversationId: conversation.id,
         text: draft,
-        clientId: newClientId(),
+        clientId: randomKey(),
       });
       void sendMessage({ ...message, childId: conversation.childId });
       onChange('');

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLeaveGuard } from '@/components/forms/EditorPage';
+import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
 import { Notice } from '@/components/Notice';
 import { Page, pageColumn } from '@/components/Page';
 import { Blank, LastUpdated, NotLoaded, shownData } from '@/components/states';

@@ -7,6 +7,7 @@ import { Medallion, Pill } from '@/components/Badges';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chips } from '@/components/Chips';
+import { RowWords } from '@/components/headings';
 import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
 import { Column, Row } from '@/components/Stack';
@@ -31,10 +32,7 @@ function ConversationCard({ conversation }: { conversation: Conversation }): Rea
     <Card testID="conversation" style={unread && styles.unread} onPress={() => router.push(`/conversations/${id}`)}>
       <Row gap="md">
         <Medallion name={title} icon={conversation.memberIds.includes(myId) ? undefined : 'users'} />
-        <Column gap="xs" grow>
-          <Words kind="strong">{title}</Words>
-          {!!detail && <Words kind="small">{detail}</Words>}
-        </Column>
+        <RowWords title={title} detail={detail} />
       </Row>
       <Column gap="xs">
         {!!preview && (

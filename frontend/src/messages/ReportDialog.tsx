@@ -3,10 +3,10 @@ import { reportReason } from '@academy/contract/moderation';
 import type { ReactElement } from 'react';
 import { api } from '@/api/client';
 import { Button } from '@/components/Button';
-import { Dialog } from '@/components/dialogs';
+import { Dialog } from '@/components/Dialog';
 import { TextField } from '@/components/forms/TextField';
 import { useEditor } from '@/components/forms/useEditor';
-import { Notice } from '@/components/Notice';
+import { FailureNotice } from '@/components/Notice';
 import { toast } from '@/components/toast';
 import { Words } from '@/components/Words';
 import { useCommonText } from '@/text/common';
@@ -38,7 +38,7 @@ export function ReportDialog({ message, draft, onClose }: ReportDialogProps): Re
         {message.text}
       </Words>
       <TextField multiline control={editor.control} name="reason" label={t('reason')} hint={t('reasonHint')} />
-      {!!editor.refusal && <Notice tone="bad" icon="alert-circle" message={editor.refusal} />}
+      <FailureNotice message={editor.refusal} />
       <Button testID="send-report" label={t('sendReport')} busy={editor.busy} onPress={editor.submit} />
       <Button testID="cancel-report" look="secondary" label={common('cancel')} onPress={leave} />
     </Dialog>

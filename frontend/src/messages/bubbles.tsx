@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { askFirst } from '@/components/askFirst';
 import { Button, Tap } from '@/components/Button';
-import { askFirst } from '@/components/dialogs';
 import { Row } from '@/components/Stack';
 import { corner, palette, space } from '@/components/theme';
 import { Words } from '@/components/Words';

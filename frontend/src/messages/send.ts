@@ -32,7 +32,3 @@ export async function sendMessage({ conversationId, text, clientId, childId }: O
   forgetUnsent([message]);
   toast(reply.message);
 }
-
-export function newClientId(): string {
-  return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
-}

@@ -3,11 +3,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { api } from '@/api/client';
+import { askFirst } from '@/components/askFirst';
 import { Medallion, Pill } from '@/components/Badges';
 import { Button, IconButton } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
-import { askFirst } from '@/components/dialogs';
+import { RowWords } from '@/components/headings';
 import { Column, Row } from '@/components/Stack';
 import { corner, palette, space } from '@/components/theme';
 import { toast } from '@/components/toast';
@@ -48,10 +49,7 @@ export function ReportCard({ report }: { report: QueuedReport }): ReactElement {
     <Card testID="report-card">
       <Row gap="md">
         <Medallion name={name} />
-        <Column gap="xs" grow>
-          <Words kind="strong">{name}</Words>
-          <Words kind="small">{author ? t('sent', { role: common(author.role), time: sentAt }) : sentAt}</Words>
-        </Column>
+        <RowWords title={name} detail={author ? t('sent', { role: common(author.role), time: sentAt }) : sentAt} />
         {author && (
           <IconButton
             testID="report-author"

@@ -1,7 +1,7 @@
 import type { Role } from '@academy/contract/people';
 import type { Glyph } from '@/components/Icon';
 
-export interface Destination {
+interface Destination {
   name:
     'feed' | 'schedule' | 'bookings' | 'player' | 'messages' | 'moderation' | 'people' | 'notifications' | 'settings';
   path: string;

@@ -16,8 +16,9 @@ import { NotLoaded } from '@/components/states';
 import { palette, space } from '@/components/theme';
 import { Words } from '@/components/Words';
 import { InvitationFields, useInvitation } from './invitationForm';
-import { SearchBox, useSettledSearch } from './SearchBox';
+import { SearchBox } from './SearchBox';
 import { usePeopleText } from './text';
+import { useSettledSearch } from './useSettledSearch';
 
 const SUGGESTIONS = 4;
 

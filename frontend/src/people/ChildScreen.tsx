@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
 import { Button } from '@/components/Button';
+import { choicesOf } from '@/components/choicesOf';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { EditorPage } from '@/components/forms/EditorPage';
 import { FreshRecord } from '@/components/forms/FreshRecord';
@@ -53,12 +54,7 @@ function ChildForm({ child }: { child?: Child }): ReactElement {
         autoComplete="off"
       />
       <TextField control={control} name="birthYear" label={t('birthYear')} inputMode="numeric" />
-      <ChoiceField
-        control={control}
-        name="squadId"
-        label={t('squad')}
-        choices={squads.map(({ id, name }) => ({ value: id, label: name }))}
-      />
+      <ChoiceField control={control} name="squadId" label={t('squad')} choices={choicesOf(squads)} />
       <AdultsField
         control={control}
         name="guardianIds"

@@ -14,8 +14,9 @@ import { useMembershipText } from '@/membership/text';
 import { useCommonText } from '@/text/common';
 import { NeedsAttention } from './NeedsAttention';
 import { AccountRow, ChildRow, SquadRow } from './rows';
-import { SearchBox, useSettledSearch } from './SearchBox';
+import { SearchBox } from './SearchBox';
 import { usePeopleText } from './text';
+import { useSettledSearch } from './useSettledSearch';
 
 const SECTIONS = {
   adults: { url: '/users', searchLabel: 'searchAdults', addLabel: 'invite', editor: '/people/invite' },

@@ -3,6 +3,7 @@ import type { Role } from '@academy/contract/people';
 import type { ReactElement } from 'react';
 import { refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
+import { EmailField } from '@/auth/fields';
 import { TextField } from '@/components/forms/TextField';
 import { useEditor, type Editor } from '@/components/forms/useEditor';
 import { toast } from '@/components/toast';
@@ -28,16 +29,7 @@ export function InvitationFields({ editor: { control, submit } }: { editor: Edit
   return (
     <>
       <MailWarning />
-      <TextField
-        control={control}
-        name="email"
-        label={t('email')}
-        hint={t('emailHint')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-      />
+      <EmailField control={control} name="email" label={t('email')} hint={t('emailHint')} autoComplete="off" />
       <TextField
         control={control}
         name="displayName"

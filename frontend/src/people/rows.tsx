@@ -10,6 +10,7 @@ import { Words } from '@/components/Words';
 import { useMembershipText } from '@/membership/text';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
+import { dotted } from '@/text/dotted';
 import { usePeopleText } from './text';
 
 const STATUS_TONES = { invited: 'caution', active: 'good', suspended: 'bad' } as const;
@@ -25,13 +26,11 @@ export function StatusPill({ account: { status, invitedAt } }: { account: Accoun
 export function AccountRow({ account }: { account: Account }): ReactElement {
   const common = useCommonText();
   const membership = useMembershipText();
-  const standing = [
+  const standing = dotted(
     common(account.role),
     account.children.map(childName).join(', '),
     !!account.invitedAt && !account.lastSignInAt && membership('never_signed_in'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   return (
     <Card testID="account-row" onPress={() => router.push(`/people/adult?id=${account.id}`)}>
       <Row gap="md">
@@ -56,7 +55,7 @@ export function ChildRow({ child }: { child: Child }): ReactElement {
     <RowCard
       testID="child-row"
       title={distinctChildName(child)}
-      detail={[squad?.name, namesOf(child.guardians)].filter(Boolean).join(' · ')}
+      detail={dotted(squad?.name, namesOf(child.guardians))}
       leading={<Medallion name={childName(child)} tone="good" />}
       trailing={child.guardians.length === 0 && <Pill label={t('noGuardian')} tone="caution" />}
       onPress={() => router.push(`/people/child?id=${child.id}`)}
@@ -75,7 +74,7 @@ export function SquadRow({ squad }: { squad: Squad }): ReactElement {
     <RowCard
       testID="squad-row"
       title={squad.name}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={dotted(...details)}
       leading={<Medallion icon="flag" />}
       trailing={squad.coaches.length === 0 && <Pill label={t('noCoach')} tone="caution" />}
       onPress={() => router.push(`/people/squad?id=${squad.id}`)}

@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { queryClient } from '@/api/cache';
 import { api } from '@/api/client';
 import { Button } from '@/components/Button';
-import { Dialog } from '@/components/dialogs';
+import { Dialog } from '@/components/Dialog';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { TextField } from '@/components/forms/TextField';
 import { ToggleField } from '@/components/forms/Toggle';
 import { useEditor } from '@/components/forms/useEditor';
-import { Notice } from '@/components/Notice';
+import { FailureNotice } from '@/components/Notice';
 import { toast } from '@/components/toast';
 import { useAction } from '@/components/useAction';
 import { Words } from '@/components/Words';
@@ -66,7 +66,7 @@ export function PhraseDialog({ start, onClose }: { start: PhraseStart; onClose: 
         choices={CORNERS.map((value) => ({ value, label: t(value) }))}
       />
       <ToggleField control={control} name="forGoalkeepers" label={t('forGoalkeepers')} />
-      {editor.refusal && <Notice tone="bad" icon="alert-circle" message={editor.refusal} />}
+      <FailureNotice message={editor.refusal} />
       <Button testID="save-phrase" label={common('save')} busy={editor.busy} onPress={editor.submit} />
       {!!id && <Button testID="remove-phrase" look="danger" label={t('remove')} onPress={() => setAsking('remove')} />}
       <Button testID="cancel-phrase" look="secondary" label={common('cancel')} onPress={leave} />

@@ -8,7 +8,7 @@ import type { Loadable } from '@/components/states';
 const FRESH_MS = 60_000;
 const GROUPS = ['own', ...CORNERS, 'goalkeeping'] as const;
 
-export interface PhraseGroup {
+interface PhraseGroup {
   name: (typeof GROUPS)[number];
   phrases: Phrase[];
 }

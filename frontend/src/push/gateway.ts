@@ -4,11 +4,12 @@ import { Platform } from 'react-native';
 import { api } from '@/api/client';
 import { socket } from '@/api/socket';
 import { createListeners } from '@/device/listeners';
+import { randomKey } from '@/device/randomKey';
 import { storage } from '@/device/storage';
 import { onSignOut, useSession } from '@/session/store';
 import { openInbox, type Inbox, type InboxMark } from './inbox';
 
-export interface PushGateway {
+interface PushGateway {
   registerToken(): Promise<void>;
   /** The handler hears each push once. Answers with the way to stop. */
   onReceive(handler: (push: Push) => void): () => void;
@@ -47,7 +48,7 @@ onSignOut(() => {
 
 /** With no vendor to issue one, the token only names this device. It grants nothing. */
 function newToken(): string {
-  return [Platform.OS, Date.now().toString(36), Math.random().toString(36).slice(2)].join('-');
+  return `${Platform.OS}-${randomKey()}`;
 }
 
 export const pushGateway: PushGateway = {

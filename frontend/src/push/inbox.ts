@@ -8,7 +8,7 @@ export interface InboxMark {
   seenIds: number[];
 }
 
-export interface InboxParts {
+interface InboxParts {
   mark: InboxMark | null;
   saveMark(mark: InboxMark): void;
   /** Oldest first after an id, and the newest without one. */

@@ -5,8 +5,9 @@ import { StyleSheet } from 'react-native';
 import { Medallion } from '@/components/Badges';
 import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { RowWords } from '@/components/headings';
 import { Notice } from '@/components/Notice';
-import { Share } from '@/components/ShareBar';
+import { ShareBar } from '@/components/ShareBar';
 import { Column, Row } from '@/components/Stack';
 import { NotLoaded, shownData } from '@/components/states';
 import { palette, space } from '@/components/theme';
@@ -25,10 +26,7 @@ function Person({ name, detail, children }: { name: string; detail: string; chil
   return (
     <Row gap="md">
       <Medallion name={name} />
-      <Column gap="xs" grow>
-        <Words kind="strong">{name}</Words>
-        <Words kind="small">{detail}</Words>
-      </Column>
+      <RowWords title={name} detail={detail} />
       {children}
     </Row>
   );
@@ -86,7 +84,7 @@ export function EventReach({ eventId }: { eventId: string }): ReactElement | nul
       {heading}
       <Card testID="event-reach">
         <Words kind="strong">{t('haveDetails', { informed, count: familyCount })}</Words>
-        <Share part={informed} whole={familyCount} />
+        <ShareBar part={informed} whole={familyCount} />
         <Words kind="small">{t('haveDetailsHint')}</Words>
         {behind.length > 0 && <Words kind="overline">{t('notYet')}</Words>}
         {shown.map((family) => (

@@ -1,20 +1,23 @@
 import type { ClubReach, FamilyReach, MailHealth } from '@academy/contract/reach';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { asOnePage } from '@/api/usePaged';
 import { Medallion } from '@/components/Badges';
 import { Tap } from '@/components/Button';
 import { Card, RowCard } from '@/components/Card';
+import { RowWords } from '@/components/headings';
 import { Icon } from '@/components/Icon';
 import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
-import { Share } from '@/components/ShareBar';
-import { Column, Row } from '@/components/Stack';
+import { ShareBar } from '@/components/ShareBar';
+import { Row } from '@/components/Stack';
 import { shownData } from '@/components/states';
 import { palette } from '@/components/theme';
 import { Words } from '@/components/Words';
 import { useClubTime } from '@/session/useClubTime';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
+import { dotted } from '@/text/dotted';
 import { useReach } from './queries';
 import { useReachText } from './text';
 
@@ -56,7 +59,7 @@ function Summary({ reach: { mail, familyCount, unreached } }: { reach: ClubReach
       {familyCount > 0 && (
         <Card testID="club-reach">
           <Words kind="strong">{t('reached', { informed, count: familyCount })}</Words>
-          <Share part={informed} whole={familyCount} />
+          <ShareBar part={informed} whole={familyCount} />
         </Card>
       )}
       {unreached.length > 0 && <Words kind="heading">{t('unreached')}</Words>}
@@ -75,9 +78,7 @@ function UnreachedFamily({ family: { children, guardians } }: { family: FamilyRe
   if (fixes.length === 0) {
     fixes.push({ title: t('noGuardian'), detail: t('linkGuardian'), path: `/people/child?id=${children[0]?.id}` });
   }
-  const names = children.map(({ name, squadId }) =>
-    [name, squads.find(({ id }) => id === squadId)?.name].filter(Boolean).join(' · '),
-  );
+  const names = children.map(({ name, squadId }) => dotted(name, squads.find(({ id }) => id === squadId)?.name));
   return (
     <Card testID="unreached-family">
       <Words kind="label" color={palette.quiet}>
@@ -86,10 +87,7 @@ function UnreachedFamily({ family: { children, guardians } }: { family: FamilyRe
       {fixes.map(({ title, detail, path }) => (
         <Tap key={path} testID="fix-reach" onPress={() => router.push(path)}>
           <Row>
-            <Column gap="xs" grow>
-              <Words kind="strong">{title}</Words>
-              <Words kind="small">{detail}</Words>
-            </Column>
+            <RowWords title={title} detail={detail} />
             <Icon name="chevron-right" />
           </Row>
         </Tap>
@@ -104,12 +102,11 @@ export function ReachScreen(): ReactElement {
   const query = useReach<ClubReach>('people', '/reach');
   const reach = shownData(query);
   const rows = reach?.unreached.map((family) => ({ id: family.children[0]?.id ?? '', family }));
-  const { error, dataUpdatedAt, refetch } = query;
   return (
     <Page title={t('title')} overline={common('people')} scroll={false}>
       <PagedList
         testID="unreached-list"
-        query={{ data: rows, error, dataUpdatedAt, refetch, hasMore: false, loadMore: () => undefined }}
+        query={asOnePage(query, rows)}
         header={reach && <Summary reach={reach} />}
         renderItem={({ family }) => <UnreachedFamily family={family} />}
         empty={

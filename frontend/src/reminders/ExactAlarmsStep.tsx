@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Medallion } from '@/components/Badges';
 import { Button } from '@/components/Button';
-import { Column, Row } from '@/components/Stack';
+import { IconHeading } from '@/components/headings';
+import { Column } from '@/components/Stack';
 import { Words } from '@/components/Words';
 import { reportCrash } from '@/device/crashReports';
 import { allowExactAlarms } from './exactAlarms';
@@ -12,10 +12,7 @@ export function ExactAlarmsStep({ onDone }: { onDone: () => void }): ReactElemen
   const t = useReminderText();
   return (
     <>
-      <Row gap="md">
-        <Medallion icon="clock" tone="action" />
-        <Words kind="heading">{t('onTimeTitle')}</Words>
-      </Row>
+      <IconHeading icon="clock" tone="action" title={t('onTimeTitle')} />
       <Words>{t('onTimeBody')}</Words>
       <Words kind="small">{t('onTimeHint')}</Words>
       <Column gap="xs">

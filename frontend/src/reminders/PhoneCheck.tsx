@@ -4,11 +4,11 @@ import { Platform } from 'react-native';
 import { Medallion } from '@/components/Badges';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { RowWords } from '@/components/headings';
 import type { Glyph } from '@/components/Icon';
-import { Column, Row } from '@/components/Stack';
+import { Row } from '@/components/Stack';
 import type { Tone } from '@/components/theme';
 import { toast } from '@/components/toast';
-import { Words } from '@/components/Words';
 import { reportCrash } from '@/device/crashReports';
 import { ringSettings } from '@/device/ringSettings';
 import { useClubTime } from '@/session/useClubTime';
@@ -47,10 +47,7 @@ function Headline({ outlook }: { outlook: Outlook }): ReactElement {
   return (
     <Row gap="md" testID="ring-verdict" aria-live="polite">
       <Medallion {...LOOKS[outlook]} />
-      <Column gap="xs" grow>
-        <Words kind="strong">{t(outlook)}</Words>
-        <Words kind="small">{t(byEmail ? `${outlook}EmailHint` : `${outlook}Hint`)}</Words>
-      </Column>
+      <RowWords title={t(outlook)} detail={t(byEmail ? `${outlook}EmailHint` : `${outlook}Hint`)} />
     </Row>
   );
 }

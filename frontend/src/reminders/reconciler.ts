@@ -17,7 +17,7 @@ export interface ReconcilerParts {
   onError(error: unknown): void;
 }
 
-export interface Reconciler {
+interface Reconciler {
   /** Makes the device hold and show what the sources call for, changing only what differs. */
   sync(sources: ReminderSources, zone: ClubZone): Promise<void>;
   /** Makes the next sync set every alarm again. */

@@ -39,4 +39,9 @@ export const { useText: useReminderText, text: reminderText } = defineText('remi
   onTimeHint: 'You can do this later in Settings, under Reminders.',
   onTimeOpen: 'Open Alarms & reminders',
   onTimeSkip: 'Not now',
+  leadMinutes: '{{count}} min',
+  leadHours_one: '{{count}} hour',
+  leadHours_other: '{{count}} hours',
+  leadDays_one: '{{count}} day',
+  leadDays_other: '{{count}} days',
 });

@@ -4,7 +4,7 @@ import { Pill } from '@/components/Badges';
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
 import { Chips } from '@/components/Chips';
-import { Dialog } from '@/components/dialogs';
+import { Dialog } from '@/components/Dialog';
 import { Column } from '@/components/Stack';
 import { Words } from '@/components/Words';
 import { useCommonText } from '@/text/common';

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { Chips } from '@/components/Chips';
-import { Notice } from '@/components/Notice';
+import { FailureNotice } from '@/components/Notice';
 import { Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
 import { useCommonText } from '@/text/common';
@@ -45,7 +45,7 @@ export function FileReview({ roster }: { roster: RosterImport }): ReactElement {
             onChoose={(sheet) => answer({ sheet, columns: undefined })}
           />
         )}
-        {!!failure && <Notice testID="roster-failure" tone="bad" icon="alert-circle" message={failure} />}
+        <FailureNotice testID="roster-failure" message={failure} />
         <ButtonRow>
           <Button
             testID="roster-choose"

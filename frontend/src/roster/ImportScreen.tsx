@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { api } from '@/api/client';
-import { Medallion } from '@/components/Badges';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
-import { useLeaveGuard } from '@/components/forms/EditorPage';
+import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
+import { IconHeading } from '@/components/headings';
 import { Page } from '@/components/Page';
-import { Row } from '@/components/Stack';
 import { useAction } from '@/components/useAction';
 import { Words } from '@/components/Words';
 import { saveFile } from '@/device/saveFile';
@@ -29,10 +28,7 @@ function FileChoice({ onChoose }: { onChoose: () => void }): ReactElement {
   const template = useAction([], saveTemplate);
   return (
     <Card>
-      <Row gap="md">
-        <Medallion icon="upload" tone="action" />
-        <Words kind="heading">{t('chooseTitle')}</Words>
-      </Row>
+      <IconHeading icon="upload" tone="action" title={t('chooseTitle')} />
       <Words>{t('chooseHint')}</Words>
       <Words kind="small">{`${t('keptHint')} ${t('againHint')}`}</Words>
       <ButtonRow>

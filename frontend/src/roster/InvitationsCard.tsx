@@ -1,10 +1,10 @@
 import type { WaitingInvitations } from '@academy/contract/roster';
 import type { ReactElement } from 'react';
 import { api } from '@/api/client';
+import { askFirst } from '@/components/askFirst';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
-import { askFirst } from '@/components/dialogs';
 import { Notice } from '@/components/Notice';
 import { Loaded } from '@/components/states';
 import { useAction } from '@/components/useAction';

@@ -1,5 +1,4 @@
 import { MAX_ROSTER_BYTES, type RosterChoices, type RosterOutcome, type RosterPreview } from '@academy/contract/roster';
-import { MINUTE_MS } from '@academy/contract/time';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { api } from '@/api/client';
@@ -31,11 +30,7 @@ export interface RosterImport {
 }
 
 function upload<Answer>(url: string, { document, choices }: Attempt): Promise<Answer> {
-  const data = new FormData();
-  data.append('choices', JSON.stringify(choices));
-  data.append('file', document.file);
-  const headers = { 'content-type': 'multipart/form-data' };
-  return api.request({ method: 'POST', url, data, headers, timeout: 2 * MINUTE_MS });
+  return api.upload(url, { choices: JSON.stringify(choices), file: document.file });
 }
 
 /** The server keeps nothing between steps, so each one sends the file again. */

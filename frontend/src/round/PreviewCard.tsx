@@ -4,7 +4,7 @@ import { Medallion } from '@/components/Badges';
 import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Toggle } from '@/components/forms/Toggle';
-import { Notice } from '@/components/Notice';
+import { FailureNotice, Notice } from '@/components/Notice';
 import { Column, Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
 import { faultsOf } from '@/feedback/noteContent';
@@ -50,7 +50,7 @@ export function PreviewCard({
       {state === 'ready' ? (
         <Toggle testID={`include-${player.id}`} label={t('include')} value={isIncluded} onChange={onInclude} />
       ) : (
-        <Notice testID="not-ready" tone="bad" icon="alert-circle" message={t('unfinished', { reason: fault })} />
+        <FailureNotice testID="not-ready" message={t('unfinished', { reason: fault })} />
       )}
     </Card>
   );

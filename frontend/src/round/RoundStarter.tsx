@@ -5,9 +5,9 @@ import { Medallion, Pill } from '@/components/Badges';
 import { Button } from '@/components/Button';
 import { Card, RowCard } from '@/components/Card';
 import { KIND_ICONS } from '@/components/eventLooks';
+import { RowWords } from '@/components/headings';
 import { Column, Row } from '@/components/Stack';
 import { useNow } from '@/components/useNow';
-import { Words } from '@/components/Words';
 import { unfinishedKeys } from '@/feedback/drafts';
 import { useKeptDrafts } from '@/feedback/keptDrafts';
 import { splitEvents } from '@/feedback/squadSheets';
@@ -45,10 +45,7 @@ function MainRound(round: RoundProps): ReactElement {
     <Card>
       <Row gap="md">
         {leading}
-        <Column gap="xs" grow>
-          <Words kind="strong">{title}</Words>
-          <Words kind="small">{detail}</Words>
-        </Column>
+        <RowWords title={title} detail={detail} />
       </Row>
       {isBegun && <Progress steps={steps} />}
       <Button

@@ -14,7 +14,7 @@ export interface Step {
 }
 
 /** A round is for an event, or else for the club's day, when it needs a title. */
-export type Occasion = { event: RecentEvent } | { event?: undefined; day: string; title: string };
+type Occasion = { event: RecentEvent } | { event?: undefined; day: string; title: string };
 
 const STANDINGS: (Standing | undefined)[] = ['going', 'unanswered', 'not_going'];
 

@@ -1,11 +1,10 @@
 import { EVENT_KINDS, newEvent, timeOrderProblem, type ClubEvent } from '@academy/contract/events';
 import { managedSquads } from '@academy/contract/people';
-import { MAX_LEAD_MIN } from '@academy/contract/preferences';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
+import { choicesOf } from '@/components/choicesOf';
 import { changedFields } from '@/components/forms/changedFields';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { EditorPage } from '@/components/forms/EditorPage';
@@ -13,14 +12,12 @@ import { TextField } from '@/components/forms/TextField';
 import { TimeField } from '@/components/forms/TimeField';
 import { useEditor } from '@/components/forms/useEditor';
 import { useFollowStart } from '@/components/forms/useFollowStart';
+import { goBackOr } from '@/components/goBack';
 import { Notice } from '@/components/Notice';
+import { leadChoices } from '@/reminders/leadChoices';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
 import { useScheduleText } from './text';
-
-const HOUR_MIN = 60;
-const DAY_MIN = 24 * HOUR_MIN;
-const USUAL_LEADS = [0, 30, HOUR_MIN, 2 * HOUR_MIN, 4 * HOUR_MIN, DAY_MIN, 2 * DAY_MIN, MAX_LEAD_MIN];
 
 const orderedEvent = newEvent.test((event, { createError }) => {
   const problem = event.startAt && event.endAt ? timeOrderProblem(event) : null;
@@ -32,7 +29,7 @@ export function EventForm({ event }: { event?: ClubEvent }): ReactElement {
   const common = useCommonText();
   const me = useMe();
   const [original] = useState(event);
-  const squads = managedSquads(me).map(({ id, name }) => ({ value: id, label: name }));
+  const squads = choicesOf(managedSquads(me));
   const editor = useEditor({
     schema: orderedEvent,
     initial: original
@@ -54,23 +51,14 @@ export function EventForm({ event }: { event?: ClubEvent }): ReactElement {
   const kind = useWatch({ control, name: 'kind' });
   useFollowStart(editor.form);
 
-  function leadLabel(minutes: number): string {
-    if (minutes === 0) return t('atTheStart');
-    if (minutes % DAY_MIN === 0) return t('leadDays', { count: minutes / DAY_MIN });
-    return minutes % HOUR_MIN === 0
-      ? t('leadHours', { count: minutes / HOUR_MIN })
-      : t('leadMinutes', { count: minutes });
-  }
-  const leads = [...new Set([...USUAL_LEADS, original?.reminderLeadMin ?? 0])]
-    .sort((a, b) => a - b)
-    .map((value) => ({ value, label: leadLabel(value) }));
+  const leads = leadChoices(original?.reminderLeadMin ?? 0, t('atTheStart'));
 
   return (
     <EditorPage
       editor={editor}
       overline={t('schedule')}
       title={t(original ? 'editEvent' : 'newEvent')}
-      onSaved={() => (router.canGoBack() ? router.back() : router.replace('/schedule'))}
+      onSaved={() => goBackOr('/schedule')}
     >
       {original && <Notice icon="bell" message={t('editNotice')} />}
       <ChoiceField

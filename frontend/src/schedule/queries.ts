@@ -11,7 +11,7 @@ import {
 import { queryClient, refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
 import { failureWords, isUnreachable } from '@/api/failures';
-import type { PagedQuery } from '@/api/usePaged';
+import { asPaged, type PagedQuery } from '@/api/usePaged';
 import type { Loadable } from '@/components/states';
 import { toast } from '@/components/toast';
 import { tick } from '@/device/haptics';
@@ -35,16 +35,11 @@ function eventKey(eventId: string): string[] {
 }
 
 export function useAgenda(): PagedQuery<ClubEvent> {
-  const { data, error, dataUpdatedAt, refetch, hasNextPage, isFetching, fetchNextPage } =
-    useInfiniteQuery(agendaOptions);
-  return {
-    data: data?.pages.flatMap((page) => page.items),
-    error,
-    dataUpdatedAt,
-    refetch,
-    hasMore: hasNextPage,
-    loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
-  };
+  const query = useInfiniteQuery(agendaOptions);
+  return asPaged(
+    query,
+    query.data?.pages.flatMap((page) => page.items),
+  );
 }
 
 /** The server says when answers have closed, so an open screen asks again at the deadline. */
@@ -68,7 +63,7 @@ export function useClubEvent(eventId: string): Loadable<ClubEvent> {
     : { data, dataUpdatedAt, error, refetch };
 }
 
-export function withAnswer(event: ClubEvent, { eventId, childId, answer }: RsvpChoice): ClubEvent {
+function withAnswer(event: ClubEvent, { eventId, childId, answer }: RsvpChoice): ClubEvent {
   if (event.id !== eventId) return event;
   return { ...event, rsvps: event.rsvps.map((rsvp) => (rsvp.childId === childId ? { ...rsvp, answer } : rsvp)) };
 }

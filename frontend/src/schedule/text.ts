@@ -61,9 +61,4 @@ export const { useText: useScheduleText } = defineText('schedule', {
   lead: 'Remind families',
   leadHint: 'How long before the start.',
   leadDefault: 'Each family’s default',
-  leadMinutes: '{{count}} min',
-  leadHours_one: '{{count}} hour',
-  leadHours_other: '{{count}} hours',
-  leadDays_one: '{{count}} day',
-  leadDays_other: '{{count}} days',
 });

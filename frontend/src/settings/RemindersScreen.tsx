@@ -1,6 +1,6 @@
 import { planReminders } from '@academy/contract/reminderPlan';
 import { useMemo, type ReactElement } from 'react';
-import type { PagedQuery } from '@/api/usePaged';
+import { asOnePage } from '@/api/usePaged';
 import { Page } from '@/components/Page';
 import { PagedList } from '@/components/PagedList';
 import { useNow } from '@/components/useNow';
@@ -32,14 +32,7 @@ export function RemindersScreen(): ReactElement {
   const { allowed, error, fetchedAt } = useReminderSync();
   const coming = useComingReminders();
   const hasGaps = allowed && !!coming?.some((reminder) => reminder.standing === 'missing');
-  const query: PagedQuery<ComingReminder> = {
-    data: coming,
-    error,
-    dataUpdatedAt: fetchedAt,
-    hasMore: false,
-    loadMore: () => undefined,
-    refetch: syncReminders,
-  };
+  const query = asOnePage({ error, dataUpdatedAt: fetchedAt, refetch: syncReminders }, coming);
   return (
     <Page title={t('title')} overline={t('overline')} scroll={false}>
       <PagedList

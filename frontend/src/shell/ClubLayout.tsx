@@ -9,7 +9,7 @@ import { api } from '@/api/client';
 import { offlineCacheOf } from '@/api/offlineCache';
 import { keepSocketOpen } from '@/api/socket';
 import { OwedTwoStepScreen } from '@/auth/OwedTwoStepScreen';
-import { QuestionHost } from '@/components/dialogs';
+import { QuestionHost } from '@/components/askFirst';
 import { useIsWide } from '@/components/useIsWide';
 import { CoachSync } from '@/feedback/CoachSync';
 import { useFirstRun } from '@/session/firstRun';

@@ -5,7 +5,7 @@ import { refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
 import { failureWords, refusalOf } from '@/api/failures';
 import { Button } from '@/components/Button';
-import { Dialog } from '@/components/dialogs';
+import { Dialog } from '@/components/Dialog';
 import { toast } from '@/components/toast';
 import { Words } from '@/components/Words';
 import { notices } from '@/device/notices';

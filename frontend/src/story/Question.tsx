@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
+import { askFirst } from '@/components/askFirst';
 import { Pill } from '@/components/Badges';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { askFirst } from '@/components/dialogs';
-import { useLeaveGuard } from '@/components/forms/EditorPage';
 import { TextField } from '@/components/forms/TextField';
 import { useEditor } from '@/components/forms/useEditor';
-import { Notice } from '@/components/Notice';
+import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
+import { FailureNotice } from '@/components/Notice';
 import { Row } from '@/components/Stack';
 import { palette, space } from '@/components/theme';
 import { toast } from '@/components/toast';
@@ -42,7 +42,7 @@ function AnswerForm({ note }: { note: StoryNote }): ReactElement {
         hint={t('answerHint')}
         multiline
       />
-      {!!editor.refusal && <Notice testID="answer-refusal" tone="bad" icon="alert-circle" message={editor.refusal} />}
+      <FailureNotice testID="answer-refusal" message={editor.refusal} />
       <Button testID="send-answer" icon="send" label={t('sendAnswer')} busy={editor.busy} onPress={editor.submit} />
     </Card>
   );

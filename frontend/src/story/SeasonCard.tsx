@@ -5,9 +5,8 @@ import { api } from '@/api/client';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chips } from '@/components/Chips';
-import { Column } from '@/components/Stack';
+import { HintedHeading } from '@/components/headings';
 import { useAction } from '@/components/useAction';
-import { Words } from '@/components/Words';
 import { saveFile } from '@/device/saveFile';
 import { FourCorners } from './FourCorners';
 import { useStoryText } from './text';
@@ -25,10 +24,10 @@ export function SeasonCard({ player, seasons }: { player: Player; seasons: Seaso
   const choices = seasons.map(({ season }) => ({ value: season, label: seasonName(season) }));
   return (
     <Card testID="season">
-      <Column gap="xs">
-        <Words kind="heading">{t('seasonTitle', { season: seasonName(picture.season) })}</Words>
-        <Words kind="small">{t('seasonCaption', { count: picture.notes })}</Words>
-      </Column>
+      <HintedHeading
+        title={t('seasonTitle', { season: seasonName(picture.season) })}
+        hint={t('seasonCaption', { count: picture.notes })}
+      />
       {seasons.length > 1 && (
         <Chips testID="season" label={t('season')} choices={choices} value={picture.season} onChoose={setChosen} />
       )}

@@ -10,7 +10,7 @@ void i18n
 type PluralBase<Key> = Key extends `${infer Base}_other` ? Base : never;
 type KeyOf<Strings> = (keyof Strings & string) | PluralBase<keyof Strings>;
 
-export type Translate<Strings> = (key: KeyOf<Strings>, values?: Record<string, string | number>) => string;
+type Translate<Strings> = (key: KeyOf<Strings>, values?: Record<string, string | number>) => string;
 
 /** Registers a feature's words, which load with its code. `useText` is for components and `text` for the rest. */
 export function defineText<Strings extends Record<string, string>>(

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useCommonText } from '@/text/common';
 import { Button } from '../Button';
-import { Dialog } from '../dialogs';
-import { Notice } from '../Notice';
+import { Dialog } from '../Dialog';
+import { FailureNotice } from '../Notice';
 import type { Editor } from './useEditor';
 
 interface FormDialogProps<Values extends FieldValues> {
@@ -29,7 +29,7 @@ export function FormDialog<Values extends FieldValues>({
   return (
     <Dialog title={title} onClose={onClose}>
       {children}
-      {!!editor.refusal && <Notice tone="bad" icon="alert-circle" message={editor.refusal} />}
+      <FailureNotice message={editor.refusal} />
       <Button testID={`${testID}-save`} label={saveLabel ?? t('save')} busy={editor.busy} onPress={editor.submit} />
       <Button testID={`${testID}-cancel`} look="secondary" label={t('cancel')} onPress={onClose} />
     </Dialog>

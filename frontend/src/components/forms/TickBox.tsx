@@ -1,21 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Tap } from '../Button';
+import { RowWords } from '../headings';
 import { Icon } from '../Icon';
-import { Column } from '../Stack';
 import { palette, space } from '../theme';
-import { Words } from '../Words';
-
-interface TickBoxProps {
-  label: string;
-  hint?: string;
-  value: boolean;
-  onChange: (value: boolean) => void;
-  testID: string;
-}
+import type { ToggleProps } from './Toggle';
 
 /** Picks something for a button to act on later, where a Toggle acts at once. */
-export function TickBox({ label, hint, value, onChange, testID }: TickBoxProps): ReactElement {
+export function TickBox({ label, hint, value, onChange, testID }: ToggleProps): ReactElement {
   return (
     <Tap
       role="checkbox"
@@ -26,10 +18,7 @@ export function TickBox({ label, hint, value, onChange, testID }: TickBoxProps):
       style={styles.row}
     >
       <Icon name={value ? 'check-square' : 'square'} size={24} color={value ? palette.action : palette.quiet} />
-      <Column gap="xs" grow>
-        <Words kind="strong">{label}</Words>
-        {!!hint && <Words kind="small">{hint}</Words>}
-      </Column>
+      <RowWords title={label} detail={hint} />
     </Tap>
   );
 }

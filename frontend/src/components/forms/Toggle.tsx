@@ -7,7 +7,7 @@ import { corner, palette, space } from '../theme';
 import { Words } from '../Words';
 import { fieldTestId, type FieldProps } from './Labelled';
 
-interface ToggleProps {
+export interface ToggleProps {
   label: string;
   hint?: string;
   value: boolean;

@@ -1,12 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
 import { useFocusReturn } from '@/device/focus';
 import { FormScroller } from '@/device/FormScroller';
 import { AboveKeyboard } from '@/device/keyboard';
-import { useCommonText } from '@/text/common';
-import { Button } from './Button';
 import { Card } from './Card';
 import { palette, space } from './theme';
 import { ToastHost } from './toast';
@@ -38,50 +35,6 @@ export function Dialog({
       </AboveKeyboard>
       <ToastHost inDialog />
     </Modal>
-  );
-}
-
-interface Question {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  /** True by default. */
-  destructive?: boolean;
-}
-
-const useQuestion = create<{ open: (Question & { answer: (agreed: boolean) => void }) | null }>(() => ({ open: null }));
-
-export function askFirst(question: Question): Promise<boolean> {
-  return new Promise((resolve) => {
-    function answer(agreed: boolean): void {
-      useQuestion.setState({ open: null });
-      resolve(agreed);
-    }
-    useQuestion.setState({ open: { ...question, answer } });
-  });
-}
-
-export function QuestionHost(): ReactElement | null {
-  const t = useCommonText();
-  const { open } = useQuestion();
-  if (!open) return null;
-  return (
-    <Dialog title={open.title} onClose={() => open.answer(false)}>
-      <Words>{open.message}</Words>
-      <Button
-        testID="confirm-yes"
-        look={open.destructive === false ? 'primary' : 'danger'}
-        label={open.confirmLabel}
-        onPress={() => open.answer(true)}
-      />
-      <Button
-        testID="confirm-no"
-        look="secondary"
-        label={open.cancelLabel ?? t('cancel')}
-        onPress={() => open.answer(false)}
-      />
-    </Dialog>
   );
 }
 

@@ -58,7 +58,7 @@ async function findPlayers(ctx: Context, viewer: Viewer, filter: PlayersQuery & 
     ...child,
     ...(tallies.get(child.id) ?? emptyTally()),
     stage: stage && insteadOf === ageStage(child, ctx.now()) ? stage : ageStage(child, ctx.now()),
-    guardianHint: hints.get(child.id)?.toSorted()[0] ?? null,
+    guardianHint: hints.get(child.id)?.[0] ?? null,
     canWrite: writesFeedbackFor(viewer, { squadId: child.squadId, archivedAt }),
   }));
 }

@@ -44,6 +44,44 @@ const LAYERS = {
       'cli',
     ],
   },
+  'frontend/src': {
+    alias: '@/',
+    order: [
+      // Foundations
+      'text',
+      'device',
+      'session',
+      'api',
+      'components',
+      'navigation',
+      // Features
+      'messages',
+      'phrases',
+      'privacy',
+      'reach',
+      'roster',
+      'audit',
+      'feedback',
+      'round',
+      'story',
+      'coverage',
+      'leaving',
+      'auth',
+      'lock',
+      'membership',
+      'people',
+      'push',
+      'reminders',
+      'firstSteps',
+      'schedule',
+      'bookings',
+      'feed',
+      'moderation',
+      'settings',
+      // Layouts and start-up
+      'shell',
+    ],
+  },
 };
 
 function oneWayRule(root, { order, alias }) {

@@ -74,6 +74,8 @@ export const addressOf = (route, ids) =>
 export const COVERED_FILES = new Set([...CASES.map(([route]) => route.replace(/:\w+/, '[id]')), ...ON_THE_WAY_IN]);
 
 export function routeFiles(appFolder) {
-  const files = readdirSync(appFolder, { recursive: true }).filter((file) => /(?<!_layout)\.tsx?$/.test(file));
+  const files = readdirSync(appFolder, { recursive: true }).filter((file) =>
+    /(?<!_layout|\+native-intent)\.tsx?$/.test(file),
+  );
   return new Set(files.map((file) => file.replaceAll('\\', '/').replace(/^\(club\)\/|\.tsx?$/g, '')));
 }

@@ -3,6 +3,7 @@ import { CanceledError, isAxiosError } from 'axios';
 import { credentials } from '@/device/credentials';
 import { owedSignOuts } from '@/device/owedSignOuts';
 import { endRefusedSession, endSession, onSignOut, updateMe, useSession } from '@/session/store';
+import { refusalOf } from './failures';
 import { tellSignOuts } from './tellSignOuts';
 import { postSignedOut } from './transport';
 
@@ -32,9 +33,9 @@ async function refresh(): Promise<string> {
     updateMe(user);
     return tokens.accessToken;
   } catch (error) {
-    // Only the server's refusal ends a sign-in: never a timeout or a dead network.
-    if (startedAt === signOuts && isAxiosError(error) && [401, 403].includes(error.response?.status ?? 0))
-      endRefusedSession();
+    // Only the server's refusal ends a sign-in: never a timeout, a dead network or a proxy's own page.
+    const status = isAxiosError(error) && refusalOf(error) ? error.response?.status : undefined;
+    if (startedAt === signOuts && (status === 401 || status === 403)) endRefusedSession();
     throw error;
   }
 }

@@ -8,6 +8,8 @@ import { Words } from './Words';
 export interface Choice<Value> {
   value: Value;
   label: string;
+  /** Follows the label, and is read out with it. */
+  mark?: ReactElement;
 }
 
 interface ChipsProps<Value> {
@@ -37,7 +39,7 @@ export function Chips<Value extends string | number | null>({
             key={choice.value}
             role={several ? 'checkbox' : 'radio'}
             aria-checked={chosen}
-            aria-label={choice.label}
+            aria-label={choice.mark ? undefined : choice.label}
             testID={`${testID}-${String(choice.value).replaceAll('_', '-')}`}
             onPress={() => onChoose(choice.value)}
             style={[styles.chip, chosen && styles.chosen]}
@@ -45,6 +47,7 @@ export function Chips<Value extends string | number | null>({
             <Words kind="label" color={chosen ? palette.onNavy : palette.navy}>
               {choice.label}
             </Words>
+            {choice.mark}
           </Tap>
         );
       })}
@@ -54,6 +57,10 @@ export function Chips<Value extends string | number | null>({
 
 const styles = StyleSheet.create({
   chip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: space.sm,
     justifyContent: 'center',
     alignItems: 'center',
     maxWidth: '100%',

@@ -5,6 +5,7 @@ import { Page } from '@/components/Page';
 import { Blank } from '@/components/states';
 import { PhrasesLink } from '@/phrases/PhrasesLink';
 import { useMe } from '@/session/useMe';
+import { NewNoteMark } from '@/story/NewNoteMark';
 import { PlayerNotes } from '@/story/PlayerNotes';
 import { ClubCoverage } from './ClubCoverage';
 import { SquadPlayers } from './SquadPlayers';
@@ -17,12 +18,17 @@ export function PlayerTabScreen(): ReactElement {
   const [pickedId, setPickedId] = useState<string>();
 
   const isParent = me.role === 'parent';
-  const isAdmin = me.role === 'admin';
+  const runsClub = me.role === 'admin';
   const choices = [
-    ...(isAdmin
+    ...(runsClub
       ? [{ value: 'club', label: t('allSquads'), view: 'club' }]
       : managedSquads(me).map((squad) => ({ value: squad.id, label: squad.name, view: 'squad' }))),
-    ...me.children.map((child) => ({ value: child.id, label: childName(child), view: 'child' })),
+    ...me.children.map((child) => ({
+      value: child.id,
+      label: childName(child),
+      view: 'child',
+      mark: <NewNoteMark childId={child.id} />,
+    })),
   ];
   const picked = choices.find((choice) => choice.value === pickedId) ?? choices[0];
   const picker = picked && (choices.length > 1 || picked.view === 'squad') && (
@@ -35,7 +41,7 @@ export function PlayerTabScreen(): ReactElement {
       scroll={false}
       overline={t('overline')}
       title={t(isParent ? 'player' : 'players')}
-      action={isAdmin && <PhrasesLink />}
+      action={runsClub && <PhrasesLink />}
     >
       {!picked && (
         <Blank

@@ -1,11 +1,14 @@
 import type { RsvpChoice } from '@academy/contract/events';
 import type { Instant } from '@academy/contract/fields';
+import type { Topic } from '@academy/contract/pushes';
 
 /** What a notification or banner says, and the screen that tapping it opens. */
 export interface Notice {
   title: string;
   body: string;
   path: string | null;
+  /** Only a push has one. */
+  topic?: Topic;
 }
 
 export interface ReminderNotice extends Notice {

@@ -12,7 +12,8 @@ export function setKept(keep: boolean): void {
 }
 
 // A browser may be shared, so nothing outlives the tab unless the user asked for that.
-const area = (): Storage => (isKept() ? localStorage : sessionStorage);
+// A tab that has signed in without asking stays as it is, whatever is ticked in another.
+const area = (): Storage => (isKept() && sessionStorage.getItem('me') === null ? localStorage : sessionStorage);
 
 export const storage = {
   getItem: (key: string): string | null => area().getItem(key),

@@ -1,5 +1,4 @@
 import { Directory, Paths } from 'expo-file-system';
-import { onWipe } from '@/session/store';
 import { reportCrash } from './crashReports';
 
 export const SHARED_FOLDER = 'Shared';
@@ -18,5 +17,3 @@ export function deleteTemporaryFiles(): void {
     }
   }
 }
-
-onWipe(deleteTemporaryFiles);

@@ -16,7 +16,7 @@ import { DiscardButton, DraftStatus, RivalChoice } from './DraftState';
 import { saveDrafts } from './draftSync';
 import { useEditorText } from './editorText';
 import { keepDraft, readKeptDrafts, useKeptDrafts } from './keptDrafts';
-import { BLANK_NOTE, faultsOf, isComplete, tidied, type Faults } from './noteContent';
+import { BLANK_NOTE, faultsOf, hasNoFaults, tidied, type Faults } from './noteContent';
 import { BodyField, EventField, TitleField, TypeField } from './NoteFields';
 import { LastWords, TargetsField } from './PlayerBackground';
 import { PointsField } from './PointsField';
@@ -78,7 +78,7 @@ export function NoteEditor({ sheet, player, draftKey, opened }: NoteEditorProps)
 
   function ifComplete(act: () => void): void {
     setShowsFaults(true);
-    if (isComplete(draft.values)) act();
+    if (hasNoFaults(draft.values)) act();
   }
 
   const unshared = saved ? 'draftNote' : 'newNote';

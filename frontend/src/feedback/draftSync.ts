@@ -1,13 +1,14 @@
 import { MAX_ROUND_NOTES, type DraftCopy, type DraftResult } from '@academy/contract/coaching';
 import type { Feedback } from '@academy/contract/feedback';
+import { notifyManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
 import { refusalOf } from '@/api/failures';
 import { useIsOffline } from '@/api/reachability';
 import { keepDraft, markKeptDraft, readKeptDrafts, useKeptDrafts, type KeptDraft } from './keptDrafts';
-import { isComplete, saysTheSame, tidied } from './noteContent';
-import { forgetDraft, refreshOtherLists, rememberNote } from './squadSheets';
+import { hasNoFaults, saysTheSame, tidied } from './noteContent';
+import { draftOnSheets, forgetDraft, refreshOtherLists, rememberNote } from './squadSheets';
 
 const PAUSE_MS = 1200;
 const RETRY_MS = 15_000;
@@ -26,8 +27,7 @@ function copyOf(draftKey: string, { childId, values, baseRevision, copyId, copyE
 }
 
 /** The device's copy is forgotten only if the server now has every word of it, those typed meanwhile included. */
-function settle(key: string, { outcome, note }: DraftResult): void {
-  rememberNote(note);
+function settleKept(key: string, { outcome, note }: DraftResult): void {
   const kept = readKeptDrafts()[key];
   if (!kept) return;
   if (saysTheSame(kept.values, note)) keepDraft(key, null);
@@ -38,8 +38,15 @@ function settle(key: string, { outcome, note }: DraftResult): void {
   }
 }
 
+async function settle(results: [key: string, result: DraftResult][]): Promise<void> {
+  for (const [, { note }] of results) rememberNote(note);
+  // Screens hear of the sheet a moment later. With the device's copy gone by then, they would show neither.
+  await new Promise<void>((resolve) => notifyManager.schedule(resolve));
+  for (const [key, result] of results) settleKept(key, result);
+}
+
 function isDue(draft: KeptDraft | undefined): draft is KeptDraft {
-  return !!draft && !draft.held && !draft.refusal && isComplete(draft.values);
+  return !!draft && !draft.held && !draft.refusal && hasNoFaults(draft.values);
 }
 
 /** Sends every draft that is ready. It stops at a failure of the network or the server, and throws it. */
@@ -50,7 +57,7 @@ export function saveDrafts(): Promise<void> {
       const draft = readKeptDrafts()[key];
       if (!isDue(draft)) continue;
       try {
-        settle(key, await api.put<DraftResult>('/feedback/drafts', copyOf(key, draft)));
+        await settle([[key, await api.put<DraftResult>('/feedback/drafts', copyOf(key, draft))]]);
       } catch (error) {
         const refusal = refusalOf(error);
         if (!refusal || !['invalid', 'forbidden', 'not_found'].includes(refusal.code)) throw error;
@@ -90,7 +97,7 @@ export function shareDrafts(seen: SeenDraft[]): Promise<DraftResult[]> {
     for (let start = 0; start < copies.length; start += MAX_ROUND_NOTES) {
       const notes = copies.slice(start, start + MAX_ROUND_NOTES);
       const { items } = await api.post<{ items: DraftResult[] }>('/feedback/rounds', { notes });
-      for (const result of items) settle(result.note.draftKey, result);
+      await settle(items.map((result) => [result.note.draftKey, result]));
       results.push(...items);
     }
     void refreshTopics('feedback');
@@ -98,8 +105,10 @@ export function shareDrafts(seen: SeenDraft[]): Promise<DraftResult[]> {
   });
 }
 
-export function discardDraft(key: string, saved: Feedback | undefined): Promise<void> {
+export function discardDraft(key: string, seen: Feedback | undefined): Promise<void> {
   return inTurn(async () => {
+    // Its first save may have landed while this waited its turn.
+    const saved = seen ?? draftOnSheets(key);
     if (saved?.visibility === 'draft') {
       await api.delete(`/feedback/${saved.id}`);
       forgetDraft(saved);

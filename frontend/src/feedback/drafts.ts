@@ -1,6 +1,7 @@
 import type { AgeStage } from '@academy/contract/ageStage';
 import type { CoachedPlayer } from '@academy/contract/coaching';
 import type { Feedback, FeedbackContent } from '@academy/contract/feedback';
+import { onWipe } from '@/session/store';
 import type { SeenDraft } from './draftSync';
 import { keepDraft, markKeptDraft, type KeptDraft, type KeptDrafts } from './keptDrafts';
 import { saysTheSame, tidied } from './noteContent';
@@ -15,6 +16,14 @@ export interface Draft extends SeenDraft {
   change(fields: Partial<FeedbackContent>): void;
 }
 
+let lastTyped: FeedbackContent | undefined;
+onWipe(() => (lastTyped = undefined));
+
+/** The server trims what it saves. Showing its copy would take away the space that was typed before a pause. */
+function asTyped(saved: Feedback): FeedbackContent {
+  return lastTyped && saysTheSame(lastTyped, saved) ? lastTyped : tidied(saved);
+}
+
 export function draftOf(
   player: CoachedPlayer,
   key: string,
@@ -23,7 +32,7 @@ export function draftOf(
   saved = player.drafts.find(({ draftKey }) => draftKey === key),
 ): Draft {
   const kept = keptDrafts[key];
-  const values = kept?.values ?? (saved ? tidied(saved) : blank);
+  const values = kept?.values ?? (saved ? asTyped(saved) : blank);
   const baseRevision = kept?.baseRevision ?? saved?.revision ?? 0;
   const isCorrection = saved?.visibility === 'shared';
   const isOvertaken = !!kept?.held && !!saved && saved.revision > baseRevision && !saysTheSame(values, saved);
@@ -38,6 +47,7 @@ export function draftOf(
     rival: isOvertaken ? saved : undefined,
     change(fields) {
       const changed = { ...values, ...fields };
+      lastTyped = changed;
       keepDraft(
         key,
         !saved && JSON.stringify(changed) === JSON.stringify(blank) ? null : changed,

@@ -58,6 +58,6 @@ export function faultsOf(content: FeedbackContent): Faults {
   }
 }
 
-export function isComplete(content: FeedbackContent): boolean {
+export function hasNoFaults(content: FeedbackContent): boolean {
   return feedbackContent.isValidSync(tidied(content));
 }

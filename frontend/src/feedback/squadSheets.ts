@@ -54,6 +54,13 @@ function changePlayer(childId: string, change: (player: CoachedPlayer) => Coache
   }
 }
 
+export function draftOnSheets(key: string): Feedback | undefined {
+  return queryClient
+    .getQueriesData<SquadSheet>({ queryKey: SHEETS })
+    .flatMap(([, sheet]) => sheet?.players.flatMap(({ drafts }) => drafts) ?? [])
+    .find(({ draftKey }) => draftKey === key);
+}
+
 export function forgetDraft({ id, childId }: Feedback): void {
   changePlayer(childId, (player) => ({ ...player, drafts: player.drafts.filter((draft) => draft.id !== id) }));
 }

@@ -45,8 +45,8 @@ function StepRow({ step, number, isDone }: { step: FirstStep; number: number; is
 /** Tells a new club's admin what to do first. */
 export function FirstStepsCard(): ReactElement | null {
   const t = useFirstStepsText();
-  const isAdmin = useMe().role === 'admin';
-  const remaining = useRecord<FirstSteps>('people', isAdmin ? '/club/first-steps' : null).data?.remaining;
+  const runsClub = useMe().role === 'admin';
+  const remaining = useRecord<FirstSteps>('people', runsClub ? '/club/first-steps' : null).data?.remaining;
   if (!remaining?.length) return null;
   const count = FIRST_STEPS.length;
   return (

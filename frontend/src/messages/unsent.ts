@@ -16,9 +16,10 @@ export interface Unsent extends Outgoing {
 
 const KEY = 'unsent-messages';
 
+const readStored = (): Unsent[] => JSON.parse(storage.getItem(KEY) ?? '[]') as Unsent[];
+
 function readKept(): Unsent[] {
-  const kept = JSON.parse(storage.getItem(KEY) ?? '[]') as Unsent[];
-  return kept.map((each) => (each.state === 'sending' ? { ...each, state: 'failed' } : each));
+  return readStored().map((each) => (each.state === 'sending' ? { ...each, state: 'failed' } : each));
 }
 
 export const useUnsent = create(() => ({ all: readKept() }));
@@ -28,7 +29,8 @@ function change(revise: (all: Unsent[]) => Unsent[]): void {
   const all = revise(before);
   // A reply can come after sign-out, when nothing may be written.
   if (before.length + all.length === 0) return;
-  storage.setItem(KEY, JSON.stringify(all));
+  // Another tab may have stored messages of its own.
+  storage.setItem(KEY, JSON.stringify(revise(readStored())));
   useUnsent.setState({ all });
 }
 

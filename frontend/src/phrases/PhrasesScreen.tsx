@@ -18,7 +18,7 @@ import { usePhraseText } from './text';
 export function PhrasesScreen(): ReactElement {
   const t = usePhraseText();
   const stageText = useStageText();
-  const isAdmin = useMe().role === 'admin';
+  const runsClub = useMe().role === 'admin';
   const bank = usePhrases();
   const asked = useLocalSearchParams<{ stage?: string }>().stage;
   const [stage, setStage] = useState<AgeStage>(AGE_STAGES.find((each) => each === asked) ?? 'foundation');
@@ -32,7 +32,7 @@ export function PhrasesScreen(): ReactElement {
       title={t('title')}
       action={<Button testID="add-phrase" icon="plus" label={t('new')} onPress={() => setEditing({ stage, kind })} />}
     >
-      <Words kind="small">{t(isAdmin ? 'adminIntro' : 'coachIntro')}</Words>
+      <Words kind="small">{t(runsClub ? 'adminIntro' : 'coachIntro')}</Words>
       <Chips
         testID="phrase-stage"
         label={t('stage')}
@@ -61,7 +61,7 @@ export function PhrasesScreen(): ReactElement {
                     testID={`phrase-row-${phrase.id}`}
                     title={phrase.text}
                     detail={phrase.tryAtHome}
-                    onPress={isOwn || isAdmin ? () => setEditing(phrase) : undefined}
+                    onPress={isOwn || runsClub ? () => setEditing(phrase) : undefined}
                   />
                 ))}
               </Column>

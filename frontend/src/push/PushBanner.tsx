@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, AppState, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Medallion } from '@/components/Badges';
@@ -9,25 +9,36 @@ import { corner, lift, palette, space } from '@/components/theme';
 import { Words } from '@/components/Words';
 import { notices } from '@/device/notices';
 import type { Notice } from '@/device/notificationTypes';
+import { useLock } from '@/lock/store';
 import { openPath } from '@/navigation/openPath';
 import { usePushText } from './text';
 
 const SHOWN_MS = 7000;
 const MAX_WIDTH = 440;
 
-/** The newest alert, while the app is on screen. */
+/** Showing a change to a session stops its email, so only later news of the same session may take its place. */
+function withNewest(waiting: Notice[], next: Notice): Notice[] {
+  const isOwed = ({ topic, path }: Notice): boolean =>
+    topic === 'bookings' || (topic === 'events' && (path !== next.path || path === '/schedule'));
+  return [next, ...waiting.filter(isOwed)];
+}
+
+/** The newest alert, while the app is on screen and unlocked. */
 export function PushBanner(): ReactElement | null {
   const t = usePushText();
   const { top } = useSafeAreaInsets();
   const pathname = usePathname();
-  const [notice, setNotice] = useState<Notice | null>(null);
+  const locked = useLock((lock) => lock.locked);
+  const [waiting, setWaiting] = useState<Notice[]>([]);
+  const notice = locked ? undefined : waiting[0];
+  const dismiss = useCallback(() => setWaiting((all) => all.slice(1)), []);
 
   useEffect(
     () =>
       notices.onInApp((next) => {
         const isInOpenThread = next.path === pathname && pathname.startsWith('/conversations/');
         if (isInOpenThread) return;
-        setNotice(next);
+        setWaiting((all) => withNewest(all, next));
         AccessibilityInfo.announceForAccessibility(`${next.title}. ${next.body}`);
       }),
     [pathname],
@@ -36,15 +47,15 @@ export function PushBanner(): ReactElement | null {
   useEffect(() => {
     if (!notice) return;
     // In a hidden browser tab it waits to be seen.
-    const timer = setInterval(() => AppState.currentState !== 'background' && setNotice(null), SHOWN_MS);
+    const timer = setInterval(() => AppState.currentState !== 'background' && dismiss(), SHOWN_MS);
     return () => clearInterval(timer);
-  }, [notice]);
+  }, [notice, dismiss]);
 
   if (!notice) return null;
   const { title, body, path } = notice;
 
   function open(): void {
-    setNotice(null);
+    dismiss();
     if (path) openPath(path);
   }
 
@@ -64,7 +75,7 @@ export function PushBanner(): ReactElement | null {
             )}
           </Column>
         </Tap>
-        <IconButton testID="dismiss-push" icon="x" label={t('dismiss')} onPress={() => setNotice(null)} />
+        <IconButton testID="dismiss-push" icon="x" label={t('dismiss')} onPress={dismiss} />
       </Row>
     </View>
   );

@@ -3,7 +3,7 @@ import type { FeedbackContent } from '@academy/contract/feedback';
 import type { Standing } from '@/components/eventLooks';
 import { draftOf, unfinishedKeys, type Draft } from '@/feedback/drafts';
 import type { KeptDrafts } from '@/feedback/keptDrafts';
-import { BLANK_NOTE, isBlank, isComplete } from '@/feedback/noteContent';
+import { BLANK_NOTE, isBlank, hasNoFaults } from '@/feedback/noteContent';
 
 export interface Step {
   player: CoachedPlayer;
@@ -43,7 +43,7 @@ function standingOf({ id }: CoachedPlayer, { goingIds, notGoingIds }: RecentEven
 function stateOf(player: CoachedPlayer, { key, values, rival, kept }: Draft): Step['state'] {
   if (player.sharedKeys.includes(key)) return 'shared';
   if (isBlank(values)) return 'blank';
-  return isComplete(values) && !rival && !kept?.refusal ? 'ready' : 'unfinished';
+  return hasNoFaults(values) && !rival && !kept?.refusal ? 'ready' : 'unfinished';
 }
 
 /** For an event, those who were Going come first, by name. Otherwise the sheet's order stands. */

@@ -1,11 +1,9 @@
-import { useFirstRun } from '@/session/firstRun';
+import { CLUB_PATH, useFirstRun } from '@/session/firstRun';
 import { useSession } from '@/session/store';
 import { loadRoutedApp } from './routedApp';
 
 /** The routes that work without a sign-in, other than the sign-in itself. */
 const PUBLIC_PATHS = ['/setup'];
-/** Not `//`, which would name another site. */
-const CLUB_PATH = /^\/(?!sign-in|welcome)[a-z]/;
 
 /** The history entry keeps the link, since a phone may reload the tab while its owner fetches the code. */
 function signInFirst(): void {

@@ -51,6 +51,7 @@ export const { useText: useStoryText } = defineText('story', {
   noneHint: 'Notes appear here when a coach shares them.',
   noneHintCoach: 'Tap “Write feedback” to start a note.',
   unread: 'New',
+  newNote: 'New note',
   answered: 'Answered',
   draft: 'Draft',
   edited: 'Edited',

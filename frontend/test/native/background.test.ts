@@ -1,3 +1,4 @@
+import { files } from './fakes/files';
 import { actAs, clubWithTraining, onServer, phone, signIn } from './support';
 
 function runTask() {
@@ -77,4 +78,39 @@ test('a background run is recorded for the Reminders screen', async () => {
   expect(lastBackgroundRun()).toBeNull();
   await runTask();
   expect(lastBackgroundRun()).toBeGreaterThanOrEqual(before);
+});
+
+describe('with no screen drawn', () => {
+  const SAVED_ANSWERS = 'REACT_QUERY_OFFLINE_CACHE';
+  const storage = () => require('@/device/storage').storage;
+
+  async function coachWithSavedAnswers() {
+    const cast = await onServer('cast');
+    await signIn(cast.coach);
+    await runTask();
+    storage().setItem(SAVED_ANSWERS, 'the squad’s notes');
+    return cast;
+  }
+
+  test('a coach whose player has moved squad loses the saved answers', async () => {
+    const { admin, maya, u14 } = await coachWithSavedAnswers();
+    await actAs(admin, 'patch', `/children/${maya.id}`, { squadId: u14.id });
+    await runTask();
+    expect(storage().getItem(SAVED_ANSWERS)).toBeNull();
+  });
+
+  test('a coach who is made a parent loses the saved answers', async () => {
+    await coachWithSavedAnswers();
+    const { updateMe, useSession } = require('@/session/store');
+    updateMe({ ...useSession.getState().me, role: 'parent', coachedSquadIds: [] });
+    expect(storage().getItem(SAVED_ANSWERS)).toBeNull();
+  });
+
+  test('an ended sign-in takes the shared files with it', async () => {
+    await coachWithSavedAnswers();
+    files.set('file:///cache/Shared/Maya-season.pdf', 'private');
+    require('@/device/credentials').credentials.write({ refreshToken: 'ended.token' });
+    await runTask().catch(() => undefined);
+    expect([storage().getItem('me'), files.size]).toEqual([null, 0]);
+  });
 });

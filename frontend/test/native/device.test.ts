@@ -82,3 +82,13 @@ test.each([
   await signIn(cast[next]);
   expect(drafts().countKeptDrafts()).toBe(left);
 });
+
+test.each([401, 403])('a %i from a proxy or a Wi-Fi sign-in page signs nobody out', async (status) => {
+  const { coach } = await onServer('cast');
+  await signIn(coach);
+  const refusal = { isAxiosError: true, response: { status, data: '<html>Blocked</html>' } };
+  jest.spyOn(require('axios'), 'request').mockRejectedValueOnce(refusal);
+  require('@/device/credentials').credentials.write({ refreshToken: coach.refreshToken });
+  await expect(require('@/api/tokens').accessToken()).rejects.toBe(refusal);
+  expect(store().useSession.getState().me).toMatchObject({ id: coach.id });
+});

@@ -8,6 +8,7 @@ const actions = {
   cast: () => club.cast(),
   demo: () => seedDemoClub(club.ctx),
   signIn: (userId) => club.signIn(userId),
+  addChild: (name, squad, guardians) => club.addChild(name, squad, guardians),
   heldBy: (userId) =>
     club.ctx.db
       .selectFrom('heldReminders')

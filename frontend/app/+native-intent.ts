@@ -1,0 +1,1 @@
+export { keepLinkForLater as redirectSystemPath } from '@/session/firstRun';

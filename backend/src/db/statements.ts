@@ -5,23 +5,27 @@ import { LRUCache } from 'lru-cache';
 /** Kept statements are bounded by their text, because a bulk insert's is large in memory. */
 const KEPT_CHARACTERS = 400_000;
 
-/** better-sqlite3's own row objects are slow to make and slow to read. Naming its arrays here takes half the time. */
+type ToRow = (values: unknown[]) => object;
+
+/** An object literal is V8's quickest way to a row. The names come from our own SQL, never from a request. */
+function compileRow(columns: { name: string }[]): ToRow {
+  const fields = columns.map(({ name }, index) => `${JSON.stringify(name)}: values[${index}]`);
+  return new Function('values', `return { ${fields.join()} }`) as ToRow;
+}
+
+/** better-sqlite3's own row objects are slow to make and slow to read, so its arrays are named here. */
 function withPlainRows(statement: Sqlite.Statement<unknown[], unknown[]>): SqliteStatement {
   if (!statement.reader) return statement;
-  let names: string[] = [];
-  let blank: Record<string, unknown> = {};
-  function toRow(values: unknown[]): object {
-    // A migration can widen a `select *`.
-    if (values.length !== names.length) {
-      names = statement.columns().map((column) => column.name);
-      blank = Object.fromEntries(names.map((name) => [name, null]));
-    }
-    const row = { ...blank };
-    for (let index = 0; index < names.length; index++) row[names[index]!] = values[index];
-    return row;
-  }
   statement.raw();
-  const all = (parameters: readonly unknown[]): object[] => statement.all(parameters).map(toRow);
+  let width = 0;
+  let toRow: ToRow;
+  function all(parameters: readonly unknown[]): object[] {
+    const rows = statement.all(parameters);
+    if (!rows[0]) return [];
+    // A migration can widen a `select *`.
+    if (rows[0].length !== width) [width, toRow] = [rows[0].length, compileRow(statement.columns())];
+    return rows.map(toRow);
+  }
   return {
     reader: true,
     all,

@@ -7,6 +7,7 @@ import type { Spend } from '../platform/allowance';
 import { write, type Context } from '../platform/context';
 import { unauthenticated } from '../platform/refusals';
 import { takingTurns } from '../platform/turns';
+import { inCohorts } from './cohorts';
 import { networkOf } from './network';
 import type { Route } from './route';
 import { assertPlain, parse } from './validate';
@@ -40,6 +41,7 @@ function acceptForms(app: FastifyInstance, routes: Route[]): void {
 export function mountRoutes(app: FastifyInstance, ctx: Context, routes: Route[], spend: Spend): void {
   // An upload that is waiting has not been read, so it takes no memory.
   const uploadsInTurn = takingTurns({ atOnce: 8, mayWait: 100 });
+  const joinCohort = inCohorts();
   acceptForms(app, routes);
   app.decorateRequest('viewer', null);
   for (const route of routes) {
@@ -49,6 +51,7 @@ export function mountRoutes(app: FastifyInstance, ctx: Context, routes: Route[],
       // Before the body is read, so a stranger's upload costs nothing.
       async onRequest(request, reply) {
         reply.header('cache-control', 'no-store');
+        if (route.method === 'GET') await joinCohort();
         request.viewer = await identify(ctx, route, request);
         if (request.viewer) spend(request.viewer.id);
         else if (route.method !== 'GET') spend(networkOf(request));

@@ -1,5 +1,6 @@
 import type { PlayerStory } from '@academy/contract/playerStory';
 import type { TargetOutcome } from '@academy/contract/targets';
+import { sql } from 'kysely';
 import { readClub } from '../club/profile';
 import { among, insertAll } from '../db/queries';
 import { groupBy } from '../db/rows';
@@ -65,10 +66,7 @@ export async function ensureStories(ctx: Context, childIds: string[]): Promise<S
 }
 
 export async function summaryOf(ctx: Context, childId: string): Promise<StorySummary> {
-  const row = await ctx.db
-    .selectFrom('playerStories')
-    .select('summary')
-    .where('childId', '=', childId)
-    .executeTakeFirst();
+  const stored = sql<{ summary: string }>`select summary from "playerStories" where "childId" = ${childId}`;
+  const [row] = (await stored.execute(ctx.db)).rows;
   return row ? (JSON.parse(row.summary) as StorySummary) : ((await ensureStories(ctx, [childId]))[0] ?? NO_STORY);
 }

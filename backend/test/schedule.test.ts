@@ -8,8 +8,8 @@ async function scheduled(options = {}) {
     kind: 'training',
     title: 'Training',
     squadIds: [u10.id],
-    startAt: club.inHours(48),
-    endAt: club.inHours(49),
+    startAt: club.inHours(60),
+    endAt: club.inHours(61),
     venueName: 'Riverside 3G',
     ...extra,
   });
@@ -78,7 +78,7 @@ describe('events', () => {
       ['startAt', { startAt: '2027-02-30T10:00:00Z' }],
       ['endAt', { startAt: start, endAt: start }],
       ['venueName', { venueName: null }],
-      ['rsvpDeadline', { rsvpDeadline: club.inHours(50) }],
+      ['rsvpDeadline', { rsvpDeadline: club.inHours(62) }],
       ['rsvpDeadline', { rsvpDeadline: '' }],
       ['reminderLeadMin', { reminderLeadMin: 7 * 24 * 60 + 1 }],
     ];
@@ -104,7 +104,7 @@ describe('events', () => {
       reminderLeadMin: null,
       revision: 3,
     });
-    expect((await edit({ startAt: club.inHours(50) })).body.fields).toEqual({ endAt: 'End must be after the start.' });
+    expect((await edit({ startAt: club.inHours(62) })).body.fields).toEqual({ endAt: 'End must be after the start.' });
     for (const change of [
       { title: '' },
       { startAt: '' },
@@ -190,7 +190,32 @@ describe('who is told', () => {
     const event = await add();
     await admin.patch(`/events/${event.id}`, { venueName: 'The Dome' });
     await admin.patch(`/events/${event.id}`, { squadIds: [u14.id] });
-    expect(await alerts(parent)).toEqual([`No longer on your schedule: ${event.title}`]);
+    expect(await alerts(parent)).toEqual([`No longer on Maya’s schedule: ${event.title}`]);
+  });
+
+  test('a guardian who still sees the event is told which child has left it', async () => {
+    const { club, add, admin, coach, parent, squadParent, u10, u14 } = await scheduled();
+    await club.addChild('Leo', u14, [parent, coach]);
+    await club.addChild('Leo', u14, [admin]);
+    const away = await club.addChild('Isla', u14, [squadParent]);
+    const event = await add({ squadIds: [u10.id, u14.id] }, admin);
+    await answer(squadParent, event, away, 'not_going');
+    await admin.patch(`/events/${event.id}`, { squadIds: [u10.id] });
+    for (const user of [parent, coach, admin]) {
+      expect(await alerts(user)).toEqual(['No longer on Leo’s schedule: Training']);
+    }
+    expect(await alerts(squadParent)).toEqual([]);
+  });
+
+  test('a new event within 48 hours alerts under the toggle, and again when a sibling’s squad joins it', async () => {
+    const { club, add, admin, parent, squadParent, u10, u14 } = await scheduled();
+    await club.addChild('Leo', u14, [parent]);
+    await squadParent.patch('/users/me', { notifyPrefs: { events: false } });
+    const event = await add({ startAt: club.inHours(47) });
+    await admin.patch(`/events/${event.id}`, { notes: 'Shin pads' });
+    await admin.patch(`/events/${event.id}`, { squadIds: [u10.id, u14.id] });
+    expect(await alerts(parent)).toEqual(['New: Training', 'Now for another of your children: Training']);
+    expect(await alerts(squadParent)).toEqual([]);
   });
 
   test('rulings 16 and 17: an event inside a guardian’s lead time is announced, unless reminders are off', async () => {
@@ -202,9 +227,9 @@ describe('who is told', () => {
     await coach.patch(`/events/${event.id}`, { notes: 'Shin pads' });
     await add({ title: 'Lead of none', startAt: club.inHours(1), reminderLeadMin: 0 });
     await add({ title: 'Long lead', reminderLeadMin: 3 * 24 * 60 });
-    expect(await alerts(parent)).toEqual(['Coming up: Extra', 'Coming up: Long lead']);
-    expect(await alerts(squadParent)).toEqual(['Coming up: Long lead']);
-    expect(await alerts(off)).toEqual([]);
+    expect(await alerts(parent)).toEqual(['Coming up: Extra', 'New: Lead of none', 'Coming up: Long lead']);
+    expect(await alerts(squadParent)).toEqual(['New: Extra', 'New: Lead of none', 'Coming up: Long lead']);
+    expect(await alerts(off)).toEqual(['New: Extra', 'New: Lead of none']);
   });
 
   test('an edit that puts the reminder in the past announces the event', async () => {

@@ -66,6 +66,15 @@ test.each([
   expect(await cast.mailAt(NEXT_DAY)).toHaveLength(count);
 });
 
+test('a note that one guardian has read is still waiting for the other', async () => {
+  const { club, share, parent, maya, mailAt } = await waiting();
+  const other = await club.addUser('parent');
+  await club.ctx.db.insertInto('guardianships').values({ childId: maya.id, userId: other.id }).execute();
+  await other.put(`/feedback/${(await share()).id}/read`);
+  expect(await mailAt(NEXT_DAY, parent)).toHaveLength(1);
+  expect(await mailAt(NEXT_DAY, other)).toEqual([]);
+});
+
 test('the email waits out the night', async () => {
   const { say, coach, mailAt } = await waiting('2027-10-20T21:00:00Z');
   await say(coach, 'Boots');

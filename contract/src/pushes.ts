@@ -17,6 +17,8 @@ export interface Push {
   path: string | null;
   /** The post, event, session, note or conversation it is about. */
   subjectId: string | null;
+  /** The child it names. */
+  childId: string | null;
   createdAt: Instant;
   /** Set on an email, or a reminder that a phone held. These are in the newest-first list only. */
   sentBy?: 'email' | 'phone';

@@ -1,10 +1,9 @@
 import { showClubTime } from '@academy/contract/clubTime';
 import { guardianLinks } from '../access/recipients';
 import { readClub } from '../club/profile';
-import { among } from '../db/queries';
-import { groupBy } from '../db/rows';
 import { queuePush } from '../outbox/pushes';
 import type { Context } from '../platform/context';
+import { alertByChild } from '../pushes/byChild';
 import { coverNews, type Details, type News } from '../reminders/news';
 
 const HEADLINES = {
@@ -35,21 +34,16 @@ export async function alertFamilies(
   if (childIds.length === 0) return;
   const when = showClubTime(session.startAt, (await readClub(tx)).zone, 'dayTime');
   const body = `${session.title}, ${when} at ${session.venueName}`;
-  const linksOf = groupBy(await guardianLinks(tx, { childIds }), (link) => link.childId);
-  const children = await tx.db
-    .selectFrom('children')
-    .select(['id', 'firstName'])
-    .where(among('id', childIds))
-    .execute();
-  for (const child of children) {
-    const guardianIds = (linksOf.get(child.id) ?? []).map((link) => link.userId);
-    const alert = { title: HEADLINES[news](child.firstName), body, path: '/bookings' };
-    await queuePush(tx, guardianIds, { topic: 'bookings', subjectId: session.id, childId: child.id, alert });
-  }
+  const links = await guardianLinks(tx, { childIds });
+  await alertByChild(tx, links, { topic: 'bookings', subjectId: session.id }, (name) => ({
+    title: HEADLINES[news](name),
+    body,
+    path: '/bookings',
+  }));
   // A child on the waitlist is not about to turn up, and a promotion gives the details as they are then.
   const emailedIds = news === 'moved' ? await confirmedChildIds(tx, session.id) : childIds;
-  const links = emailedIds.flatMap((childId) => linksOf.get(childId) ?? []);
-  await coverNews(tx, { subjectId: session.id, ...asNews(news, session, before) }, links);
+  const emailed = links.filter((link) => emailedIds.includes(link.childId));
+  await coverNews(tx, { subjectId: session.id, ...asNews(news, session, before) }, emailed);
 }
 
 /** Silently refreshes these children's guardians, and the other users given. */

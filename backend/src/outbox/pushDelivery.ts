@@ -27,9 +27,10 @@ export function toPush({
   body,
   path,
   subjectId,
+  childId,
   createdAt,
 }: Selectable<Tables['pushes']>): Push {
-  return { id, topic, alert: alert === 1, title, body, path, subjectId, createdAt };
+  return { id, topic, alert: alert === 1, title, body, path, subjectId, childId, createdAt };
 }
 
 export function pushDeliveryJob(deliver: PushAdapter): Job {

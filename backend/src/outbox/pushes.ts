@@ -17,7 +17,7 @@ const TOGGLES = {
   access: null,
 } as const satisfies Record<Topic, string | null>;
 
-interface PushDraft {
+export interface PushDraft {
   topic: Topic;
   subjectId?: string;
   /** The child it names. It is hidden from a guardian who is later unlinked from them. */

@@ -3,7 +3,7 @@ import { MAX_LEAD_MIN } from '@academy/contract/preferences';
 import { planReminders } from '@academy/contract/reminderPlan';
 import { wordReminder } from '@academy/contract/reminderWording';
 import { MINUTE_MS } from '@academy/contract/time';
-import { sql, type Insertable } from 'kysely';
+import { sql, type Expression, type Insertable, type SqlBool } from 'kysely';
 import { readClub } from '../club/profile';
 import { among, insertAll } from '../db/queries';
 import { groupBy, idsOf } from '../db/rows';
@@ -36,6 +36,12 @@ export async function occasionsDue(ctx: Context, since: number, now = ctx.now())
   return idsOf(due);
 }
 
+/** A condition on `children`. */
+export function childIsAt(ids: string[]): Expression<SqlBool> {
+  return sql`(children."squadId" in (select "squadId" from "eventSquads" where ${among('eventId', ids)})
+    or children.id in (select "childId" from bookings where ${among('sessionId', ids)}))`;
+}
+
 /** One row for each child at these occasions and each of their guardians who wants reminders. */
 function guardiansAt(
   ctx: Context,
@@ -49,10 +55,7 @@ function guardiansAt(
     .where('archivedAt', 'is', null)
     .where('status', '=', 'active')
     .where('remindersEnabled', '=', 1)
-    .where(
-      sql<boolean>`(children."squadId" in (select "squadId" from "eventSquads" where ${among('eventId', ids)})
-        or children.id in (select "childId" from bookings where ${among('sessionId', ids)}))`,
-    )
+    .where(childIsAt(ids))
     .execute();
 }
 

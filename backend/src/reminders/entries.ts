@@ -103,7 +103,9 @@ function judge(ctx: Context, user: User, place: Place): Entry {
   if (startAt && startAt <= stamp(ctx, -GRACE_MS)) return { ...place, corrects: false, firstStart };
 
   const isExpected = attendance?.answer !== 'not_going';
-  const matters = news?.was ? !!gist || isExpected : !!gist && isExpected;
+  // A move is told after Not going too, and one may have been folded into the news of a new event.
+  const mayHaveMoved = !!news?.was || (news?.kind === 'new' && attendance?.revision !== 1);
+  const matters = gist ? isExpected || mayHaveMoved : isExpected && !!news?.was;
   return {
     ...place,
     was,

@@ -7,7 +7,7 @@ import type { Viewer } from '../access/viewer';
 import { among, insertAll } from '../db/queries';
 import type { Tables } from '../db/tables';
 import { stamp, type Context } from '../platform/context';
-import { REPORT_LIFE_MS } from './rules';
+import { CONFIRM_MS, REPORT_LIFE_MS } from './rules';
 import { readAttendances } from './sources';
 
 export type Held = Tables['heldReminders'] & { userId: string; expiresAt: Instant };
@@ -50,7 +50,8 @@ async function replaceHeld(tx: Context, viewer: Viewer, reminders: HeldReminder[
   await insertAll(tx.db, 'heldReminders', rows);
 }
 
-async function confirmChanges(tx: Context, viewer: Viewer, changeMark: number): Promise<void> {
+/** A phone is shown no alert from before it signed in, so it cannot confirm those changes. */
+async function confirmChanges(tx: Context, viewer: Viewer, changeMark: number, signedInAt: Instant): Promise<void> {
   const squadIds = JSON.stringify(viewer.children.map((child) => child.squadId));
   await insertAll(tx.db, 'phoneSyncs', [{ signInId: viewer.signInId, squadIds, syncedAt: stamp(tx) }]);
   await tx.db
@@ -58,16 +59,31 @@ async function confirmChanges(tx: Context, viewer: Viewer, changeMark: number): 
     .where('userId', '=', viewer.id)
     .where(among('kind', NEWS_KINDS))
     .where('id', '<=', changeMark)
+    .where('createdAt', '>=', signedInAt)
+    .execute();
+}
+
+/** An open app shows alerts even when it cannot confirm them. Ageing the news stops it being dropped as an unseen slip. */
+async function markGlimpsed(tx: Context, viewer: Viewer): Promise<void> {
+  const createdAt = stamp(tx, -CONFIRM_MS);
+  await tx.db
+    .updateTable('notices')
+    .set({ createdAt })
+    .where('userId', '=', viewer.id)
+    .where(among('kind', NEWS_KINDS))
+    .where('createdAt', '>', createdAt)
     .execute();
 }
 
 /** Replaces the report of the viewer's device. A browser's is ignored, since its tab can close at any time. */
 export async function recordHeld(tx: Context, viewer: Viewer, { reminders, changeMark }: HeldReport): Promise<void> {
-  const device = tx.db.selectFrom('signIns').select('inBrowser').where('id', '=', viewer.signInId);
-  if ((await device.executeTakeFirstOrThrow()).inBrowser) return;
+  const signIn = tx.db.selectFrom('signIns').select(['inBrowser', 'createdAt']).where('id', '=', viewer.signInId);
+  const { inBrowser, createdAt } = await signIn.executeTakeFirstOrThrow();
+  if (inBrowser) return;
   await replaceHeld(tx, viewer, reminders);
   await tx.db.deleteFrom('phoneSyncs').where('signInId', '=', viewer.signInId).execute();
-  if (changeMark !== undefined) await confirmChanges(tx, viewer, changeMark);
+  if (changeMark === undefined) await markGlimpsed(tx, viewer);
+  else await confirmChanges(tx, viewer, changeMark, createdAt);
 }
 
 /** All that these guardians' phones may ring for, lapsed reports included: a silent phone can still ring. */

@@ -6,12 +6,9 @@ import type { Tables } from '../db/tables';
 import type { NewsKind, Notice } from '../db/tables/notices';
 import { stamp, type Context } from '../platform/context';
 import { NEWS_KINDS, readHeld } from './held';
-import { EARLY_MS, GRACE_MS, shift, TAKES_EMAIL } from './rules';
+import { CONFIRM_MS, confirmBy, CORRECT_AHEAD_MS, EARLY_MS, GRACE_MS, shift, TAKES_EMAIL } from './rules';
 
 export const NEAR_MS = 48 * HOUR_MS;
-const CONFIRM_MS = 5 * MINUTE_MS;
-/** For an event that would be upon them by the end of the usual wait. */
-const HURRIED_CONFIRM_MS = MINUTE_MS;
 
 /** Where and when an event or a session is. */
 export interface Details {
@@ -37,16 +34,16 @@ export function packDetails({ title, startAt, endAt, venueName, venueAddress }: 
 
 /**
  * A phone has five minutes to confirm. A change to a later event waits until it is near, or its old reminder is. If a
- * phone holds that reminder, it has until just before ringing to catch up.
+ * phone holds that reminder, it has until its correction is due to catch up.
  */
 function timeToTell(tx: Context, { before, after }: News, ownLeadMin: number, isHeld: boolean): Instant {
   const firstStart = [before, after].flatMap((details) => details?.startAt ?? []).sort()[0]!;
-  const confirmBy = stamp(tx, firstStart < stamp(tx, 2 * CONFIRM_MS) ? HURRIED_CONFIRM_MS : CONFIRM_MS);
+  const soonest = confirmBy(stamp(tx), (after ?? before)!.startAt, firstStart);
   const nearAt = shift(firstStart, -NEAR_MS);
-  if (!before || nearAt <= confirmBy) return confirmBy;
-  const ringAt = shift(firstStart, -(before.reminderLeadMin ?? ownLeadMin) * MINUTE_MS - EARLY_MS);
-  const latest = isHeld || ringAt < nearAt ? ringAt : nearAt;
-  return latest > confirmBy ? latest : confirmBy;
+  if (!before || nearAt <= soonest) return soonest;
+  const ringAt = shift(firstStart, -(before.reminderLeadMin ?? ownLeadMin) * MINUTE_MS);
+  const latest = isHeld ? shift(ringAt, CONFIRM_MS - CORRECT_AHEAD_MS) : [shift(ringAt, -EARLY_MS), nearAt].sort()[0]!;
+  return latest > soonest ? latest : soonest;
 }
 
 /** Folds a change into news that the guardian has yet to hear. Null when the two cancel out. */

@@ -7,6 +7,12 @@ import { sql, type SqlBool } from 'kysely';
 export const GRACE_MS = MINUTE_MS;
 /** A reminder may go this much early, to share an email with the correction that must come before a phone rings. */
 export const EARLY_MS = MINUTE_MS;
+/** How long a phone has to confirm a change before it is emailed. */
+export const CONFIRM_MS = 5 * MINUTE_MS;
+/** For an event that would be upon them by the end of the usual wait. */
+const HURRIED_CONFIRM_MS = MINUTE_MS;
+/** A wrong reminder is corrected this far ahead: early enough to outlast an outage, late enough for most phones to sync. */
+export const CORRECT_AHEAD_MS = DAY_MS;
 /** After this long a silence the app may be gone. */
 export const REPORT_LIFE_MS = 7 * DAY_MS;
 
@@ -27,4 +33,10 @@ export function endOfNight(now: number, zone: ClubZone): Instant | null {
 
 export function shift(at: Instant, ms: number): Instant {
   return new Date(Date.parse(at) + ms).toISOString();
+}
+
+/** When a change made at `now` is emailed. `startAt` is the start as it stands, and `firstStart` may be an earlier one. */
+export function confirmBy(now: Instant, startAt: Instant, firstStart = startAt): Instant {
+  const end = shift(now, firstStart < shift(now, 2 * CONFIRM_MS) ? HURRIED_CONFIRM_MS : CONFIRM_MS);
+  return end < startAt ? end : startAt;
 }

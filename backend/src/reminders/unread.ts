@@ -33,7 +33,7 @@ async function threadIsUnread(ctx: Context, { userId, subjectId, createdAt }: No
 
 async function noteIsUnread(ctx: Context, { userId, subjectId }: Notice): Promise<boolean> {
   const note = await ctx.db.selectFrom('feedback').select('childId').where('id', '=', subjectId).executeTakeFirst();
-  if (!note || (await readNoteIds(ctx, [subjectId])).size > 0) return false;
+  if (!note || (await readNoteIds(ctx, [subjectId], userId)).size > 0) return false;
   return (await guardianIdsOf(ctx, note.childId)).includes(userId);
 }
 

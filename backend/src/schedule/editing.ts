@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { timeOrderProblem, type ClubEvent, type EventChange, type NewEvent } from '@academy/contract/events';
 import { checkSchedulesFor, visibleEvent, type StoredEvent } from '../access/events';
 import type { Viewer } from '../access/viewer';
@@ -36,6 +37,11 @@ export async function addEvent(tx: Context, viewer: Viewer, details: NewEvent): 
   return readEvent(tx, viewer, event.id);
 }
 
+function isSame(one: StoredEvent, other: StoredEvent): boolean {
+  const unordered = (event: StoredEvent): object => ({ ...event, squadIds: new Set(event.squadIds) });
+  return isDeepStrictEqual(unordered(one), unordered(other));
+}
+
 export async function changeEvent(tx: Context, viewer: Viewer, id: string, change: EventChange): Promise<ClubEvent> {
   const before = await visibleEvent(tx, viewer, id);
   checkSchedulesFor(viewer, before.squadIds);
@@ -44,6 +50,8 @@ export async function changeEvent(tx: Context, viewer: Viewer, id: string, chang
     throw conflict('event_cancelled', 'This event is cancelled and cannot be changed. Add a new one instead.');
   }
   const given = Object.fromEntries(Object.entries(change).filter(([, value]) => value !== undefined));
+  // A new revision would outdate what every phone holds, and so have each reminder emailed.
+  if (isSame(before, { ...before, ...given })) return readEvent(tx, viewer, id);
   const after: StoredEvent = { ...before, ...given, revision: before.revision + 1 };
   await store(tx, viewer, after);
   if (after.status === 'cancelled') {

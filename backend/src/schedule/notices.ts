@@ -9,6 +9,7 @@ import { among } from '../db/queries';
 import { groupBy, idsOf } from '../db/rows';
 import { queuePush, withdrawPushes } from '../outbox/pushes';
 import { stamp, type Context } from '../platform/context';
+import { alertByChild } from '../pushes/byChild';
 import { coverNews, NEAR_MS } from '../reminders/news';
 
 const HEADLINES = {
@@ -17,12 +18,14 @@ const HEADLINES = {
   moved: 'New venue',
   retimedAndMoved: 'New time and venue',
   soon: 'Coming up',
+  added: 'New',
+  siblingAdded: 'Now for another of your children',
 } as const;
 type News = keyof typeof HEADLINES;
 
 interface Guardian extends ReminderSettings {
   id: string;
-  children: { squadId: string; answer: RsvpAnswer | null }[];
+  children: { childId: string; squadId: string; answer: RsvpAnswer | null }[];
 }
 
 async function guardiansOf(tx: Context, event: StoredEvent): Promise<Guardian[]> {
@@ -38,6 +41,7 @@ async function guardiansOf(tx: Context, event: StoredEvent): Promise<Guardian[]>
     ...user,
     remindersEnabled: user.remindersEnabled === 1,
     children: (linksByUser.get(user.id) ?? []).map(({ childId, squadId }) => ({
+      childId,
       squadId,
       answer: answers.get(childId) ?? null,
     })),
@@ -50,6 +54,11 @@ function tooLateToRemind(event: StoredEvent | null, guardian: Guardian, now: num
     const timing = reminderTiming({ ...event, cancelled: false, answer }, guardian, now);
     return event.squadIds.includes(squadId) && 'reason' in timing && timing.reason === 'passed';
   });
+}
+
+function isNear({ startAt }: StoredEvent, now: number): boolean {
+  const wait = Date.parse(startAt) - now;
+  return wait > 0 && wait <= NEAR_MS;
 }
 
 function moveBetween(before: StoredEvent, after: StoredEvent): News | null {
@@ -69,9 +78,13 @@ function newsFor(guardian: Guardian, before: StoredEvent | null, after: StoredEv
     const move = moveBetween(before, after);
     if (move) return move;
   }
+  if (after.status === 'cancelled') return null;
   // A new event, an added squad or a longer lead can each put the reminder in the past before it was ever due.
-  const missesReminder = tooLateToRemind(after, guardian, now) && !tooLateToRemind(before, guardian, now);
-  return after.status === 'scheduled' && missesReminder ? 'soon' : null;
+  if (tooLateToRemind(after, guardian, now) && !tooLateToRemind(before, guardian, now)) return 'soon';
+  // A sync stops the email about a near event, so the sync must have an alert to show.
+  const joins = guardian.children.some((child) => !before?.squadIds.includes(child.squadId));
+  if (!joins || !isNear(after, now)) return null;
+  return knewOfIt ? 'siblingAdded' : 'added';
 }
 
 /** Child by child, since one sibling's squad can join or leave an event that the other's stays at. */
@@ -86,9 +99,10 @@ async function coverByEmail(
   const wasIn = ({ squadId }: GuardianLink): boolean => !!before?.squadIds.includes(squadId);
   const isIn = ({ squadId }: GuardianLink): boolean => after.status === 'scheduled' && after.squadIds.includes(squadId);
   const missesReminder = ({ userId }: GuardianLink): boolean => soonIds.includes(userId);
-  const isNear = after.startAt <= stamp(tx, NEAR_MS);
 
-  const joining = links.filter((link) => isIn(link) && !wasIn(link) && (isNear || missesReminder(link)));
+  const joining = links.filter(
+    (link) => isIn(link) && !wasIn(link) && (isNear(after, tx.now()) || missesReminder(link)),
+  );
   await coverNews(tx, { kind: 'new', subjectId, before: null, after }, joining);
   if (!before) return;
   const leaving = links.filter((link) => wasIn(link) && !isIn(link));
@@ -98,26 +112,26 @@ async function coverByEmail(
   else await coverNews(tx, { kind: 'soon', subjectId, before: null, after }, staying.filter(missesReminder));
 }
 
-/** A family whose squad is taken off an event would otherwise see it vanish without a word. Answers with who was told. */
-async function alertDropped(tx: Context, before: StoredEvent, dropped: string[], zone: ClubZone): Promise<string[]> {
-  if (dropped.length === 0 || before.startAt <= stamp(tx)) return [];
-  const userIds = (await guardiansOf(tx, before))
-    .filter(({ id, children }) => dropped.includes(id) && children.some((child) => child.answer !== 'not_going'))
-    .map((guardian) => guardian.id);
-  const alert = {
-    title: `No longer on your schedule: ${before.title}`,
+/** Names each child whose squad is taken off, since the guardian may still see the event. Answers with who was told. */
+async function alertDropped(tx: Context, before: StoredEvent, after: StoredEvent, zone: ClubZone): Promise<string[]> {
+  const squadIds = before.squadIds.filter((id) => !after.squadIds.includes(id));
+  if (squadIds.length === 0 || before.startAt <= stamp(tx)) return [];
+  const links = (await guardiansOf(tx, { ...before, squadIds })).flatMap(({ id: userId, children }) =>
+    children.filter(({ answer }) => answer !== 'not_going').map(({ childId }) => ({ userId, childId })),
+  );
+  await alertByChild(tx, links, { topic: 'events', subjectId: before.id }, (name) => ({
+    title: `No longer on ${name}’s schedule: ${before.title}`,
     body: whenAndWhere(before, zone),
     path: '/schedule',
-  };
-  await queuePush(tx, userIds, { topic: 'events', subjectId: before.id, alert });
-  return userIds;
+  }));
+  return links.map((link) => link.userId);
 }
 
 function whenAndWhere(event: StoredEvent, zone: ClubZone): string {
   return `${showClubTime(event.startAt, zone, 'dayTime')} at ${event.venueName}`;
 }
 
-/** Queues one push for everyone who sees the event or saw it: an alert if it is news to them, else a re-sync. */
+/** Queues a push for everyone who sees the event or saw it: an alert if it is news to them, else a re-sync. */
 export async function tellOfEvent(tx: Context, before: StoredEvent | null, after: StoredEvent): Promise<void> {
   const about = { topic: 'events', subjectId: after.id } as const;
   const followers = new Set(await squadFollowerIds(tx, after.squadIds));
@@ -136,8 +150,9 @@ export async function tellOfEvent(tx: Context, before: StoredEvent | null, after
     await queuePush(tx, userIds, { ...about, alert });
     for (const id of userIds) followers.delete(id);
   }
-  const alerted = before ? await alertDropped(tx, before, dropped, zone) : [];
-  await queuePush(tx, [...followers, ...dropped.filter((id) => !alerted.includes(id))], about);
+  const alerted = before ? await alertDropped(tx, before, after, zone) : [];
+  const unalerted = [...followers, ...dropped].filter((id) => !alerted.includes(id));
+  await queuePush(tx, unalerted, about);
   const soonIds = (byNews.get('soon') ?? []).map((guardian) => guardian.id);
   if (!isHistory) await coverByEmail(tx, before, after, soonIds);
 }

@@ -19,7 +19,7 @@ export async function openDevice(server, user, conversationId) {
     saveMark() {},
     fetchPushes: (after) => read(`/pushes?after=${after}`),
     deliver: (push) => pushes.push(push),
-    now: Date.now,
+    since: 0,
   });
   async function syncThread() {
     const missed = await page(`&after=${thread.caughtUpTo}`);

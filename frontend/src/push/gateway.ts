@@ -1,12 +1,13 @@
 import { MAX_PAGE_SIZE, type Paged } from '@academy/contract/http';
 import type { Push } from '@academy/contract/pushes';
+import { DAY_MS } from '@academy/contract/time';
 import { Platform } from 'react-native';
 import { api } from '@/api/client';
 import { socket } from '@/api/socket';
 import { createListeners } from '@/device/listeners';
 import { randomKey } from '@/device/randomKey';
 import { storage } from '@/device/storage';
-import { onSignOut, useSession } from '@/session/store';
+import { onSignOut, SIGNED_IN_KEY, useSession } from '@/session/store';
 import { openInbox, type Inbox, type InboxMark } from './inbox';
 
 interface PushGateway {
@@ -15,8 +16,6 @@ interface PushGateway {
   onReceive(handler: (push: Push) => void): () => void;
   /** Signing out needs no call: the token ends with its sign-in. */
   clearToken(): Promise<void>;
-  /** Marks the moment from which a new sign-in hears pushes, since its socket connects a little later. */
-  startListening(): void;
   /** Fetches what was sent while the device was away, for `onReceive`. */
   catchUp(): Promise<void>;
 }
@@ -34,7 +33,8 @@ function currentInbox(): Inbox | null {
     saveMark: (mark) => storage.setItem(MARK_KEY, JSON.stringify(mark)),
     fetchPushes: (after) => api.get<Paged<Push>>('/pushes', after === null ? {} : { after, limit: MAX_PAGE_SIZE }),
     deliver: received.tell,
-    now: () => Date.now(),
+    // A sync confirms every change since signing in. The day's limit is for an old sign-in whose mark was wiped.
+    since: Math.max(Number(storage.getItem(SIGNED_IN_KEY)), Date.now() - DAY_MS),
   });
   return inbox;
 }
@@ -65,6 +65,5 @@ export const pushGateway: PushGateway = {
     await api.request({ method: 'DELETE', url: '/pushes/token' });
     storage.removeItem(TOKEN_KEY);
   },
-  startListening: () => void currentInbox(),
   catchUp: async () => currentInbox()?.catchUp(),
 };

@@ -14,7 +14,8 @@ interface InboxParts {
   /** Oldest first after an id, and the newest without one. */
   fetchPushes(after: number | null): Promise<Paged<Push>>;
   deliver(push: Push): void;
-  now(): number;
+  /** A device with no mark hears nothing from before this time. */
+  since: number;
 }
 
 export interface Inbox {
@@ -27,8 +28,7 @@ export interface Inbox {
 const REMEMBERED_IDS = 500;
 
 /** Hands on each of one user's pushes once, whether it comes live, by catching up, or both ways. */
-export function openInbox({ mark, saveMark, fetchPushes, deliver, now }: InboxParts): Inbox {
-  const openedAt = now();
+export function openInbox({ mark, saveMark, fetchPushes, deliver, since }: InboxParts): Inbox {
   let { caughtUpTo, seenIds } = mark ?? { caughtUpTo: null, seenIds: [] };
   let closed = false;
 
@@ -45,7 +45,7 @@ export function openInbox({ mark, saveMark, fetchPushes, deliver, now }: InboxPa
     const { items, nextCursor } = await fetchPushes(after);
     caughtUpTo = Math.max(caughtUpTo ?? 0, ...items.map((push) => push.id));
     // A new sign-in is not told the account's whole history.
-    if (after === null) return take(items.filter((push) => Date.parse(push.createdAt) >= openedAt).reverse());
+    if (after === null) return take(items.filter((push) => Date.parse(push.createdAt) >= since).reverse());
     take(items);
     if (nextCursor && !closed) await catchUp();
   }

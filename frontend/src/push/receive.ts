@@ -12,6 +12,11 @@ export const ALERTS_KEY = ['people', 'list', '/pushes'] as const;
 let arrived: Push[] = [];
 let handling = Promise.resolve();
 
+/** A later alert about the same thing and child replaces the earlier one. */
+function identifierOf({ id, subjectId, childId }: Push): string {
+  return ['push', subjectId ?? id, childId].filter(Boolean).join(':');
+}
+
 // Pushes that arrive together, as they do when catching up, share one refresh.
 async function handleArrived(): Promise<void> {
   const batch = arrived;
@@ -20,8 +25,7 @@ async function handleArrived(): Promise<void> {
   arrived = [];
   refreshAfterPush(...new Set(batch.map((push) => push.topic)));
   if (alerts.length > 0) void queryClient.invalidateQueries({ queryKey: ALERTS_KEY });
-  // A later alert about the same thing replaces the earlier one.
-  for (const alert of alerts) await notices.show(`push:${alert.subjectId ?? alert.id}`, alert).catch(reportCrash);
+  for (const alert of alerts) await notices.show(identifierOf(alert), alert).catch(reportCrash);
 }
 
 pushGateway.onReceive((push) => {

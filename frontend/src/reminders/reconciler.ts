@@ -36,6 +36,13 @@ function saysTheSame(one: ReminderNotice, other: ReminderNotice): boolean {
   return one.title === other.title && one.body === other.body && one.startAt === other.startAt;
 }
 
+/** Whether it is this reminder in all but the kit note, which has a line of its own. */
+function hasSameHeadline(held: ScheduledReminder, reminder: PlannedReminder, zone: ClubZone): boolean {
+  if (held.localNotificationId !== reminder.id || held.fireAt !== reminder.fireAt) return false;
+  const bare = noticeOf({ ...reminder, notes: '' }, zone);
+  return saysTheSame(bare, { ...held.notice, body: bare.body && held.notice.body.split('\n')[0]! });
+}
+
 /** Answers whether a planned reminder is among these in its current form. */
 export function matcherFor(held: ScheduledReminder[], zone: ClubZone): (reminder: PlannedReminder) => boolean {
   const byId = new Map(held.map((reminder) => [reminder.localNotificationId, reminder]));
@@ -61,13 +68,17 @@ export function createReconciler({ scheduler, now, rearmOnStart, onError }: Reco
   async function matchPending(plan: PlannedReminder[], zone: ClubZone, isStale: () => boolean): Promise<void> {
     const held = await scheduler.list();
     const isHeld = matcherFor(held, zone);
-    // Some phones ring late, so one that is overdue stays while its event is unchanged and has not started.
+    // Some phones ring late, and an overdue one cannot be set again. It stays while its time and venue are right.
+    const isOverdue = (reminder: PlannedReminder): boolean =>
+      !isAhead(reminder.fireAt) &&
+      isAhead(reminder.startAt) &&
+      held.some((one) => hasSameHeadline(one, reminder, zone));
     const wanted = plan
-      .filter((reminder) => isAhead(reminder.fireAt) || (isAhead(reminder.startAt) && isHeld(reminder)))
+      .filter((reminder) => isAhead(reminder.fireAt) || isOverdue(reminder))
       .slice(0, MAX_HELD_REMINDERS);
 
     // Cancelling comes first, so the limit is never passed and a reminder that fails to move does not ring wrongly.
-    const unchanged = new Set(wanted.filter(isHeld).map((reminder) => reminder.id));
+    const unchanged = new Set(wanted.filter((one) => isHeld(one) || isOverdue(one)).map((one) => one.id));
     for (const { localNotificationId: id } of held) {
       if (!unchanged.has(id)) await scheduler.cancel(id).catch(onError);
     }

@@ -16,7 +16,7 @@ export const DRAFTS_KEY = 'feedback-drafts';
 export const LAST_CONTACT_KEY = 'last-contact';
 export const LOCK_KEY = 'app-lock';
 const OWNER_KEY = 'owner';
-const SIGNED_IN_KEY = 'signed-in-at';
+export const SIGNED_IN_KEY = 'signed-in-at';
 /** A staff sign-in lasts 30 days. The margin is for a slow reply and a clock that has been corrected. */
 const EXPIRES_FROM_MS = 29.99 * DAY_MS;
 

@@ -19,7 +19,6 @@ function onConnected(): void {
 }
 
 function keepUp(): () => void {
-  pushGateway.startListening();
   socket.on('connect', onConnected);
   const subscription = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;

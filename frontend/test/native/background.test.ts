@@ -71,6 +71,30 @@ test('a reminder on display is cleared when its event moves', async () => {
   expect(phone.shown.has(reminderId)).toBe(false);
 });
 
+test('siblings who are promoted together each keep their alert', async () => {
+  const { admin, parent, squadParent, maya, zoe, u10 } = await onServer('cast');
+  const sibling = await onServer('addChild', 'Zara', u10, [parent]);
+  const times = { startAt: '2032-10-23T09:00:00Z', endAt: '2032-10-23T10:00:00Z' };
+  const session = await actAs(admin, 'post', '/sessions', { title: 'Camp', venueName: 'Dome', capacity: 1, ...times });
+  await actAs(squadParent, 'post', '/bookings', { sessionId: session.id, childId: zoe.id });
+  for (const { id } of [maya, sibling])
+    await actAs(parent, 'post', '/bookings', { sessionId: session.id, childId: id });
+  await signIn(parent);
+  await runTask();
+  await actAs(admin, 'patch', `/sessions/${session.id}`, { capacity: 3 });
+  await runTask();
+  const titles = [...phone.shown.values()].map(({ request }) => request.content.title);
+  expect(titles.sort()).toEqual(['Maya has a place', 'Zara has a place']);
+});
+
+test('a change between signing in and the first sync is alerted', async () => {
+  const { parent, coach, event } = await clubWithTraining();
+  await signIn(parent);
+  await actAs(coach, 'patch', `/events/${event.id}`, { status: 'cancelled' });
+  await runTask();
+  expect(phone.calls.map(({ content }) => content?.title)).toEqual([`Cancelled: ${event.title}`]);
+});
+
 test('a background run is recorded for the Reminders screen', async () => {
   const { lastBackgroundRun } = require('@/reminders/backgroundRuns');
   await signIn((await onServer('cast')).parent);

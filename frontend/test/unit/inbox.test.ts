@@ -5,7 +5,17 @@ import { openInbox, type InboxMark } from '../../src/push/inbox';
 const NOW = '2027-10-20T09:00:00.000Z';
 
 function push(id: number, createdAt = NOW): Push {
-  return { id, topic: 'feed', alert: true, title: 'Title', body: '', path: '/', subjectId: null, createdAt };
+  return {
+    id,
+    topic: 'feed',
+    alert: true,
+    title: 'Title',
+    body: '',
+    path: '/',
+    subjectId: null,
+    childId: null,
+    createdAt,
+  };
 }
 
 /** An inbox over an in-memory server whose pages hold two pushes. */
@@ -19,7 +29,7 @@ function setUp(onServer: Push[], mark: InboxMark | null) {
       return { items: rest.slice(0, 2), nextCursor: rest.length > 2 ? 'more' : null };
     },
     deliver: ({ id }) => void device.delivered.push(id),
-    now: () => Date.parse(NOW),
+    since: Date.parse(NOW),
   });
   return { inbox, device };
 }

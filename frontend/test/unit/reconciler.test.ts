@@ -111,9 +111,10 @@ test('a cold start on Android re-arms, once, the reminders that a force-stop dis
   expect([device.calls, device.rung]).toEqual([['schedule a'], ['Maya · Training, Sun 10:00, Pitch 1']]);
 });
 
-test('a reminder that the phone is late with stays until its event starts or changes', async () => {
+test('a reminder that the phone is late with stays until its event starts or moves', async () => {
   for (const [time, event, count] of [
     ['2027-10-24T07:05:00Z', SUNDAY, 1],
+    ['2027-10-24T07:05:00Z', { ...SUNDAY, notes: 'Bring a coat' }, 1],
     ['2027-10-24T07:05:00Z', { ...SUNDAY, venueName: 'Sports hall' }, 0],
     ['2027-10-24T09:00:00Z', SUNDAY, 0],
   ] as const) {

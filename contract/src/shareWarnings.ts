@@ -1,6 +1,6 @@
 import { STAGE_GUIDES, type AgeStage } from './ageStage';
 import type { FeedbackContent } from './feedback';
-import { answersTo, namesPerson } from './namesInText';
+import { answersTo, namesInFull, namesPerson, type Named } from './namesInText';
 import { plainWords } from './phrases';
 
 export type NoteWords = Pick<FeedbackContent, 'title' | 'body' | 'strengths' | 'focusAreas'>;
@@ -9,8 +9,7 @@ type ShareWarning =
   | { kind: 'namesTeammate' | 'repeatsTeammate' | 'comparesOrLabels' | 'commentsOnBody' | 'hardWords'; found: string }
   | { kind: 'tooLong' | 'longSentence'; words: number; guide: number };
 
-interface Teammate {
-  firstName: string;
+interface Teammate extends Named {
   /** The bodies of their latest notes, those about to be shared included. */
   bodies: string[];
 }
@@ -18,6 +17,7 @@ interface Teammate {
 interface Reader {
   stage: AgeStage;
   firstName: string;
+  lastInitial?: string;
   teammates: Teammate[];
 }
 
@@ -72,15 +72,17 @@ function withoutName(body: string, firstName: string): string {
 }
 
 /** What a coach may want to reread before sharing. It is advice: nothing refuses a note for it. */
-export function shareWarnings(note: NoteWords, { stage, firstName, teammates }: Reader): ShareWarning[] {
+export function shareWarnings(note: NoteWords, { stage, firstName, lastInitial, teammates }: Reader): ShareWarning[] {
   const text = [note.title, note.body, ...note.strengths, ...note.focusAreas].join('\n');
   const body = withoutName(note.body, firstName);
   const namesOf = (matches: (teammate: Teammate) => boolean): string[] => [
     ...new Set(teammates.filter(matches).map((teammate) => teammate.firstName)),
   ];
   const findings = {
-    namesTeammate: namesOf(
-      (teammate) => !answersTo(firstName, teammate.firstName) && namesPerson(text, teammate.firstName),
+    namesTeammate: namesOf((teammate) =>
+      answersTo(firstName, teammate.firstName)
+        ? teammate.lastInitial !== lastInitial && namesInFull(text, teammate)
+        : namesPerson(text, teammate),
     ),
     repeatsTeammate: namesOf(
       (teammate) => !!body.trim() && teammate.bodies.some((theirs) => withoutName(theirs, teammate.firstName) === body),

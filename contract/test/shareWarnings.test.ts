@@ -4,12 +4,17 @@ import { GOOD_NOTES } from './fixtures/goodNotes';
 
 const SQUAD =
   'Maya Sam Zoë Will Mark Max Grace Hope May Jack Chase Joy Miles Rose Drew Summer Victoria Harry Jordan June Nick April Faith Al Łukasz';
+const INITIALS = { Jack: 'O', Zoë: 'Š', Hope: 'I' };
 const THEIRS = 'Sam, you kept trying your turns all morning.';
-const teammates = SQUAD.split(' ').map((firstName) => ({ firstName, bodies: firstName === 'Sam' ? [THEIRS] : [] }));
+const teammates = SQUAD.split(' ').map((firstName) => ({
+  firstName,
+  lastInitial: INITIALS[firstName] ?? 'T',
+  bodies: firstName === 'Sam' ? [THEIRS] : [],
+}));
 
-function warningsOf(body, stage = 'early', { firstName = 'Maya', ...fields } = {}) {
+function warningsOf(body, stage = 'early', { firstName = 'Maya', lastInitial = 'B', ...fields } = {}) {
   const note = { title: 'Saturday', body, strengths: [], focusAreas: [], ...fields };
-  return shareWarnings(note, { stage, firstName, teammates }).map(({ kind }) => kind);
+  return shareWarnings(note, { stage, firstName, lastInitial, teammates }).map(({ kind }) => kind);
 }
 
 const WORTH_A_LOOK = {
@@ -25,6 +30,16 @@ const WORTH_A_LOOK = {
     'You helped Max up.',
     'Lovely one-two with Łukasz.',
     'Well done for cheering Sam T. on.',
+    ...['Harry', 'Jack', 'Max', 'Grace', 'Will', 'harry', 'sam', 'MAX'].map((name) => `${name}, you kept going.`),
+    'What a morning. Grace, that turn was lovely.',
+    'Will, well done today.',
+    'Max! What a save.',
+    'Jack - great running.',
+    'Harry you kept going.',
+    'You and Sam Taylor combined well.',
+    'Jack O’Brien found you twice.',
+    'Will T. found you twice.',
+    'You found Zoë Šimić twice.',
   ],
   repeatsTeammate: ['Maya, you kept trying your turns all morning.', 'you kept trying your turns all morning!'],
   comparesOrLabels: [
@@ -69,6 +84,25 @@ test.each(Object.entries(WORTH_A_LOOK).flatMap(([kind, bodies]) => bodies.map((b
 test.each(Object.entries(GOOD_NOTES))('ordinary good notes for the %s stage raise nothing', (stage, notes) => {
   const warned = notes.split('\n').map((body) => [body, ...warningsOf(body, stage)]);
   expect(warned.filter((found) => found.length > 1)).toEqual([]);
+});
+
+test.each([
+  'Chase, tackle, pass. You did all three!',
+  'Joy, effort and a big smile today.',
+  'Mark, then look for the ball.',
+  'Faith, Maya. It will come.',
+  'Hope I see that turn again.',
+  'Hope I’ll see that turn again.',
+  'May you always play with that smile.',
+  'When you chase, you win it back.',
+  'Watch how Sam Kerr and Harry Kane find space.',
+  'Coach Sam Taylor saw your turn.',
+])('a word or a stranger is not a teammate: %s', (body) => expect(warningsOf(body)).toEqual([]));
+
+test('of two children with one first name, only the other’s surname is a teammate’s', () => {
+  expect(warningsOf('You found Sam Taylor.', 'early', { firstName: 'Sam' })).toEqual(['namesTeammate']);
+  expect(warningsOf('Well done, Sam Brown.', 'early', { firstName: 'Sam' })).toEqual([]);
+  expect(warningsOf('Well done, Sam T.', 'early', { firstName: 'Sam', lastInitial: 'T' })).toEqual([]);
 });
 
 test('what is too hard or too long for a young child suits an older one', () => {

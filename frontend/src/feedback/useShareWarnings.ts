@@ -15,13 +15,21 @@ export interface NoteToCheck {
 export function useShareWarnings(sheet: SquadSheet | undefined): (note: NoteToCheck) => string[] {
   const t = useEditorText();
   const kept = useKeptDrafts();
-  const squad = (sheet?.players ?? []).map(({ id, firstName, lastNote, drafts }) => {
+  const squad = (sheet?.players ?? []).map(({ id, firstName, lastInitial, lastNote, drafts }) => {
     const onDevice = Object.values(kept).flatMap(({ childId, values }) => (childId === id ? [values] : []));
     const saved = drafts.filter(({ draftKey }) => !kept[draftKey]);
-    return { id, firstName, bodies: [...onDevice, ...saved, ...(lastNote ? [lastNote] : [])].map(({ body }) => body) };
+    return {
+      id,
+      firstName,
+      lastInitial,
+      bodies: [...onDevice, ...saved, ...(lastNote ? [lastNote] : [])].map(({ body }) => body),
+    };
   });
-  return ({ childId, firstName, stage, values }) =>
-    shareWarnings(values, { stage, firstName, teammates: squad.filter(({ id }) => id !== childId) }).map(
-      ({ kind, ...details }) => t(kind, { ...details, name: firstName }),
+  return ({ childId, firstName, stage, values }) => {
+    const lastInitial = squad.find(({ id }) => id === childId)?.lastInitial;
+    const teammates = squad.filter(({ id }) => id !== childId);
+    return shareWarnings(values, { stage, firstName, lastInitial, teammates }).map(({ kind, ...details }) =>
+      t(kind, { ...details, name: firstName }),
     );
+  };
 }

@@ -1,3 +1,5 @@
+import { clubDay } from '@academy/contract/clubTime';
+import { readClub } from '../backend/src/club/profile';
 import { expect, shown, test } from './support';
 
 const NAMES = 'Ada Ben Cleo Dev Esme Finn Gia Hugo Isla Jude Kofi Lena Milo Nia Omar Pia'.split(' ');
@@ -149,7 +151,7 @@ test('a squad round starts with no signal, marks targets, warns, and shares only
   await control(page, 'round-next').click();
   await expect(control(page, 'last-words')).toContainText(/You went left.*I liked the turns/);
   await control(page, 'target-0-achieved').click();
-  await control(page, 'field-body').fill('Your touch took you past Ben.');
+  await control(page, 'field-body').fill('Your touch took you past Ben Osei.');
 
   await page.goBack();
   await expect(control(page, `player-${Dev.child.id}`)).toContainText('Draft');
@@ -186,4 +188,57 @@ test('a round begun from the event on one device carries on in another', async (
   await control(laptop, `start-round-${match.id}`).click();
   await control(laptop, 'round-previous').click();
   await expect(control(laptop, 'field-body')).toHaveValue('Written on the phone.');
+});
+
+/** A squad round with no event, as a device left it some days ago. */
+async function roundBegun(club, daysAgo, { shared = [], drafts }) {
+  const { coach, squad, families } = await afterMatch(club, NAMES.slice(0, 3));
+  const day = clubDay(club.inHours(-24 * daysAgo), (await readClub(club.ctx)).zone);
+  const copyFor = (name) => {
+    const childId = families[name].child.id;
+    const note = { type: 'one_to_one', title: 'Progress note', body: `Turn ${NAMES.indexOf(name)} came off.` };
+    return { ...note, childId, draftKey: `squad:${day}:${childId}`, copyId: 'phone', baseRevision: 0 };
+  };
+  for (const name of shared) await coach.post('/feedback/rounds', { notes: [copyFor(name)] });
+  await club.ctx.db
+    .updateTable('feedback')
+    .set({ datedAt: club.inHours(-24 * daysAgo) })
+    .execute();
+  for (const name of drafts) await coach.put('/feedback/drafts', copyFor(name));
+  return { coach, families, path: `/round?squadId=${squad.id}` };
+}
+
+test('a squad round shared on a later day stays done, and carries on with those who are left', async ({
+  club,
+  open,
+}) => {
+  const { coach, path } = await roundBegun(club, 2, { drafts: ['Ada', 'Ben'] });
+  const page = await open(coach, path);
+  await control(page, 'round-review').click();
+  await control(page, 'share-round').click();
+  await expect(shown(page, '2 families have their notes')).toBeVisible();
+  await expect(control(page, 'round-progress')).toHaveText('2 of 3 done');
+
+  const laptop = await open(coach, path);
+  await expect(laptop.getByRole('heading', { name: 'Cleo O.' })).toBeVisible();
+  await expect(control(laptop, 'round-progress')).toHaveText('2 of 3 done');
+});
+
+test('a squad round partly shared on an earlier day asks for no second note', async ({ club, open }) => {
+  const { coach, families, path } = await roundBegun(club, 2, { shared: ['Ada'], drafts: ['Ben'] });
+  const page = await open(coach, `${path}&at=${families.Ben.child.id}`);
+  await expect(control(page, 'round-progress')).toHaveText('2 of 3 done');
+  await control(page, 'discard-draft').click();
+  await control(page, 'confirm-yes').click();
+  await expect(control(page, 'field-body')).toHaveValue('');
+  await control(page, 'round-review').click();
+  await expect(control(page, `rest-${families.Ada.child.id}`)).toContainText('Shared');
+});
+
+test('a draft left over from last week joins a new squad round and does not hold it up', async ({ club, open }) => {
+  const { coach, families, path } = await roundBegun(club, 8, { shared: ['Ada'], drafts: ['Ben'] });
+  const page = await open(coach, `${path}&at=preview`);
+  await control(page, 'share-round').click();
+  await expect(control(page, `rest-${families.Ben.child.id}`)).toContainText('Shared');
+  await expect(control(page, `rest-${families.Ada.child.id}`)).toContainText('No note yet');
 });

@@ -14,7 +14,7 @@ const PREVIEW = 'preview';
 
 /** The place in the round is in the address, so a reload comes back to it. A fresh start finds the first gap. */
 function Round({ sheet, event }: { sheet: SquadSheet; event: RecentEvent | undefined }): ReactElement {
-  const current = useSteps(sheet, event);
+  const current = useSteps(sheet, event, { isOpen: true });
   // A late answer or another coach's note must not reshuffle the players under the coach's thumb.
   const [order] = useState(() => current.map(({ player }) => player.id));
   const place = ({ player }: Step): number => (order.includes(player.id) ? order.indexOf(player.id) : order.length);

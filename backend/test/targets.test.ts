@@ -1,7 +1,8 @@
+import { SHIPPED_PHRASES } from '@academy/contract/shippedPhrases';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { openTargetsOf } from '../src/story/targets';
-import { targetIdOf } from '../src/story/wording';
+import { rewordings, targetIdOf } from '../src/story/wording';
 import { peopledClub } from './support';
 import { pageOf, share, targetsOf } from './support/story';
 
@@ -61,6 +62,34 @@ test('putting a spelling right keeps a target achieved, and a different focus ar
   expect(textsOf(await targetsOf(parent, maya))).toEqual(['Throw-ins']);
 });
 
+const LEFT = 'Passing with your left foot';
+test.each([
+  [LEFT, 'Shooting with your left foot', 'working'],
+  [LEFT, 'Passing with your right foot', 'working'],
+  ['Passing in the final third', 'Pressing in the final third', 'working'],
+  ['Defending a 1v1', 'Defending a 2v1', 'working'],
+  ['Moving on the ball', 'Moving off the ball', 'working'],
+  ['Comunicating when you pass', 'Communicating when you shoot', 'working'],
+  ['Pasing with your left foot', LEFT, 'achieved'],
+  ['Passing with your lfet foot', LEFT, 'achieved'],
+  ['Passing wiht yuor left fot', LEFT, 'achieved'],
+  ['Passing with your leftfoot', LEFT, 'achieved'],
+  ['Pass with the left foot', LEFT, 'achieved'],
+  ['Passing with your left', LEFT, 'achieved'],
+  ['Recieveing on the turn', 'Receiving on the turn', 'achieved'],
+])('an achieved “%s” corrected to “%s” is %s', async (was, now, status) => {
+  const { coach, parent, maya } = await peopledClub();
+  const note = await share(coach, maya, { focusAreas: [was] });
+  await share(coach, maya, review((await targetsOf(parent, maya))[0], 'achieved'));
+  await coach.patch(`/feedback/${note.id}`, { focusAreas: [now] });
+  expect(textsOf(await targetsOf(parent, maya, status))).toEqual([now]);
+});
+
+test('no focus area in the bank counts as a rewording of another', () => {
+  const areas = textsOf(SHIPPED_PHRASES.filter(({ kind }) => kind === 'focusAreas'));
+  expect(areas.flatMap((was) => areas.flatMap((now) => rewordings([was], [now])))).toEqual([]);
+});
+
 test('a review of a teammate’s target neither changes it nor shows its words', async () => {
   const { coach, parent, squadParent, maya, zoe } = await peopledClub();
   await share(coach, zoe, { focusAreas: ['Private to Zoë'] });
@@ -89,6 +118,19 @@ test('the page brings the latest few targets, and the list pages through the res
     '1b',
     '1c',
   ]);
+});
+
+test('the editor is offered the latest 12 open targets, and an older one moves up as one is closed', async () => {
+  const { club, coach, maya } = await peopledClub();
+  for (const note of [1, 2, 3, 4, 5]) {
+    club.advance(1);
+    await share(coach, maya, { focusAreas: ['a', 'b', 'c'].map((key) => note + key) });
+  }
+  const offered = async () => (await openTargetsOf(club.ctx, [maya.id])).get(maya.id);
+  const all = await targetsOf(coach, maya);
+  expect(await offered()).toEqual(all.slice(0, 12));
+  await share(coach, maya, review(all[0], 'achieved'));
+  expect(await offered()).toEqual(all.slice(1, 13));
 });
 
 test('after any run of sharing, drafting, correcting and deleting, the targets are what the shared notes say', async () => {

@@ -46,3 +46,15 @@ test('Latin names print as they are, markup stays text, and no emoji, script or 
   expect(words).toContain(`${names} Renée <b>bold</b> &amp; (a) \\n […] done`);
   expect(words).toMatch(/The end.*stands for words that this report’s typeface cannot print/);
 });
+
+test('a report lists every open target, over as many pages as that takes', async () => {
+  const { club, coach, parent, maya } = await peopledClub();
+  for (let note = 0; note < 16; note++) {
+    club.advance(1);
+    await share(coach, maya, { focusAreas: ['Turn', 'Pass', 'Shot'].map((skill) => `${skill} ${note}`) });
+  }
+  const words = await pdfWords((await parent.get(`/players/${maya.id}/report`)).body);
+  const listed = words.slice(0, words.indexOf('The season in four corners')).match(/(Turn|Pass|Shot) \d+/g);
+  expect(listed).toHaveLength(48);
+  expect(listed).toEqual((await targetsOf(parent, maya)).map(({ text }) => text));
+});

@@ -5,7 +5,7 @@ import { pageQuery } from './http';
 export const TARGET_OUTCOMES = ['working', 'achieved', 'replaced'] as const;
 export type TargetOutcome = (typeof TARGET_OUTCOMES)[number];
 
-/** The most open targets that the editor offers for review and a report prints, latest first. */
+/** The most open targets that the editor offers for review, latest first. Older ones move up as these are closed. */
 export const MAX_OPEN_TARGETS = 12;
 
 const targetReview = object({ targetId: recordId('Target'), outcome: oneOf('Outcome', TARGET_OUTCOMES) });

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import type { FeedbackType } from '@academy/contract/feedback';
 import type { PointKind } from '@academy/contract/phrases';
-import { MAX_OPEN_TARGETS, type TargetOutcome } from '@academy/contract/targets';
+import type { TargetOutcome } from '@academy/contract/targets';
 import type { PrintedNote, ReportContent } from './content';
 import { counted, drawMark, drawPitch, PITCH_HEIGHT } from './corners';
 import { INK, PAGE, Sheet, UNPRINTABLE } from './sheet';
@@ -55,11 +55,9 @@ function drawSummary(sheet: Sheet, { openTargets, achieved, strengths, picture }
   for (const { text, date } of achieved) drawPoint(sheet, 'strengths', `${text} · ${date}`, null);
 
   if (openTargets.length > 0) drawHeading(sheet, 'Working on');
-  for (const { text, tryAtHome } of openTargets.slice(0, MAX_OPEN_TARGETS)) {
+  for (const { text, tryAtHome } of openTargets) {
     drawPoint(sheet, 'focusAreas', text, tryAtHome && `Try at home: ${tryAtHome}`);
   }
-  const unlisted = openTargets.length - MAX_OPEN_TARGETS;
-  if (unlisted > 0) sheet.write('small', `The app also lists ${counted(unlisted, 'older target')}.`);
 
   if (strengths.length > 0) drawHeading(sheet, 'Strengths that keep coming up');
   for (const { text, notes } of strengths) drawPoint(sheet, 'strengths', `${text} · in ${notes} notes`, null);

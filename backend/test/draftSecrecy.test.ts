@@ -59,12 +59,23 @@ test('drafts change nothing that a guardian gets, even one who coaches another s
   expect(await allThatReaches(scene)).toEqual(before);
   expect(heard).toEqual([]);
 
+  // Feedback causes one email, which unread messages cause too. With those ruled out, only a draft could.
   for (const name of FAMILY) {
+    await scene[name].patch('/users/me', { notifyPrefs: { messages: false } });
     for (const { id } of [scene.note, shared]) await scene[name].put(`/feedback/${id}/read`);
   }
-  for (let day = 0; day < 4; day++) {
-    now += DAY_MS;
-    await club.runJobs();
+  const addresses = FAMILY.map((name) => scene[name].email);
+  async function chasedAfterFourDays() {
+    for (let day = 0; day < 4; day++) {
+      now += DAY_MS;
+      await club.runJobs();
+    }
+    const chasers = club.emails.filter(({ text }) => text.includes('Waiting for you'));
+    return addresses.filter((address) => chasers.some(({ to }) => to === address));
   }
-  expect(JSON.stringify(club.emails.slice(before.emails.length))).not.toMatch(/feedback|unshared/i);
+  expect(await chasedAfterFourDays()).toEqual([]);
+  expect(JSON.stringify(club.emails)).not.toContain(SECRET);
+
+  await (await club.signIn(coach.id)).patch(`/feedback/${scene.draft.id}`, { visibility: 'shared' });
+  expect(await chasedAfterFourDays()).toEqual(addresses);
 });

@@ -77,6 +77,55 @@ test('"Keep me signed in" outlives the tab', async ({ club, cast, open }) => {
   await expect(shown(newTab, 'No posts yet.')).toBeVisible();
 });
 
+/** A coach's tab with work that only it holds, and then `user` signs in from a second tab. */
+async function twoTabs({ club, cast, open }, user, keep) {
+  const first = await open(null);
+  await signInByCode(club, first, cast.coach);
+  await first.getByTestId('not-now').click();
+  await expect(shown(first, 'No posts yet.')).toBeVisible();
+  await first.waitForLoadState('networkidle');
+  await first.evaluate(() => sessionStorage.setItem('unsaved', 'Good pressing'));
+
+  // The first tab loses its socket well before the browser has the new cookie, as on a slow network.
+  club.server.app.server.prependListener('request', (request, response) => {
+    const end = response.end.bind(response);
+    if (request.url.endsWith('/verify-code')) response.end = (...last) => setTimeout(() => end(...last), 700);
+  });
+  const refreshed = first.waitForResponse('**/auth/refresh');
+  const second = await first.context().newPage();
+  await second.goto('/');
+  if (keep) await second.getByTestId('keep-signed-in').click();
+  await signInByCode(club, second, user);
+  expect((await refreshed).status()).toBe(200);
+  await second.getByTestId('not-now').click();
+  await expect(shown(second, 'No posts yet.')).toBeVisible();
+  return { first, second, unsaved: () => first.evaluate(() => sessionStorage.getItem('unsaved')) };
+}
+
+for (const keep of [false, true]) {
+  test(`signing in again from a second tab (kept: ${keep}) leaves the first as it was`, async ({
+    club,
+    cast,
+    open,
+  }) => {
+    const { first, second, unsaved } = await twoTabs({ club, cast, open }, cast.coach, keep);
+    await cast.admin.post('/posts', { type: 'news', title: 'Kit day', body: 'Boots', audience: { all: true } });
+    for (const tab of [first, second]) {
+      await tab.reload();
+      await expect(shown(tab, 'Kit day').first()).toBeVisible();
+    }
+    expect(await unsaved()).toBe('Good pressing');
+  });
+}
+
+test('someone else’s kept sign-in from a second tab wipes the first, and lasts', async ({ club, cast, open }) => {
+  const { first, second, unsaved } = await twoTabs({ club, cast, open }, cast.parent, true);
+  await expect(first.getByTestId('send-code')).toBeVisible();
+  expect(await unsaved()).toBeNull();
+  await second.reload();
+  await expect(shown(second, 'No posts yet.')).toBeVisible();
+});
+
 test('offline, sign-in says so and keeps the email', async ({ open }) => {
   const page = await open(null);
   await page.getByTestId('field-email').fill('pat@example.org');

@@ -24,5 +24,5 @@ export async function send<Answer>(request: AxiosRequestConfig): Promise<Answer>
 
 /** For `/auth` and `/setup`, which come before a sign-in. */
 export function postSignedOut<Answer>(url: string, data: object): Promise<Answer> {
-  return send({ method: 'POST', url, data, headers: credentials.headers() });
+  return credentials.inTurn(() => send({ method: 'POST', url, data, headers: credentials.headers() }));
 }

@@ -11,10 +11,27 @@ function tabKey(): string {
   return key;
 }
 
+/** Longer than a request may take, so only a tab that the browser has frozen is passed over. */
+const LONGEST_WAIT_MS = 20_000;
+
+/**
+ * A sign-in ends the cookie's old one before its reply brings the new cookie. Another tab that refreshed in between
+ * would be refused, and would wipe itself.
+ */
+async function inTurn<Answer>(request: () => Promise<Answer>): Promise<Answer> {
+  let answer: Promise<Answer> | undefined;
+  // A page without HTTPS has no locks.
+  await navigator.locks
+    ?.request('refresh-cookie', { signal: AbortSignal.timeout?.(LONGEST_WAIT_MS) }, () => (answer = request()))
+    .catch(() => undefined);
+  return answer ?? request();
+}
+
 export const credentials: typeof onPhone = {
   keepingIsOptional: true,
   setKept,
   headers: () => ({ [COOKIE_MODE_HEADER]: isKept() ? 'keep' : 'session', [TAB_KEY_HEADER]: tabKey() }),
+  inTurn,
   read: () => inMemory,
   write: (tokens) => void (inMemory = tokens),
 };

@@ -62,6 +62,11 @@ test.each([
   [{ code: 'ESOCKET' }, { state: 'failing', problem: 'unreachable', waiting: 2 }, 0],
   [{ code: 'EAUTH', responseCode: 535 }, { state: 'failing', problem: 'sign_in_refused' }, 0],
   [{ command: 'RCPT TO', responseCode: 550 }, { problem: null }, 2],
+  [{ command: 'RCPT TO', responseCode: 450 }, { problem: null, waiting: 2 }, 2],
+  [{ command: 'RCPT TO', responseCode: 452 }, { problem: null, waiting: 2 }, 2],
+  [{ command: 'RCPT TO', responseCode: 421 }, { state: 'failing', problem: 'rejected' }, 0],
+  [{ command: 'RCPT TO', responseCode: 454 }, { state: 'failing', problem: 'rejected' }, 0],
+  [{ command: 'RCPT TO', responseCode: 530 }, { state: 'failing', problem: 'rejected' }, 0],
 ])('an admin sees the fault %j until an email goes', async (fault, mail, unreached) => {
   const { addEvent, smtp, mailAt, as, admin } = await scene();
   const read = async () => (await (await as(admin)).get('/reach')).body;

@@ -5,9 +5,12 @@ import { stamp, type Context } from '../platform/context';
 /** `address` is the one fault that lies with the recipient and not with the mail server. */
 export type MailFault = MailProblem | 'address';
 
+/** Closing down, wanting a login or TLS, and not relaying: these would be said of any recipient. */
+const ABOUT_THE_SERVER = [421, 454, 530];
+
 export function faultOf(error: unknown): MailFault {
   const { code, command, responseCode = 0 } = error as { code?: string; command?: string; responseCode?: number };
-  if (command === 'RCPT TO' && responseCode >= 500) return 'address';
+  if (command === 'RCPT TO' && responseCode >= 400 && !ABOUT_THE_SERVER.includes(responseCode)) return 'address';
   if (code === 'EAUTH') return 'sign_in_refused';
   return responseCode ? 'rejected' : 'unreachable';
 }

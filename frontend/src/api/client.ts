@@ -2,8 +2,7 @@ import { SEARCH_HEADER } from '@academy/contract/directory';
 import { RETRY_KEY_HEADER } from '@academy/contract/http';
 import { MINUTE_MS } from '@academy/contract/time';
 import { isAxiosError, type AxiosRequestConfig } from 'axios';
-import { randomKey } from '@/device/randomKey';
-import { refusalOf } from './failures';
+import { forgetUndoneBy, withRetryKey } from './retryKeys';
 import { accessToken, renewAccessToken } from './tokens';
 import { send } from './transport';
 
@@ -19,19 +18,9 @@ async function authorised<Answer>(request: AxiosRequestConfig): Promise<Answer> 
   }
 }
 
-/** The last write, if it may have landed unheard. Sending it again reuses its key, so it takes effect once. */
-let unanswered: { signature: string; key: string } | null = null;
-
-async function change<Answer>(method: string, url: string, data?: object): Promise<Answer> {
-  const signature = JSON.stringify([method, url, data]);
-  const key = unanswered?.signature === signature ? unanswered.key : randomKey();
-  unanswered = null;
-  try {
-    return await authorised({ method, url, data: data ?? {}, headers: { [RETRY_KEY_HEADER]: key } });
-  } catch (error) {
-    if (!refusalOf(error)) unanswered = { signature, key };
-    throw error;
-  }
+function change<Answer>(method: string, url: string, data: object = {}): Promise<Answer> {
+  const write = { method, url, data };
+  return withRetryKey(write, (key) => authorised({ ...write, headers: { [RETRY_KEY_HEADER]: key } }));
 }
 
 /** A search may be a name or an email, which must stay out of addresses and so out of proxies' logs. */
@@ -43,6 +32,7 @@ function get<Answer>(url: string, query: object = {}): Promise<Answer> {
 export const TRANSFER_TIMEOUT_MS = 2 * MINUTE_MS;
 
 function upload<Answer>(url: string, parts: Record<string, string | Blob>): Promise<Answer> {
+  forgetUndoneBy({ method: 'POST', url });
   const data = new FormData();
   for (const [name, part] of Object.entries(parts)) data.append(name, part);
   const headers = { 'content-type': 'multipart/form-data' };
@@ -56,6 +46,6 @@ export const api = {
   patch: <Answer>(url: string, data?: object): Promise<Answer> => change('PATCH', url, data),
   delete: (url: string): Promise<void> => change('DELETE', url),
   upload,
-  /** For downloads, and for writes that need no retry key. */
+  /** For downloads, and for the app's own writes, which are safe to repeat and must not disturb a retry key. */
   request: authorised,
 };

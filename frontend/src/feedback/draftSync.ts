@@ -57,7 +57,8 @@ export function saveDrafts(): Promise<void> {
       const draft = readKeptDrafts()[key];
       if (!isDue(draft)) continue;
       try {
-        await settle([[key, await api.put<DraftResult>('/feedback/drafts', copyOf(key, draft))]]);
+        const save = { method: 'PUT', url: '/feedback/drafts', data: copyOf(key, draft) };
+        await settle([[key, await api.request<DraftResult>(save)]]);
       } catch (error) {
         const refusal = refusalOf(error);
         if (!refusal || !['invalid', 'forbidden', 'not_found'].includes(refusal.code)) throw error;

@@ -13,7 +13,8 @@ export function useMarkThreadRead(conversationId: string, seq: number | undefine
       function mark(): void {
         if (!seq || offline || AppState.currentState === 'background') return;
         // A mark that is lost is sent again when the thread is next on screen.
-        api.put(`/conversations/${conversationId}/read`, { seq }).then(refreshLists, () => undefined);
+        const url = `/conversations/${conversationId}/read`;
+        api.request({ method: 'PUT', url, data: { seq } }).then(refreshLists, () => undefined);
       }
       mark();
       const listening = AppState.addEventListener('change', (state) => state === 'active' && mark());

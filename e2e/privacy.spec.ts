@@ -45,3 +45,23 @@ test('a parent accepts the rules and asks to be deleted, and an admin exports an
   await expect(control(admin, 'deletion-request')).toHaveCount(0);
   await expect(control(parent, 'field-email')).toBeVisible();
 });
+
+test('an admin erases a child who has no guardian, after being asked', async ({ cast: { admin, maya }, open }) => {
+  const page = await open(admin, `/people/child?id=${maya.id}`);
+  await expect(control(page, 'archive-child')).toBeVisible();
+  await expect(control(page, 'erase-child')).toHaveCount(0);
+
+  await admin.patch(`/children/${maya.id}`, { guardianIds: [] });
+  await page.reload();
+  await control(page, 'erase-child').click();
+  await expect(shown(page, 'This cannot be undone.')).toBeVisible();
+  await picture(page, 'erase-child-question');
+  await control(page, 'confirm-no').click();
+  await picture(page, 'erase-child');
+  expect((await admin.get(`/children/${maya.id}`)).status).toBe(200);
+
+  await control(page, 'erase-child').click();
+  await control(page, 'confirm-yes').click();
+  await expect(page).toHaveURL(/\/people$/);
+  expect((await admin.get(`/children/${maya.id}`)).status).toBe(404);
+});

@@ -106,6 +106,28 @@ describe('erasure', () => {
     ]);
   });
 
+  test('of a child is for one with no guardian, and keeps only evidence', async () => {
+    const { club, admin, coach, parent, maya } = await families();
+    const reported = await say(parent, coach, maya, 'You will regret that');
+    await coach.post('/reports', { messageId: reported.id, reason: 'Unkind' });
+    const path = `/children/${maya.id}`;
+    expect(await admin.delete(path)).toMatchObject({ status: 409, body: { code: 'has_guardian' } });
+
+    await admin.patch(path, { guardianIds: [] });
+    expect([(await admin.delete(path)).status, (await admin.delete(path)).status]).toEqual([204, 404]);
+    expect((await rows(club, 'feedback')).map((note) => note.body)).toEqual(['Brave in goal']);
+    const texts = (await rows(club, 'messages')).map((message) => message.text).sort();
+    expect(texts).toEqual(['From next door', 'From the other home', 'Leo is away', 'You will regret that']);
+    const [{ channelId }] = (await admin.get('/reports')).body.items;
+    expect((await parent.get(`/conversations/${channelId}`)).status).toBe(404);
+    for (const { name } of await club.ctx.db.introspection.getTables()) {
+      expect(JSON.stringify(await rows(club, name)), name).not.toMatch(/\bMaya\b/);
+    }
+    expect((await admin.get('/audit?kind=data')).body.items).toMatchObject([
+      { action: 'family.child_erased', actorId: admin.id, targetId: maya.id },
+    ]);
+  });
+
   test('of a coach drops their drafts and leaves families their feedback and threads', async () => {
     const { club, admin, coach, parent } = await families();
     await admin.delete(`/families/${coach.id}`);

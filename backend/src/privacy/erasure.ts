@@ -9,20 +9,20 @@ import { withdrawAnswers } from '../outbox/answerOnce';
 import { announceChange } from '../people/announce';
 import { keepAnAdminBesides } from '../people/suspension';
 import type { Context } from '../platform/context';
-import { forbidden } from '../platform/refusals';
+import { conflict, forbidden, found } from '../platform/refusals';
 import { readFamily } from './family';
 
 /** Empties the family's threads of all but reported messages. Answers with the staff who were in them. */
-async function eraseConversations(tx: Context, userId: string, childIds: string[]): Promise<string[]> {
+async function eraseConversations(tx: Context, adultIds: string[], childIds: string[]): Promise<string[]> {
   const { db } = tx;
   const conversations = await db
     .selectFrom('conversations')
     .select(['id', 'staffId'])
-    .where((eb) => eb.or([eb('guardianId', '=', userId), among('childId', childIds)]))
+    .where((eb) => eb.or([among('guardianId', adultIds), among('childId', childIds)]))
     .execute();
   const ids = idsOf(conversations);
   const messages = db.selectFrom('messages').where(among('conversationId', ids));
-  const staffedIds = db.selectFrom('conversations').select('id').where('staffId', '=', userId);
+  const staffedIds = db.selectFrom('conversations').select('id').where(among('staffId', adultIds));
   // A message's alert names its sender.
   await db
     .deleteFrom('pushes')
@@ -44,12 +44,36 @@ async function eraseConversations(tx: Context, userId: string, childIds: string[
 }
 
 /** An answer that Moderation holds stays, as a reported message does. */
-async function eraseAnswers({ db }: Context, userId: string, childIds: string[]): Promise<void> {
+async function eraseAnswers({ db }: Context, adultIds: string[], childIds: string[]): Promise<void> {
   await db
     .deleteFrom('childAnswers')
-    .where((eb) => eb.or([eb('guardianId', '=', userId), among('childId', childIds)]))
+    .where((eb) => eb.or([among('guardianId', adultIds), among('childId', childIds)]))
     .where('reportStatus', 'is', null)
     .execute();
+}
+
+/** Takes the threads and answers of these children and adults too. Answers with the staff who were in the threads. */
+async function eraseChildren(tx: Context, childIds: string[], adultIds: string[]): Promise<string[]> {
+  const staffIds = await eraseConversations(tx, adultIds, childIds);
+  await eraseAnswers(tx, adultIds, childIds);
+  for (const childId of childIds) await releaseBookingsOf(tx, childId);
+  await tx.db.deleteFrom('children').where(among('id', childIds)).execute();
+  // Any admin's kept reply may name the family, and an export is all of it.
+  await withdrawAnswers(tx, sql`"userId" in (select id from users where role = 'admin')`);
+  return staffIds;
+}
+
+/** Erases a child who has no guardian, and so is in no family that could be erased. */
+export async function eraseChild(tx: Context, actorId: string, id: string): Promise<void> {
+  const { db } = tx;
+  const child = await db.selectFrom('children').select('squadId').where('id', '=', id).executeTakeFirst();
+  const coachIds = await coachIdsOf(tx, [found(child, 'child').squadId]);
+  if (await db.selectFrom('guardianships').select('userId').where('childId', '=', id).executeTakeFirst()) {
+    throw conflict('has_guardian', 'This child has a guardian. Erase the family from the guardian’s page.');
+  }
+  const staffIds = await eraseChildren(tx, [id], []);
+  await recordAct(tx, { action: 'family.child_erased', actorId, target: { type: 'child', id } });
+  await announceChange(tx, [...new Set([...coachIds, ...staffIds])]);
 }
 
 /** Erases an adult, and each child who has no other guardian. Foreign keys take or unname the rest. */
@@ -65,16 +89,11 @@ export async function eraseFamily(tx: Context, actorId: string, userId: string):
     tx,
     children.map((child) => child.squadId),
   );
-  const staffIds = await eraseConversations(tx, userId, childIds);
-  await eraseAnswers(tx, userId, childIds);
-  for (const childId of childIds) await releaseBookingsOf(tx, childId);
+  const staffIds = await eraseChildren(tx, childIds, [userId]);
   await endSignInsOf(tx, userId);
   await db.deleteFrom('feedback').where('coachId', '=', userId).where('visibility', '=', 'draft').execute();
   await db.deleteFrom('pushes').where('subjectId', '=', userId).execute();
-  await db.deleteFrom('children').where(among('id', childIds)).execute();
   await db.deleteFrom('users').where('id', '=', userId).execute();
-  // Any admin's kept reply may name the family, and an export is all of it.
-  await withdrawAnswers(tx, sql`"userId" in (select id from users where role = 'admin')`);
 
   const detail = { children: childIds.length };
   await recordAct(tx, { action: 'family.erased', actorId, target: { type: 'user', id: userId }, detail });

@@ -7,7 +7,7 @@ import {
   requestDeletion,
   withdrawDeletionRequest,
 } from '../privacy/deletionRequests';
-import { eraseFamily } from '../privacy/erasure';
+import { eraseChild, eraseFamily } from '../privacy/erasure';
 import { exportFamily } from '../privacy/export';
 import { describeFamilyData } from '../privacy/family';
 import { acceptRules, changeRules, readRules } from '../privacy/rules';
@@ -61,5 +61,10 @@ export const privacyRoutes = [
     'DELETE /families/:id',
     { summary: 'Erase an adult and the children who are theirs alone', admits: 'admins' },
     ({ ctx, viewer, params }) => eraseFamily(ctx, viewer.id, params.id),
+  ),
+  route(
+    'DELETE /children/:id',
+    { summary: 'Erase a child who has no guardian', admits: 'admins' },
+    ({ ctx, viewer, params }) => eraseChild(ctx, viewer.id, params.id),
   ),
 ];

@@ -37,6 +37,7 @@ export const ACTS = {
   report_actioned: 'Report upheld',
   conversation_read: 'Conversation read by an admin',
   family_exported: 'Family’s data exported',
+  family_child_erased: 'Child’s data erased',
   family_erased: 'Family’s data erased',
 };
 

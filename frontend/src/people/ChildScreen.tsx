@@ -13,6 +13,7 @@ import { useEditor } from '@/components/forms/useEditor';
 import { Notice } from '@/components/Notice';
 import { useRouteIds } from '@/components/useRouteIds';
 import { ArchivedNotice, ArchiveSection } from '@/membership/ArchiveSection';
+import { ChildDataSection } from '@/privacy/ChildDataSection';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
 import { AdultsField } from './AdultsField';
@@ -64,6 +65,7 @@ function ChildForm({ child }: { child?: Child }): ReactElement {
         linked={child?.guardians ?? []}
       />
       {child && !child.archivedAt && <ArchiveSection child={child} />}
+      {child?.guardianIds.length === 0 && <ChildDataSection child={child} />}
     </EditorPage>
   );
 }

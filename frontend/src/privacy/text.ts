@@ -38,4 +38,10 @@ export const { useText: usePrivacyText } = defineText('privacy', {
   noUndo: 'This cannot be undone.',
   eraseConfirm: 'Erase for good',
   erased: 'The family’s data has been erased.',
+  childData: 'Child’s data',
+  childDataHint: 'This child has no guardian, so their data is not erased with any family’s.',
+  eraseChild: 'Erase child’s data',
+  eraseChildEffect:
+    'Their record is erased, with all feedback, RSVPs, bookings and conversations about them. Reported messages are kept as evidence.',
+  childErased: 'The child’s data has been erased.',
 });

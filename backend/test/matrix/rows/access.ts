@@ -16,6 +16,7 @@ import { appCode, askedCode, knownPassword, newPassword, recoveryCode, roster, s
 const setup = { token: 'spent', clubName: 'Rovers', timeZone: 'UTC', displayName: 'Jo', email: 'jo@example.org' };
 const child = (s) => ({ firstName: 'Noor', lastInitial: 'A', birthYear: 2017, squadId: s.u10.id });
 const archiveChild = (s) => s.admin.post(`/children/${s.maya.id}/archive`, { endAccess: false });
+const unlinkChild = (s) => s.admin.patch(`/children/${s.maya.id}`, { guardianIds: [] });
 const refreshToken = (_s, me) => ({ refreshToken: me.refreshToken });
 
 export const accessRows: Row[] = [
@@ -85,6 +86,7 @@ export const accessRows: Row[] = [
   ['GET /families/:id', ADMIN, { id: 'guardian' }],
   ['POST /families/:id/export', ADMIN, { id: 'guardian' }],
   ['DELETE /families/:id', ADMIN, { id: 'guardian' }],
+  ['DELETE /children/:id', ADMIN, { id: 'maya', given: unlinkChild }],
 
   ['GET /roster/template', ADMIN],
   ['POST /roster/preview', ADMIN, { body: roster }],

@@ -74,6 +74,28 @@ test('an upgrade that cannot be backed up, or that fails, leaves the club as it 
   expect(await records()).toEqual(before);
 });
 
+test('an upgrade that keeps failing keeps one backup of each state of the club', async () => {
+  const { env, records, upgrade, alter } = await releasedClub();
+  const backedUp = async () =>
+    Promise.all(
+      (await command('backups', env))
+        .split('\n')
+        .sort()
+        .map((path) => recordsIn(path)),
+    );
+  await alter('create table "noteReads" (id integer)');
+  const before = await records();
+  for (let start = 0; start < 3; start++) await expect(upgrade()).rejects.toThrow('already exists');
+  expect(await records()).toEqual(before);
+  expect((await backedUp()).length).toBe(1);
+
+  await alter('delete from posts');
+  await expect(upgrade()).rejects.toThrow('already exists');
+  // A backup from PostgreSQL holds only the club's own tables.
+  const ownTables = ({ noteReads: _, ...tables }) => tables;
+  expect((await backedUp()).map(ownTables)).toEqual([before, await records()].map(ownTables));
+});
+
 test('a database from a newer release is refused and left untouched', async () => {
   const { dataDir, records, start, alter } = await releasedClub();
   await alter(`insert into kysely_migration values ('999-later', '2030-01-01T00:00:00.000Z')`);

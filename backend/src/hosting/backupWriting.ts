@@ -1,8 +1,9 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { DEFAULT_MIGRATION_TABLE, sql } from 'kysely';
 import { DATABASE_FILE, openPostgres } from '../db/connect';
-import { ofAnyRelease } from '../db/discover';
+import { ofAnyRelease, type AnyDatabase } from '../db/discover';
 import { lastMigration, migrate } from '../db/migrate';
 import type { Tables } from '../db/tables';
 import type { StoredConfig } from '../platform/config';
@@ -29,6 +30,12 @@ function copySqlite(dataDir: string, file: string): void {
   }
 }
 
+async function copyMigrationTimes(from: AnyDatabase, to: AnyDatabase): Promise<void> {
+  for (const { name, timestamp } of await from.selectFrom(DEFAULT_MIGRATION_TABLE).selectAll().execute()) {
+    await to.updateTable(DEFAULT_MIGRATION_TABLE).set({ timestamp }).where('name', '=', name).execute();
+  }
+}
+
 /** Into SQLite, so that every backup is of one kind and none needs PostgreSQL's own tools. */
 async function copyPostgres(databaseUrl: string, file: string): Promise<void> {
   const { db: live } = await openPostgres(databaseUrl, createLogger('silent'));
@@ -40,6 +47,9 @@ async function copyPostgres(databaseUrl: string, file: string): Promise<void> {
       .setIsolationLevel('repeatable read')
       .execute(async (from) => {
         await migrate(copy, (await lastMigration<Tables>(from)) ?? undefined);
+        // With the same times and order of rows, a club that has not changed gives the same bytes.
+        await copyMigrationTimes(ofAnyRelease<Tables>(from), ofAnyRelease(copy));
+        await sql`set local synchronize_seqscans = off`.execute(from);
         sqlite.pragma('foreign_keys = off');
         await copy.transaction().execute((to) => copyClub(ofAnyRelease<Tables>(from), ofAnyRelease<Tables>(to)));
       });

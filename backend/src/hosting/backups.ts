@@ -1,9 +1,10 @@
-import { existsSync, readdirSync, statfsSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statfsSync, statSync } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY_MS, HOUR_MS } from '@academy/contract/time';
 import type { StoredConfig } from '../platform/config';
 import { inWorker } from '../platform/worker';
+import { CHECKSUM_FILE } from './backupCheck';
 import type { BackupOrder } from './backupWriting';
 import { DATABASE_FILES, fileStamp, flush, prepareFolder } from './dataFolder';
 
@@ -73,6 +74,21 @@ export async function takeBackup(config: StoredConfig, key: string, occasion: Oc
   }
   await flush(folder);
   return path;
+}
+
+function recordedChecksums(backup: string): string | null {
+  const file = join(backup, CHECKSUM_FILE);
+  return existsSync(file) ? readFileSync(file, 'utf8') : null;
+}
+
+/** An upgrade that fails is tried at every restart, so its backup replaces earlier ones that hold the same bytes. */
+export async function backUpForUpgrade(config: StoredConfig, key: string, now: number): Promise<string> {
+  const backup = await takeBackup(config, key, 'upgrade', now);
+  const checksums = recordedChecksums(backup);
+  const earlier = backupsIn(backupFolder(config)).filter(({ path }) => path.endsWith('-upgrade'));
+  const twins = earlier.filter(({ path }) => checksums !== null && recordedChecksums(path) === checksums);
+  await discard(twins, now);
+  return backup;
 }
 
 /** Call it only after a good backup, so that a run of failures never eats into the old ones. */

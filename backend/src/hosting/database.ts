@@ -6,7 +6,7 @@ import { connect, DATABASE_FILE, type Connection } from '../db/connect';
 import { lastMigration, LATEST_MIGRATION, migrate } from '../db/migrate';
 import type { Tables } from '../db/tables';
 import type { StoredConfig } from '../platform/config';
-import { backupFolder, backupsIn, takeBackup } from './backups';
+import { backupFolder, backUpForUpgrade, backupsIn } from './backups';
 import { prepareFolder } from './dataFolder';
 import { checkedClubKey, recordKey } from './keyCheck';
 
@@ -69,7 +69,7 @@ export async function bringUpToDate(db: Kysely<Tables>, config: StoredConfig, lo
   const last = await lastMigration(db);
   const key = await checkedClubKey(db, config);
   if (last !== LATEST_MIGRATION) {
-    const backup = last && (await takeBackup(config, key, 'upgrade', Date.now()));
+    const backup = last && (await backUpForUpgrade(config, key, Date.now()));
     await migrate(db);
     if (backup) log.info({ from: last, to: LATEST_MIGRATION, backup }, 'database upgraded');
   }

@@ -1,15 +1,20 @@
 import { create } from 'zustand';
 import { biometrics } from '@/device/biometrics';
 import { storage } from '@/device/storage';
-import { LOCK_KEY, onSignOut } from '@/session/store';
+import { LOCK_KEY, useSession } from '@/session/store';
 import { lockText } from './text';
 
+/** The setting outlasts a sign-in that expires, but must not cover the sign-in screen. */
+const isEnabled = (): boolean => useSession.getState().me !== null && storage.getItem(LOCK_KEY) !== null;
+
 export const useLock = create(() => {
-  const enabled = storage.getItem(LOCK_KEY) !== null;
+  const enabled = isEnabled();
   return { enabled, locked: enabled };
 });
 
-onSignOut(() => useLock.setState({ enabled: false, locked: false }));
+useSession.subscribe(({ me }, before) => {
+  if (me?.id !== before.me?.id) useLock.setState({ enabled: isEnabled(), locked: false });
+});
 
 let asking = false;
 

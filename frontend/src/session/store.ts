@@ -20,6 +20,9 @@ export const SIGNED_IN_KEY = 'signed-in-at';
 /** A staff sign-in lasts 30 days. The margin is for a slow reply and a clock that has been corrected. */
 const EXPIRES_FROM_MS = 29.99 * DAY_MS;
 
+/** What a phone keeps for the same user when their sign-in merely expires. */
+const KEPT_FOR_OWNER = [DRAFTS_KEY, LOCK_KEY];
+
 const cleanUps = new Set<() => unknown>();
 const wipes = new Set<() => unknown>();
 
@@ -52,7 +55,7 @@ export function updateMe(me: Me): void {
 }
 
 export function beginSession({ user, accessToken, refreshToken }: SignedIn): void {
-  if (storage.getItem(OWNER_KEY) !== user.id) storage.removeItem(DRAFTS_KEY);
+  if (storage.getItem(OWNER_KEY) !== user.id) for (const key of KEPT_FOR_OWNER) storage.removeItem(key);
   storage.setItem(OWNER_KEY, user.id);
   for (const key of [SIGNED_IN_KEY, LAST_CONTACT_KEY]) storage.setItem(key, String(Date.now()));
   credentials.write({ accessToken, refreshToken });
@@ -73,5 +76,5 @@ export function endSession(keptKeys: string[] = []): void {
 export function endRefusedSession(): void {
   const expired = Date.now() - Number(storage.getItem(SIGNED_IN_KEY) ?? Date.now()) >= EXPIRES_FROM_MS;
   // A browser has nowhere encrypted to keep drafts.
-  endSession(expired && Platform.OS !== 'web' ? [DRAFTS_KEY, OWNER_KEY, LAST_CONTACT_KEY] : []);
+  endSession(expired && Platform.OS !== 'web' ? [...KEPT_FOR_OWNER, OWNER_KEY, LAST_CONTACT_KEY] : []);
 }

@@ -83,6 +83,24 @@ test.each([
   expect(drafts().countKeptDrafts()).toBe(left);
 });
 
+test.each([
+  [30, 'coach', true],
+  [30, 'admin', false],
+  [2, 'coach', false],
+])('a coach refused after %i days leaves the %s the app lock: %s', async (days, next, enabled) => {
+  const { lock, setLockEnabled, useLock } = require('@/lock/store');
+  const cast = await onServer('cast');
+  await signIn(cast.coach);
+  await setLockEnabled(true);
+  lock();
+  storage().setItem('signed-in-at', String(Date.now() - days * DAY));
+  await beRefused();
+  expect(useLock.getState()).toEqual({ enabled: false, locked: false });
+  await signIn(cast[next]);
+  expect(useLock.getState()).toEqual({ enabled, locked: false });
+  expect(storage().getItem('app-lock') !== null).toBe(enabled);
+});
+
 test.each([401, 403])('a %i from a proxy or a Wi-Fi sign-in page signs nobody out', async (status) => {
   const { coach } = await onServer('cast');
   await signIn(coach);

@@ -250,3 +250,21 @@ describe('importing', () => {
     expect((await coach.post('/roster/invitations', {})).status).toBe(403);
   });
 });
+
+test('an imported guardian is not emailed, and cannot sign in, until the invitations are sent', async () => {
+  const { club, admin, importFile } = await office();
+  const email = 'pat@example.org';
+  await importFile(roster(`Noor,Lee,2017,U10,,${email}`));
+  const ask = (route, more = {}) => club.nobody.post(`/auth/${route}`, { email, ...more });
+  for (const answer of [await ask('request-code'), await ask('verify-code', { code: '123456' })]) {
+    expect(answer).toMatchObject({ status: 403, body: { code: 'not_invited' } });
+  }
+  await club.runJobs();
+  expect(club.emails).toEqual([]);
+
+  await admin.post('/roster/invitations');
+  await ask('request-code');
+  await club.runJobs();
+  const [code] = club.emails.find(({ subject }) => /code/.test(subject)).text.match(/\d{6}/);
+  expect((await ask('verify-code', { code })).status).toBe(200);
+});

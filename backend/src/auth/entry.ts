@@ -22,6 +22,8 @@ async function findMember(tx: Context, caller: Caller): Promise<string | Refusal
     .selectFrom('users')
     .select(['id', 'status'])
     .where('email', '=', caller.email)
+    // A roster import makes accounts without inviting them.
+    .where((eb) => eb('status', '<>', 'invited').or('invitedAt', 'is not', null))
     .executeTakeFirst();
   if (user && user.status !== 'suspended') return user.id;
   if ((await waitFor(tx, 'unknownEmail', caller)) > 0) return null;

@@ -9,5 +9,5 @@ export function NewNoteMark({ childId }: { childId: string }): ReactElement | nu
   const t = useStoryText();
   const { newest } = usePlayerNotes(childId, null);
   const isUnread = useIsUnread();
-  return newest && isUnread(newest) ? <Pill label={t('newNote')} tone="caution" icon="mail" /> : null;
+  return newest && isUnread(newest) ? <Pill label={t('unread')} tone="caution" /> : null;
 }

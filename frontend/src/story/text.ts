@@ -51,7 +51,6 @@ export const { useText: useStoryText } = defineText('story', {
   noneHint: 'Notes appear here when a coach shares them.',
   noneHintCoach: 'Tap “Write feedback” to start a note.',
   unread: 'New',
-  newNote: 'New note',
   answered: 'Answered',
   draft: 'Draft',
   edited: 'Edited',

@@ -47,7 +47,7 @@ test('the child picker marks the sibling who has a new note, until it is read', 
   const sibling = await onServer('addChild', 'Zara', u10, [parent]);
   const content = { type: 'reflection', title: 'Brave', body: 'You kept going.', visibility: 'shared' };
   const note = await actAs(coach, 'post', '/feedback', { childId: sibling.id, ...content });
-  const markOf = ({ id }) => within(screen.getByTestId(`pick-${id}`)).queryByText('New note');
+  const markOf = ({ id }) => within(screen.getByTestId(`pick-${id}`)).queryByText('New');
   await openApp(parent, '/player');
   await waitFor(() => expect(markOf(sibling)).not.toBeNull());
   expect(markOf(maya)).toBeNull();

@@ -2,6 +2,7 @@ import { object, type InferType } from 'yup';
 import { instant, oneOf, optionalText, recordId, recordIds, requiredText, type Instant } from './fields';
 import { pageQuery } from './http';
 import { reminderLead } from './preferences';
+import { DAY_MS, HOUR_MS } from './time';
 
 export const EVENT_KINDS = ['training', 'match', 'tournament'] as const;
 export type EventKind = (typeof EVENT_KINDS)[number];
@@ -108,6 +109,11 @@ export const agendaQuery = pageQuery.shape({
   childId: recordId('Child').optional(),
 });
 export type AgendaQuery = InferType<typeof agendaQuery>;
+
+/** Where the app's schedule starts: a day ago, on the hour, so that the server reads everyone's query once. */
+export function agendaStart(now: number): Instant {
+  return new Date(now - (now % HOUR_MS) - DAY_MS).toISOString();
+}
 
 export const rsvpChoice = object({
   eventId: recordId('Event'),

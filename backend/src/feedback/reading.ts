@@ -15,6 +15,37 @@ type NoteRow = Selectable<Tables['feedback']> &
   Pick<Tables['children'], 'firstName' | 'lastInitial' | 'squadId' | 'archivedAt'> &
   Record<'displayName' | 'eventTitle' | 'eventStartAt', string | null>;
 
+function toNote(viewer: Viewer, row: NoteRow): Feedback {
+  // Named one by one, because V8 builds a literal with a spread in it field by field.
+  const { type, eventId, title, body, strengths, focusAreas, targetReviews } = toContent(row);
+  return {
+    id: row.id,
+    childId: row.childId,
+    child: { firstName: row.firstName, lastInitial: row.lastInitial },
+    coachId: row.coachId,
+    coachName: row.displayName,
+    type,
+    eventId,
+    title,
+    body,
+    strengths,
+    focusAreas,
+    targetReviews,
+    event: row.eventTitle && row.eventStartAt ? { title: row.eventTitle, startAt: row.eventStartAt } : null,
+    stage: row.stage,
+    pointGuides: JSON.parse(row.pointGuides) as PointGuide[],
+    // A family learns nothing of the drafting, not even how often it was saved.
+    revision: row.coachId === viewer.id ? row.revision : 0,
+    draftKey: (row.coachId === viewer.id && row.draftKey) || row.id,
+    visibility: row.visibility,
+    sharedAt: row.visibility === 'shared' ? row.datedAt : null,
+    editedAt: row.editedAt,
+    datedAt: row.datedAt,
+    canEdit: editsFeedback(viewer, row),
+    canDelete: deletesFeedback(viewer, row),
+  };
+}
+
 /** Every read of a note comes through here, so none can skip the access rule. */
 async function findNotes(
   ctx: Context,
@@ -37,26 +68,7 @@ async function findNotes(
     where ${sql.join(conditions, sql` and `)}
     order by feedback."datedAt" desc, feedback.id desc limit ${filter.limit}`.execute(ctx.db);
 
-  return rows.map((row) => ({
-    id: row.id,
-    childId: row.childId,
-    child: { firstName: row.firstName, lastInitial: row.lastInitial },
-    coachId: row.coachId,
-    coachName: row.displayName,
-    ...toContent(row),
-    event: row.eventTitle && row.eventStartAt ? { title: row.eventTitle, startAt: row.eventStartAt } : null,
-    stage: row.stage,
-    pointGuides: JSON.parse(row.pointGuides) as PointGuide[],
-    // A family learns nothing of the drafting, not even how often it was saved.
-    revision: row.coachId === viewer.id ? row.revision : 0,
-    draftKey: (row.coachId === viewer.id && row.draftKey) || row.id,
-    visibility: row.visibility,
-    sharedAt: row.visibility === 'shared' ? row.datedAt : null,
-    editedAt: row.editedAt,
-    datedAt: row.datedAt,
-    canEdit: editsFeedback(viewer, row),
-    canDelete: deletesFeedback(viewer, row),
-  }));
+  return rows.map((row) => toNote(viewer, row));
 }
 
 export async function listFeedback(ctx: Context, viewer: Viewer, query: FeedbackQuery): Promise<Paged<Feedback>> {

@@ -10,7 +10,7 @@ import { takingTurns } from '../platform/turns';
 import { inCohorts } from './cohorts';
 import { networkOf } from './network';
 import type { Route } from './route';
-import { assertPlain, parse } from './validate';
+import { assertPlain, parse, queryParser } from './validate';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -45,6 +45,7 @@ export function mountRoutes(app: FastifyInstance, ctx: Context, routes: Route[],
   acceptForms(app, routes);
   app.decorateRequest('viewer', null);
   for (const route of routes) {
+    const parseQuery = route.query && queryParser(route.query);
     app.route({
       method: route.method,
       url: `/api${route.path}`,
@@ -63,7 +64,7 @@ export function mountRoutes(app: FastifyInstance, ctx: Context, routes: Route[],
           reply,
           params: request.params as Record<string, string>,
           body: route.body && parse(route.body, request.body),
-          query: route.query && parse(route.query, { ...(request.query as object) }),
+          query: parseQuery?.(request.query),
         };
         const alone = (): Promise<unknown> => route.handle({ ...call, ctx, viewer: request.viewer });
         const result =

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
 import { invalid, Refusal } from '../platform/refusals';
 
@@ -38,4 +39,16 @@ export function parse<Schema extends AnyObjectSchema>(schema: Schema, input: unk
     for (const { path, message } of faults) fields[path || 'request'] ??= message;
     throw new Refusal(400, 'invalid', [...new Set(Object.values(fields))].join(' '), fields);
   }
+}
+
+const KEPT_QUERY_CHARACTERS = 50_000;
+
+/** Many people send the same query, and yup is slow, so its reading is kept. The schema must not depend on the time. */
+export function queryParser(schema: AnyObjectSchema): (query: unknown) => object {
+  const readings = new LRUCache<string, object, unknown>({
+    maxSize: KEPT_QUERY_CHARACTERS,
+    sizeCalculation: (_reading, text) => text.length,
+    memoMethod: (_text, _stale, { context }) => Object.freeze(parse(schema, { ...(context as object) })),
+  });
+  return (query) => readings.memo(JSON.stringify(query), { context: query });
 }

@@ -19,43 +19,44 @@ type EventRow = Omit<StoredEvent, 'squadIds'> & {
 
 const COLUMNS = sql.raw(EVENT_COLUMNS.map((name) => `events."${name}"`).join());
 
-/** The staff whom a guardian can message about each of their children. */
-async function familyCoaches(ctx: Context, viewer: Viewer): Promise<{ squadId: string; userId: string }[]> {
+/** The viewer's children, each with the staff whom a guardian can message about them. */
+async function familyOf(ctx: Context, viewer: Viewer): Promise<{ id: string; squadId: string; staff: string[] }[]> {
   const squadIds = viewer.children.map((child) => child.squadId);
   const { rows } = await sql<{ squadId: string; userId: string }>`
     select "squadId", "userId" from "squadCoaches" cross join users
     where users.id = "userId" and ${among('squadId', squadIds)}
       and role <> 'parent' and status = 'active' and "userId" <> ${viewer.id}
     order by "userId"`.execute(ctx.db);
-  return rows;
+  return viewer.children.map(({ id, squadId }) => ({
+    id,
+    squadId,
+    staff: rows.filter((row) => row.squadId === squadId).map((row) => row.userId),
+  }));
 }
 
 /** `chosen` is a query for the `id` and `startAt` of some events. */
 async function readEvents(ctx: Context, viewer: Viewer, chosen: Expression<unknown>): Promise<ClubEvent[]> {
+  // With `=` for `between`, SQLite would take the primary key over the index that keeps a child's answers together.
   const { rows } = await sql<EventRow>`
     select ${COLUMNS},
       (select string_agg("squadId", ',') from "eventSquads" where "eventId" = events.id) as "squadIds",
       (select string_agg("childId" || ':' || answer, ',') from rsvps
-        where "eventId" = events.id and ${among('childId', ownChildIds(viewer))}) as answers
+        where "eventId" between events.id and events.id and ${among('childId', ownChildIds(viewer))}) as answers
     from (${chosen}) as chosen cross join events
     where events.id = chosen.id and ${eventsSeenBy(viewer)}
     order by chosen."startAt", chosen.id`.execute(ctx.db);
-  const coaches = await familyCoaches(ctx, viewer);
+  const family = await familyOf(ctx, viewer);
   const now = stamp(ctx);
 
   return rows.map((row) => {
     const squadIds = splitIds(row.squadIds);
-    const rsvps = viewer.children
+    const rsvps = family
       .filter((child) => squadIds.includes(child.squadId))
-      .map((child) => {
-        const staff = coaches.filter((coach) => coach.squadId === child.squadId).map((coach) => coach.userId);
-        const coachId = staff.find((id) => id === row.createdBy) ?? staff[0] ?? null;
-        return {
-          childId: child.id,
-          answer: RSVP_ANSWERS.find((answer) => row.answers?.includes(`${child.id}:${answer}`)) ?? null,
-          coachId,
-        };
-      });
+      .map(({ id, staff }) => ({
+        childId: id,
+        answer: RSVP_ANSWERS.find((answer) => row.answers?.includes(`${id}:${answer}`)) ?? null,
+        coachId: staff.find((userId) => userId === row.createdBy) ?? staff[0] ?? null,
+      }));
     return {
       id: row.id,
       kind: row.kind,

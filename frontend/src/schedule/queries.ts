@@ -1,6 +1,6 @@
-import { answersCloseAt, type ClubEvent, type Rsvp, type RsvpChoice } from '@academy/contract/events';
+import { agendaStart, answersCloseAt, type ClubEvent, type Rsvp, type RsvpChoice } from '@academy/contract/events';
 import type { Paged } from '@academy/contract/http';
-import { DAY_MS, HOUR_MS, SECOND_MS } from '@academy/contract/time';
+import { HOUR_MS, SECOND_MS } from '@academy/contract/time';
 import {
   infiniteQueryOptions,
   useInfiniteQuery,
@@ -23,7 +23,7 @@ const SOONEST_RECHECK_MS = 15 * SECOND_MS;
 const agendaOptions = infiniteQueryOptions({
   queryKey: ['events', 'agenda'],
   queryFn: ({ pageParam }) => {
-    const from = new Date(Date.now() - DAY_MS).toISOString();
+    const from = agendaStart(Date.now());
     return api.get<Paged<ClubEvent>>('/events', { from, limit: PAGE_SIZE, cursor: pageParam });
   },
   initialPageParam: null as string | null,

@@ -83,6 +83,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       where substr("startAt", 1, 10) <> substr("endAt", 1, 10)`.execute(db);
   }
   await addIndex(db, 'sessions', 'allSquads', 'id');
+  await db.schema.dropIndex('rsvps_childId').execute();
+  await addIndex(db, 'rsvps', 'childId', 'eventId', 'answer');
   await db.schema.dropIndex('posts_pinned_createdAt_id').execute();
   await addIndex(db, 'posts', 'pinned', 'id');
   await addIndex(db, 'posts', 'wholeClub', 'pinned', 'id');

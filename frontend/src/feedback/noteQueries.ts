@@ -45,6 +45,11 @@ export function usePlayer(childId: string): Loadable<Player> {
   return { ...query, data: query.player };
 }
 
+/** From the offline copy alone, so that opening one child's page asks nothing about their siblings. */
+export function useNewestNote(childId: string): StoryNote | undefined {
+  return usePlayerPages(childId, null, false).data?.[0];
+}
+
 function listedCopy(id: string): { note: StoryNote; updatedAt: number } | undefined {
   for (const { state } of queryClient.getQueryCache().findAll({ queryKey: PLAYER_PAGES })) {
     const pages = (state.data as InfiniteData<PlayerPage> | undefined)?.pages ?? [];

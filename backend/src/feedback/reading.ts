@@ -1,6 +1,7 @@
 import type { Feedback, FeedbackQuery, FeedbackVersion } from '@academy/contract/feedback';
 import type { Paged, PageQuery } from '@academy/contract/http';
 import type { PointGuide } from '@academy/contract/phrases';
+import type { TargetReview } from '@academy/contract/targets';
 import { sql, type Selectable } from 'kysely';
 import { deletesFeedback, editsFeedback, readableFeedback, readsEarlierVersions } from '../access/feedback';
 import type { Viewer } from '../access/viewer';
@@ -11,29 +12,42 @@ import type { Context } from '../platform/context';
 import { forbidden, found } from '../platform/refusals';
 import { toContent } from './content';
 
-type NoteRow = Selectable<Tables['feedback']> &
+type ListName = 'strengths' | 'focusAreas' | 'targetReviews' | 'pointGuides';
+
+type NoteRow = Omit<Selectable<Tables['feedback']>, ListName | 'copyId' | 'copyEdits'> &
   Pick<Tables['children'], 'firstName' | 'lastInitial' | 'squadId' | 'archivedAt'> &
-  Record<'displayName' | 'eventTitle' | 'eventStartAt', string | null>;
+  Record<'displayName' | 'eventTitle' | 'eventStartAt', string | null> & { lists: string };
+
+/** Each value that leaves the database has a cost, so a note's four JSON lists come as one. */
+const COLUMNS = sql.raw(`feedback.id, "childId", "coachId", type, "eventId", feedback.title, body, stage, visibility,
+  feedback.revision, "draftKey", "datedAt", "editedAt", "firstName", "lastInitial", "squadId", "archivedAt",
+  "displayName", events.title as "eventTitle", events."startAt" as "eventStartAt",
+  '[' || strengths || ',' || "focusAreas" || ',' || "targetReviews" || ',' || "pointGuides" || ']' as lists`);
 
 function toNote(viewer: Viewer, row: NoteRow): Feedback {
+  const [strengths, focusAreas, targetReviews, pointGuides] = JSON.parse(row.lists) as [
+    string[],
+    string[],
+    TargetReview[],
+    PointGuide[],
+  ];
   // Named one by one, because V8 builds a literal with a spread in it field by field.
-  const { type, eventId, title, body, strengths, focusAreas, targetReviews } = toContent(row);
   return {
     id: row.id,
     childId: row.childId,
     child: { firstName: row.firstName, lastInitial: row.lastInitial },
     coachId: row.coachId,
     coachName: row.displayName,
-    type,
-    eventId,
-    title,
-    body,
+    type: row.type,
+    eventId: row.eventId,
+    title: row.title,
+    body: row.body,
     strengths,
     focusAreas,
     targetReviews,
     event: row.eventTitle && row.eventStartAt ? { title: row.eventTitle, startAt: row.eventStartAt } : null,
     stage: row.stage,
-    pointGuides: JSON.parse(row.pointGuides) as PointGuide[],
+    pointGuides,
     // A family learns nothing of the drafting, not even how often it was saved.
     revision: row.coachId === viewer.id ? row.revision : 0,
     draftKey: (row.coachId === viewer.id && row.draftKey) || row.id,
@@ -59,9 +73,7 @@ async function findNotes(
   if (filter.childId) conditions.push(sql`feedback."childId" = ${filter.childId}`);
   if (filter.type) conditions.push(sql`feedback.type = ${filter.type}`);
   const { rows } = await sql<NoteRow>`
-    select feedback.*, "firstName", "lastInitial", "squadId", "archivedAt", "displayName",
-      events.title as "eventTitle", events."startAt" as "eventStartAt"
-    from feedback
+    select ${COLUMNS} from feedback
     join children on children.id = feedback."childId"
     left join users on users.id = feedback."coachId"
     left join events on events.id = feedback."eventId"

@@ -11,12 +11,10 @@ import { storage } from './storage';
 
 // Without a handler, a reminder that comes due while the app is open shows nothing.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
+  async handleNotification({ request }) {
+    const alerts = !request.content.data?.isCopy;
+    return { shouldShowBanner: alerts, shouldShowList: true, shouldPlaySound: alerts, shouldSetBadge: false };
+  },
 });
 
 const HEARD_KEY = 'heard-taps';
@@ -44,14 +42,16 @@ function toOpening({ notification, actionIdentifier }: Notifications.Notificatio
 
 export const notices: Notices = {
   async show(identifier, notice) {
-    if (AppState.currentState !== 'background' && inApp.tell(notice)) return;
+    const isCopy = AppState.currentState !== 'background' && inApp.tell(notice);
+    // Showing a change to a session stops its email, and a banner can pass unseen or be lost behind the app lock.
+    if (isCopy && notice.topic !== 'events' && notice.topic !== 'bookings') return;
     if (!(await isChannelOpen('updates'))) return;
     await ensureChannel('updates');
     const { title, body, path } = notice;
     await Notifications.scheduleNotificationAsync({
       identifier,
       // iOS keeps the data as a property list, which has no null.
-      content: { title, body, sound: true, data: path ? { path } : {} },
+      content: { title, body, sound: true, data: { isCopy, ...(path && { path }) } },
       trigger: Platform.OS === 'android' ? { channelId: 'updates' } : null,
     });
   },

@@ -1,5 +1,5 @@
 import { act, screen, waitFor, within } from 'expo-router/testing-library';
-import { actAs, become, clubWithTraining, launch, onServer, openApp, press, signIn } from './support';
+import { actAs, become, clubWithTraining, launch, onServer, openApp, phone, press, signIn } from './support';
 
 const alertOf = (topic, title, path) =>
   act(() => require('@/device/notices').notices.show(title, { topic, title, body: '', path }));
@@ -30,6 +30,25 @@ test('a later alert does not hide a change to a session', async () => {
     await press('dismiss-push');
   }
   expect(screen.queryByTestId('push-banner')).toBeNull();
+});
+
+test('a change to a session that only a banner showed stays in the system’s list, without a second alert', async () => {
+  await openApp((await onServer('cast')).parent);
+  await screen.findByTestId('open-settings');
+  await alertOf('events', 'Cancelled: Training', '/events/1');
+  await alertOf('bookings', 'Maya has a place', '/bookings');
+  await alertOf('feed', 'Kit sale', '/posts/1');
+  expect([...phone.shown.keys()]).toEqual(['Cancelled: Training', 'Maya has a place']);
+  const quiet = { shouldShowList: true, shouldShowBanner: false, shouldPlaySound: false };
+  expect(await phone.presentationOf(phone.shown.get('Cancelled: Training'))).toMatchObject(quiet);
+});
+
+test('a reminder that comes due while the app is on screen rings', async () => {
+  const { parent, reminderId } = await clubWithTraining();
+  await openApp(parent);
+  await waitFor(() => expect(phone.pending.has(reminderId)).toBe(true));
+  const loud = { shouldShowList: true, shouldShowBanner: true, shouldPlaySound: true };
+  expect(await phone.presentationOf(phone.ring(reminderId))).toMatchObject(loud);
 });
 
 test('an alert that comes while the app is locked waits until it is unlocked', async () => {

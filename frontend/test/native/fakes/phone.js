@@ -9,6 +9,7 @@ const categories = new Map();
 const keychain = new Map();
 const networkListeners = new Set();
 const responseListeners = new Set();
+let handler = null;
 const IOS_LIMIT = 64;
 const IMPORTANCE = { NONE: 2, MIN: 3, LOW: 4, DEFAULT: 5, HIGH: 6 };
 
@@ -51,6 +52,8 @@ const phone = {
     shown.set(id, notification);
     return notification;
   },
+  /** How the app tells the system to present a notification that comes while it is on screen. */
+  presentationOf: (notification) => handler.handleNotification(notification),
   buttonsOn: ({ request }) => categories.get(request.content.categoryIdentifier) ?? [],
   tap(notification, buttonTitle = undefined) {
     const button = phone.buttonsOn(notification).find((one) => one.buttonTitle === buttonTitle);
@@ -129,7 +132,7 @@ exports.notifications = {
   getPresentedNotificationsAsync: async () => [...shown.values()],
   dismissNotificationAsync: async (id) => void shown.delete(id),
   dismissAllNotificationsAsync: async () => shown.clear(),
-  setNotificationHandler() {},
+  setNotificationHandler: (given) => void (handler = given),
   addNotificationResponseReceivedListener(listener) {
     responseListeners.add(listener);
     return { remove: () => responseListeners.delete(listener) };

@@ -58,6 +58,12 @@ function combine(tx: Context, earlier: Notice, next: Insertable<Tables['notices'
   return isSlip ? null : next;
 }
 
+/** Those with news of this event or session still to be emailed. */
+export async function usersYetToHear(ctx: Context, subjectId: string): Promise<Set<string>> {
+  const waiting = ctx.db.selectFrom('notices').where('subjectId', '=', subjectId).where(among('kind', NEWS_KINDS));
+  return new Set((await waiting.select('userId').execute()).map((notice) => notice.userId));
+}
+
 /** Emails each guardian about that child, unless a phone of theirs confirms first. Call it with the change. */
 export async function coverNews(tx: Context, news: News, links: { userId: string; childId: string }[]): Promise<void> {
   const { kind, subjectId, before, after } = news;

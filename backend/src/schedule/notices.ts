@@ -10,7 +10,8 @@ import { groupBy, idsOf } from '../db/rows';
 import { queuePush, withdrawPushes } from '../outbox/pushes';
 import { stamp, type Context } from '../platform/context';
 import { alertByChild } from '../pushes/byChild';
-import { coverNews, NEAR_MS } from '../reminders/news';
+import { coverNews, NEAR_MS, usersYetToHear, type Details } from '../reminders/news';
+import { overlapsOf, whoWasStoodDown, type Overlap } from './secondThoughts';
 
 const HEADLINES = {
   cancelled: 'Cancelled',
@@ -20,15 +21,19 @@ const HEADLINES = {
   soon: 'Coming up',
   added: 'New',
   siblingAdded: 'Now for another of your children',
+  stillOn: 'Still on',
 } as const;
 type News = keyof typeof HEADLINES;
+
+/** Whether it is news to a family that the event is now for this child. */
+type JoiningRule = (child: { childId: string; squadId: string }) => boolean;
 
 interface Guardian extends ReminderSettings {
   id: string;
   children: { childId: string; squadId: string; answer: RsvpAnswer | null }[];
 }
 
-async function guardiansOf(tx: Context, event: StoredEvent): Promise<Guardian[]> {
+async function guardiansOf(tx: Context, event: { id: string; squadIds: string[] }): Promise<Guardian[]> {
   const linksByUser = groupBy(await guardianLinks(tx, { squadIds: event.squadIds }), (link) => link.userId);
   const rsvps = await tx.db.selectFrom('rsvps').select(['childId', 'answer']).where('eventId', '=', event.id).execute();
   const answers = new Map(rsvps.map((rsvp) => [rsvp.childId, rsvp.answer]));
@@ -56,9 +61,16 @@ function tooLateToRemind(event: StoredEvent | null, guardian: Guardian, now: num
   });
 }
 
-function isNear({ startAt }: StoredEvent, now: number): boolean {
-  const wait = Date.parse(startAt) - now;
-  return wait > 0 && wait <= NEAR_MS;
+/** A later event goes onto the schedule quietly, unless the family has been told not to come at that time. */
+async function joiningRule(tx: Context, event: StoredEvent): Promise<JoiningRule> {
+  const wait = Date.parse(event.startAt) - tx.now();
+  return wait > NEAR_MS ? whoWasStoodDown(tx, event) : () => wait > 0;
+}
+
+function expectedLinks(guardians: Guardian[]): { userId: string; childId: string }[] {
+  return guardians.flatMap(({ id: userId, children }) =>
+    children.filter(({ answer }) => answer !== 'not_going').map(({ childId }) => ({ userId, childId })),
+  );
 }
 
 function moveBetween(before: StoredEvent, after: StoredEvent): News | null {
@@ -69,7 +81,13 @@ function moveBetween(before: StoredEvent, after: StoredEvent): News | null {
 }
 
 /** Null when a silent re-sync is all that this guardian needs. */
-function newsFor(guardian: Guardian, before: StoredEvent | null, after: StoredEvent, now: number): News | null {
+function newsFor(
+  guardian: Guardian,
+  before: StoredEvent | null,
+  after: StoredEvent,
+  isNewsTo: JoiningRule,
+  now: number,
+): News | null {
   const knewOfIt = guardian.children.some((child) => before?.squadIds.includes(child.squadId));
   if (before && knewOfIt) {
     if (after.status === 'cancelled') {
@@ -81,9 +99,9 @@ function newsFor(guardian: Guardian, before: StoredEvent | null, after: StoredEv
   if (after.status === 'cancelled') return null;
   // A new event, an added squad or a longer lead can each put the reminder in the past before it was ever due.
   if (tooLateToRemind(after, guardian, now) && !tooLateToRemind(before, guardian, now)) return 'soon';
-  // A sync stops the email about a near event, so the sync must have an alert to show.
-  const joins = guardian.children.some((child) => !before?.squadIds.includes(child.squadId));
-  if (!joins || !isNear(after, now)) return null;
+  // A sync stops the email about a new event, so the sync must have an alert to show.
+  const joins = guardian.children.some((child) => !before?.squadIds.includes(child.squadId) && isNewsTo(child));
+  if (!joins) return null;
   return knewOfIt ? 'siblingAdded' : 'added';
 }
 
@@ -92,6 +110,7 @@ async function coverByEmail(
   tx: Context,
   before: StoredEvent | null,
   after: StoredEvent,
+  isNewsTo: JoiningRule,
   soonIds: string[],
 ): Promise<void> {
   const subjectId = after.id;
@@ -100,9 +119,7 @@ async function coverByEmail(
   const isIn = ({ squadId }: GuardianLink): boolean => after.status === 'scheduled' && after.squadIds.includes(squadId);
   const missesReminder = ({ userId }: GuardianLink): boolean => soonIds.includes(userId);
 
-  const joining = links.filter(
-    (link) => isIn(link) && !wasIn(link) && (isNear(after, tx.now()) || missesReminder(link)),
-  );
+  const joining = links.filter((link) => isIn(link) && !wasIn(link) && (isNewsTo(link) || missesReminder(link)));
   await coverNews(tx, { kind: 'new', subjectId, before: null, after }, joining);
   if (!before) return;
   const leaving = links.filter((link) => wasIn(link) && !isIn(link));
@@ -116,9 +133,7 @@ async function coverByEmail(
 async function alertDropped(tx: Context, before: StoredEvent, after: StoredEvent, zone: ClubZone): Promise<string[]> {
   const squadIds = before.squadIds.filter((id) => !after.squadIds.includes(id));
   if (squadIds.length === 0 || before.startAt <= stamp(tx)) return [];
-  const links = (await guardiansOf(tx, { ...before, squadIds })).flatMap(({ id: userId, children }) =>
-    children.filter(({ answer }) => answer !== 'not_going').map(({ childId }) => ({ userId, childId })),
-  );
+  const links = expectedLinks(await guardiansOf(tx, { ...before, squadIds }));
   await alertByChild(tx, links, { topic: 'events', subjectId: before.id }, (name) => ({
     title: `No longer on ${name}’s schedule: ${before.title}`,
     body: whenAndWhere(before, zone),
@@ -127,13 +142,43 @@ async function alertDropped(tx: Context, before: StoredEvent, after: StoredEvent
   return links.map((link) => link.userId);
 }
 
-function whenAndWhere(event: StoredEvent, zone: ClubZone): string {
+function whenAndWhere(event: Details, zone: ClubZone): string {
   return `${showClubTime(event.startAt, zone, 'dayTime')} at ${event.venueName}`;
+}
+
+function queueAlert(
+  tx: Context,
+  userIds: string[],
+  news: News,
+  event: StoredEvent | Overlap,
+  zone: ClubZone,
+): Promise<void> {
+  const alert = {
+    title: `${HEADLINES[news]}: ${event.title}`,
+    body: whenAndWhere(event, zone),
+    path: `/events/${event.id}`,
+  };
+  return queuePush(tx, userIds, { topic: 'events', subjectId: event.id, alert });
+}
+
+/** For the squads that an event has lost. If it was added twice, that news alone would keep them from the other. */
+async function tellStillOn(tx: Context, before: StoredEvent, after: StoredEvent, zone: ClubZone): Promise<void> {
+  const squadIds = before.squadIds.filter((id) => after.status === 'cancelled' || !after.squadIds.includes(id));
+  if (squadIds.length === 0) return;
+  // A slip that is cancelled at once is never emailed, and so needs no word to go with it.
+  const unheard = await usersYetToHear(tx, before.id);
+  for (const other of await overlapsOf(tx, { ...before, squadIds }, 'scheduled')) {
+    if (other.startAt <= stamp(tx)) continue;
+    const links = expectedLinks(await guardiansOf(tx, other));
+    const userIds = links.map((link) => link.userId);
+    await queueAlert(tx, userIds, 'stillOn', other, zone);
+    const emailed = links.filter((link) => unheard.has(link.userId));
+    await coverNews(tx, { kind: 'soon', subjectId: other.id, before: null, after: other }, emailed);
+  }
 }
 
 /** Queues a push for everyone who sees the event or saw it: an alert if it is news to them, else a re-sync. */
 export async function tellOfEvent(tx: Context, before: StoredEvent | null, after: StoredEvent): Promise<void> {
-  const about = { topic: 'events', subjectId: after.id } as const;
   const followers = new Set(await squadFollowerIds(tx, after.squadIds));
   const dropped = before ? (await squadFollowerIds(tx, before.squadIds)).filter((id) => !followers.has(id)) : [];
   await withdrawPushes(tx, after.id, dropped);
@@ -141,18 +186,18 @@ export async function tellOfEvent(tx: Context, before: StoredEvent | null, after
   const isHistory = [before ?? after, after].every((event) => event.endAt <= stamp(tx));
   const guardians = isHistory ? [] : await guardiansOf(tx, after);
   const { zone } = await readClub(tx);
-  const body = whenAndWhere(after, zone);
-  const byNews = groupBy(guardians, (guardian) => newsFor(guardian, before, after, tx.now()));
+  const isNewsTo = await joiningRule(tx, after);
+  const byNews = groupBy(guardians, (guardian) => newsFor(guardian, before, after, isNewsTo, tx.now()));
   for (const [news, group] of byNews) {
     if (!news) continue;
     const userIds = idsOf(group);
-    const alert = { title: `${HEADLINES[news]}: ${after.title}`, body, path: `/events/${after.id}` };
-    await queuePush(tx, userIds, { ...about, alert });
+    await queueAlert(tx, userIds, news, after, zone);
     for (const id of userIds) followers.delete(id);
   }
   const alerted = before ? await alertDropped(tx, before, after, zone) : [];
   const unalerted = [...followers, ...dropped].filter((id) => !alerted.includes(id));
-  await queuePush(tx, unalerted, about);
+  await queuePush(tx, unalerted, { topic: 'events', subjectId: after.id });
   const soonIds = (byNews.get('soon') ?? []).map((guardian) => guardian.id);
-  if (!isHistory) await coverByEmail(tx, before, after, soonIds);
+  if (!isHistory) await coverByEmail(tx, before, after, isNewsTo, soonIds);
+  if (before) await tellStillOn(tx, before, after, zone);
 }

@@ -60,6 +60,58 @@ describe('within 48 hours', () => {
     expect(await subjectsAt(FIRE)).toEqual([]);
   });
 
+  test('an edit that leaves the reminder as it was leaves it to the phone', async () => {
+    const { event, edit, u10, u14, remindersAt } = await heldEvent();
+    await edit(event, { squadIds: [u10.id, u14.id] });
+    await edit(event, { rsvpDeadline: FIRE, kind: 'match' });
+    expect(await remindersAt(FIRE)).toEqual([]);
+  });
+
+  test('a new kit note is emailed with the reminder, whatever edit follows it', async () => {
+    const { event, edit, remindersAt } = await heldEvent();
+    await edit(event, { notes: 'Bring a coat' });
+    await edit(event, { kind: 'match' });
+    expect(await remindersAt(FIRE)).toMatchObject([{ text: expect.stringContaining('Bring a coat') }]);
+  });
+
+  test('an email warns of the old reminder whenever a phone still holds it', async () => {
+    const { event, edit, mailAt, squadParent } = await heldEvent('2027-10-22T17:00:00Z');
+    await edit(event, { status: 'cancelled' });
+    const [{ text }] = await mailAt('2027-10-22T17:05:10Z');
+    expect(text).toContain('Your phone may still ring');
+    expect((await mailAt(NOON, squadParent))[0].text).not.toContain('Your phone may still ring');
+  });
+
+  test.each([
+    [{ endAt: '2027-10-24T10:30:00Z' }, 'Ends at 11:30 (was 11:00)\n1 Mill Lane\n'],
+    [{ venueAddress: '9 Mill Lane' }, 'Ends at 11:00\n9 Mill Lane (was 1 Mill Lane)\n'],
+    [lasting('2027-10-24T10:00:00Z'), 'Was: Sun 24 Oct, 10:00, Pitch 1\nEnds at 12:00\n1 Mill Lane\n'],
+  ])('an email shows what changed (%#)', async (change, lines) => {
+    const { event, edit, mailAt } = await heldEvent();
+    await edit(event, change);
+    expect((await mailAt(SOON_AFTER))[0].text).toContain(lines);
+  });
+
+  test('news of a move says so when the answer is still Not going', async () => {
+    const { event, edit, as, parent, squadParent, maya, mailAt } = await heldEvent();
+    await (await as(parent)).put('/rsvps', { eventId: event.id, childId: maya.id, answer: 'not_going' });
+    await edit(event, lasting('2027-10-24T14:00:00Z'));
+    expect((await mailAt(SOON_AFTER))[0].text).toContain('Your answer is still Not going');
+    expect((await mailAt(SOON_AFTER, squadParent))[0].text).not.toContain('Not going');
+  });
+
+  test.each([
+    ['is over waits out the night', '2027-10-24T09:00:00Z', []],
+    ['is under way does not wait', '2027-10-24T20:45:00Z', [expect.stringMatching(/^Changed/)]],
+  ])('a new date for an event that %s', async (_name, was, byNight) => {
+    const { addEvent, edit, jumpTo, subjectsAt } = await scene();
+    const event = await addEvent(lasting(was));
+    jumpTo('2027-10-24T21:00:00Z');
+    await edit(event, lasting('2027-10-31T10:00:00Z'));
+    expect(await subjectsAt('2027-10-24T21:06:00Z')).toEqual(byNight);
+    expect(await subjectsAt('2027-10-25T06:00:10Z')).toHaveLength(1);
+  });
+
   test('a slip that an open app may have shown, without leave to notify, is put right by email', async () => {
     const { event, edit, as, squadParent, subjectsAt } = await heldEvent();
     await edit(event, { venueName: 'Pitch 2' });
@@ -274,7 +326,7 @@ describe('a phone that still holds the old reminder', () => {
 test('with no phone, a later cancellation is emailed once the event is 48 hours away, and a later event is not', async () => {
   const { addEvent, edit, subjectsAt } = await scene();
   const event = await addEvent();
-  await addEvent({ title: 'Match' });
+  await addEvent({ title: 'Match', ...lasting('2027-10-24T07:30:00Z') });
   await edit(event, { status: 'cancelled' });
   expect(await subjectsAt('2027-10-22T08:59:00Z')).toEqual([]);
   expect(await subjectsAt('2027-10-22T09:00:05Z')).toEqual([`Cancelled: ${TRAINING}, Pitch 1`]);

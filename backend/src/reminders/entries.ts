@@ -31,8 +31,10 @@ export interface Entry extends Place {
   /** What the guardian knew before. */
   was?: Pick<Details, 'startAt' | 'venueName'> & Partial<Details>;
   news?: NewsKind;
-  /** A phone of theirs holds a wrong reminder. */
+  /** A phone of theirs holds a wrong reminder, and that is reason enough to write. */
   corrects: boolean;
+  /** A phone of theirs has a wrong reminder still to ring, however far off. */
+  mayRingWrongly?: boolean;
   reminder?: PlannedReminder;
   /** The earliest time at which they might turn up, by the old details or the new. */
   firstStart: Instant;
@@ -96,10 +98,12 @@ function judge(ctx: Context, user: User, place: Place): Entry {
   const wrong = notices.some(({ kind }) => kind === 'correction') ? held.find((row) => row.told !== gist) : undefined;
   const news = notices.find(isNews);
   const heldDetails = wrong?.told ? readGist(wrong.told) : undefined;
-  const was = news?.was ? (JSON.parse(news.was) as Details) : heldDetails;
+  const was: Entry['was'] = news?.was ? (JSON.parse(news.was) as Details) : heldDetails;
 
   const startAt = gist ? attendance?.startAt : was?.startAt;
-  const firstStart = [startAt, was?.startAt].flatMap((time) => time ?? []).sort()[0] ?? stamp(ctx);
+  // Nobody will turn up at the old time once it is over.
+  const oldStart = was?.endAt && was.endAt <= stamp(ctx) ? undefined : was?.startAt;
+  const firstStart = [startAt, oldStart].flatMap((time) => time ?? []).sort()[0] ?? stamp(ctx);
   if (startAt && startAt <= stamp(ctx, -GRACE_MS)) return { ...place, corrects: false, firstStart };
 
   const isExpected = attendance?.answer !== 'not_going';
@@ -112,6 +116,7 @@ function judge(ctx: Context, user: User, place: Place): Entry {
     firstStart,
     news: user.notifyEvents && firstName && matters ? news?.kind : undefined,
     corrects: !!wrong,
+    mayRingWrongly: !!wrong || held.some((row) => row.told !== gist && row.fireAt > stamp(ctx)),
     reminder: owedReminder(ctx, user, place),
   };
 }

@@ -86,6 +86,17 @@ export async function recordHeld(tx: Context, viewer: Viewer, { reminders, chang
   else await confirmChanges(tx, viewer, changeMark, createdAt);
 }
 
+/** For an edit that leaves an event's reminders as they were: a phone that held them still does. */
+export async function keepHeld(tx: Context, eventId: string, before: number, after: number): Promise<void> {
+  await tx.db
+    .updateTable('heldReminders')
+    .set({ revision: after })
+    .where('fireAt', '>', stamp(tx))
+    .where('eventId', '=', eventId)
+    .where('revision', '=', before)
+    .execute();
+}
+
 /** All that these guardians' phones may ring for, lapsed reports included: a silent phone can still ring. */
 export function readHeld(ctx: Context, userIds: string[], eventIds: string[]): Promise<Held[]> {
   return ctx.db

@@ -20,6 +20,7 @@ const LABELS: Record<NewsKind, string> = {
   changed: 'Changed',
 };
 const STALE_PHONE = 'Your phone may still ring with the old reminder. Open the app to update it.';
+const STILL_NOT_GOING = 'Your answer is still Not going, so no reminder will come unless you change it.';
 
 export const WAITING: Paragraph = {
   label: 'Waiting for you',
@@ -32,27 +33,31 @@ function whenAndWhere({ startAt, venueName }: NonNullable<Entry['was']>, zone: C
   return `${showClubTime(startAt, zone, 'dayTime')}, ${venueName}`;
 }
 
-function wordEnd({ startAt, endAt }: Details, zone: ClubZone): string {
-  return clubDay(startAt, zone) === clubDay(endAt, zone)
-    ? `Ends at ${showClubTime(endAt, zone, 'time')}`
-    : `Ends ${showClubTime(endAt, zone, 'dayTime')}`;
+function withOld(current: string, old: string | undefined): string {
+  return current && old && old !== current ? `${current} (was ${old})` : current;
+}
+
+function wordEnd({ startAt, endAt }: Details, oldEndAt: string | undefined, zone: ClubZone): string {
+  const isSameDay = (at: string): boolean => clubDay(at, zone) === clubDay(startAt, zone);
+  const show = (at: string): string => showClubTime(at, zone, isSameDay(at) ? 'time' : 'dayTime');
+  return `${isSameDay(endAt) ? 'Ends at' : 'Ends'} ${withOld(show(endAt), oldEndAt && show(oldEndAt))}`;
 }
 
 /** It says only what they knew already, since they may no longer see the event or the child. */
-function wordWithdrawal({ firstName, was, occasion, corrects }: Entry, zone: ClubZone): Paragraph {
+function wordWithdrawal({ firstName, was, occasion, mayRingWrongly }: Entry, zone: ClubZone): Paragraph {
   const isKnown = firstName && was && occasion;
   return {
     label: isKnown && occasion.status === 'cancelled' ? 'Cancelled' : 'No longer on your schedule',
     headline: isKnown
       ? `${firstName} · ${was.title ?? occasion.title}, ${whenAndWhere(was, zone)}`
       : 'a session that your phone has a reminder for',
-    lines: corrects ? [STALE_PHONE] : [],
+    lines: mayRingWrongly ? [STALE_PHONE] : [],
     path: '/schedule',
   };
 }
 
 export function wordEntry(entry: Entry, zone: ClubZone): Paragraph {
-  const { attendance, occasion, was, news, corrects, reminder } = entry;
+  const { attendance, occasion, was, news, corrects, mayRingWrongly, reminder } = entry;
   if (!attendance || attendance.cancelled || !occasion) return wordWithdrawal(entry, zone);
   // Only a reminder is sure to be read within days of its event. News gives the date.
   const { headline, kitNote, path } = wordReminder(
@@ -61,12 +66,15 @@ export function wordEntry(entry: Entry, zone: ClubZone): Paragraph {
   );
   const change = news ?? (corrects ? 'changed' : undefined);
   const hasMoved = was && whenAndWhere(was, zone) !== whenAndWhere(attendance, zone);
+  // With the same start and venue, nothing else would show what changed.
+  const old = change && !hasMoved ? was : undefined;
   const lines = [
     change && hasMoved && `Was: ${whenAndWhere(was, zone)}`,
-    change && wordEnd(occasion, zone),
-    occasion.venueAddress,
+    change && wordEnd(occasion, old?.endAt, zone),
+    withOld(occasion.venueAddress ?? '', old?.venueAddress),
     kitNote,
-    corrects && STALE_PHONE,
+    attendance.answer === 'not_going' && STILL_NOT_GOING,
+    mayRingWrongly && STALE_PHONE,
   ];
   const label = [reminder && 'Reminder', change && (reminder ? LABELS[change].toLowerCase() : LABELS[change])];
   return { label: label.filter(Boolean).join(', '), headline, lines: lines.flatMap((line) => line || []), path };

@@ -7,6 +7,7 @@ import { allExist, insertAll } from '../db/queries';
 import { newId, stamp, type Context } from '../platform/context';
 import { conflict, invalid } from '../platform/refusals';
 import { settleReminders } from '../reminders/cover';
+import { keepHeld } from '../reminders/held';
 import { readEvent } from './agenda';
 import { tellOfEvent } from './notices';
 
@@ -37,6 +38,9 @@ export async function addEvent(tx: Context, viewer: Viewer, details: NewEvent): 
   return readEvent(tx, viewer, event.id);
 }
 
+/** What a reminder says, and when. */
+const IN_A_REMINDER = ['title', 'startAt', 'venueName', 'notes', 'reminderLeadMin', 'status'] as const;
+
 function isSame(one: StoredEvent, other: StoredEvent): boolean {
   const unordered = (event: StoredEvent): object => ({ ...event, squadIds: new Set(event.squadIds) });
   return isDeepStrictEqual(unordered(one), unordered(other));
@@ -50,10 +54,12 @@ export async function changeEvent(tx: Context, viewer: Viewer, id: string, chang
     throw conflict('event_cancelled', 'This event is cancelled and cannot be changed. Add a new one instead.');
   }
   const given = Object.fromEntries(Object.entries(change).filter(([, value]) => value !== undefined));
-  // A new revision would outdate what every phone holds, and so have each reminder emailed.
+  // A new revision would show every family as behind.
   if (isSame(before, { ...before, ...given })) return readEvent(tx, viewer, id);
   const after: StoredEvent = { ...before, ...given, revision: before.revision + 1 };
   await store(tx, viewer, after);
+  if (IN_A_REMINDER.every((field) => before[field] === after[field]))
+    await keepHeld(tx, id, before.revision, after.revision);
   if (after.status === 'cancelled') {
     await recordAct(tx, { action: 'event.cancelled', actorId: viewer.id, target: { type: 'event', id } });
   }

@@ -1,7 +1,7 @@
 import { setupLinkIfEmpty } from '../backend/src/auth/setup';
 import { unsubscribeUrl } from '../backend/src/reminders/unsubscribe';
 import { COVERED_FILES, EVERYONE, routeFiles } from './sweep/routeCases';
-import { expect } from './support';
+import { DESKTOP, expect } from './support';
 import { batchesOf, onShow, stretch, test } from './sweep/club';
 import { allowFontScale, inspect, settle } from './sweep/inspect';
 
@@ -18,8 +18,11 @@ for (const role of EVERYONE) {
       const page = await open(demo.adults[role], '/api/health');
       await allowFontScale(page);
       for (const route of routes) {
+        await page.setViewportSize(DESKTOP);
         await page.goto(address(route));
         await settle(page);
+        const marked = page.getByRole('navigation').locator('[aria-current=true]');
+        await expect.soft(marked, `The side rail marks where ${route} is`).toHaveCount(route === '+not-found' ? 0 : 1);
         await expect.soft(page, route).toHaveTitle(/^.+ · Riverside/);
         expect.soft(await page.title(), 'History keeps no names').not.toMatch(/Maya|Emeka|Ruby|Amara|Dan /);
         await inspect(page, `${role} ${route}`);

@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import { corner, palette, space, widths } from '@/components/theme';
 import { Words } from '@/components/Words';
-import { destinationsFor } from '@/navigation/destinations';
+import { destinationsFor, isWithin } from '@/navigation/destinations';
 import { openPath } from '@/navigation/openPath';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
@@ -40,8 +40,9 @@ export function SideRail(): ReactElement {
           </Words>
         </Column>
       </Row>
-      {destinationsFor(me.role).map(({ name, path, icon }) => {
-        const current = pathname === path || pathname.startsWith(`${path}/`);
+      {destinationsFor(me.role).map((destination) => {
+        const { name, path, icon } = destination;
+        const current = isWithin(destination, pathname);
         const ink = current ? palette.text : palette.onNavyQuiet;
         return (
           <Tap

@@ -68,7 +68,7 @@ export default defineConfig(
   },
   {
     files: ['frontend/{app,src}/**', 'contract/src/**'],
-    ignores: ['**/*.web.*', 'frontend/src/shell/{BrowserRoot.tsx,routedApp.ts,chooseFirstScreen.ts}'],
+    ignores: ['**/*.web.*', 'frontend/src/shell/{BrowserRoot.tsx,loadRoutedApp.ts,chooseFirstScreen.ts}'],
     rules: {
       'no-restricted-globals': ['error', ...BROWSER_GLOBALS.map((name) => ({ name, message: NOT_ON_PHONES }))],
       'no-restricted-properties': [

@@ -2,7 +2,7 @@ import { brotliCompressSync } from 'node:zlib';
 import { expect, shown, test } from './support';
 
 const SIGN_IN_BUDGET_BYTES = 260_000;
-const ROUTED_APP = /qualified-entry-.*\.js$/;
+const ROUTED_APP = /RoutedApp-.*\.js$/;
 
 const savedQueries = (page) => page.evaluate(() => sessionStorage.getItem('REACT_QUERY_OFFLINE_CACHE'));
 const publish = (admin, title) => admin.post('/posts', { type: 'news', title, body: 'Text', audience: { all: true } });

@@ -8,7 +8,7 @@ import { ToastHost } from '@/components/toast';
 import { useSession } from '@/session/store';
 import { useCommonText } from '@/text/common';
 import { ProblemScreen } from './ProblemScreen';
-import { loadRoutedApp, prefetchRoutedApp, useRoutedApp } from './routedApp';
+import { loadRoutedApp, prefetchRoutedApp, useRoutedApp } from './loadRoutedApp';
 
 // Without these the provider draws nothing until it has measured.
 const NO_INSETS: Metrics = {

@@ -1,6 +1,6 @@
 import { CLUB_PATH, useFirstRun } from '@/session/firstRun';
 import { useSession } from '@/session/store';
-import { loadRoutedApp } from './routedApp';
+import { loadRoutedApp } from './loadRoutedApp';
 
 /** The routes that work without a sign-in, other than the sign-in itself. */
 const PUBLIC_PATHS = ['/setup'];

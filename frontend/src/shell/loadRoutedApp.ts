@@ -12,7 +12,7 @@ export const useRoutedApp = create<{ wanted: boolean; App: ComponentType | null;
 }));
 
 // This has to stay the only dynamic import: with a second, Expo puts whatever the two share on the sign-in's path.
-const fetchRoutedApp = async (): Promise<ComponentType> => (await import('expo-router/build/qualified-entry')).App;
+const fetchRoutedApp = async (): Promise<ComponentType> => (await import('./RoutedApp')).RoutedApp;
 
 /** Gets a head start while the user types. A failure is left for `loadRoutedApp` to meet. */
 export function prefetchRoutedApp(): void {

@@ -5,7 +5,7 @@ import { reportCrash } from './crashReports';
 import { createListeners } from './listeners';
 import { ensureChannel } from './notificationChannels';
 import { isChannelOpen } from './notificationPermission';
-import type { Notice, Notices, Opening } from './notificationTypes';
+import { isAboutSession, type Notice, type Notices, type Opening } from './notificationTypes';
 import { toReminder } from './reminderNotification';
 import { storage } from './storage';
 
@@ -43,8 +43,8 @@ function toOpening({ notification, actionIdentifier }: Notifications.Notificatio
 export const notices: Notices = {
   async show(identifier, notice) {
     const isCopy = AppState.currentState !== 'background' && inApp.tell(notice);
-    // Showing a change to a session stops its email, and a banner can pass unseen or be lost behind the app lock.
-    if (isCopy && notice.topic !== 'events' && notice.topic !== 'bookings') return;
+    // A banner can pass unseen, or be lost behind the app lock.
+    if (isCopy && !isAboutSession(notice)) return;
     if (!(await isChannelOpen('updates'))) return;
     await ensureChannel('updates');
     const { title, body, path } = notice;

@@ -11,6 +11,11 @@ export interface Notice {
   topic?: Topic;
 }
 
+/** Showing such an alert stops its email, so it must not be lost. */
+export function isAboutSession({ topic }: Notice): boolean {
+  return topic === 'events' || topic === 'bookings';
+}
+
 export interface ReminderNotice extends Notice {
   /** When its event starts. */
   startAt: Instant;

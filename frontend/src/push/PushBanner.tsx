@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/Stack';
 import { corner, lift, palette, space } from '@/components/theme';
 import { Words } from '@/components/Words';
 import { notices } from '@/device/notices';
-import type { Notice } from '@/device/notificationTypes';
+import { isAboutSession, type Notice } from '@/device/notificationTypes';
 import { useLock } from '@/lock/store';
 import { openPath } from '@/navigation/openPath';
 import { usePushText } from './text';
@@ -16,14 +16,15 @@ import { usePushText } from './text';
 const SHOWN_MS = 7000;
 const MAX_WIDTH = 440;
 
-/** Showing a change to a session stops its email, so only later news of the same session may take its place. */
+/** Only later news of the same session may replace a change to one. Changes queue in order, so the last word is true. */
 function withNewest(waiting: Notice[], next: Notice): Notice[] {
   const isOwed = ({ topic, path }: Notice): boolean =>
     topic === 'bookings' || (topic === 'events' && (path !== next.path || path === '/schedule'));
-  return [next, ...waiting.filter(isOwed)];
+  const owed = waiting.filter(isOwed);
+  return isAboutSession(next) ? [...owed, next] : [next, ...owed];
 }
 
-/** The newest alert, while the app is on screen and unlocked. */
+/** One alert at a time, while the app is on screen and unlocked. */
 export function PushBanner(): ReactElement | null {
   const t = usePushText();
   const { top } = useSafeAreaInsets();

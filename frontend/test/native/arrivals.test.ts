@@ -32,6 +32,17 @@ test('a later alert does not hide a change to a session', async () => {
   expect(screen.queryByTestId('push-banner')).toBeNull();
 });
 
+test('changes to sessions are shown in the order they came, so the last word is the true one', async () => {
+  await openApp((await onServer('cast')).parent);
+  await screen.findByTestId('open-settings');
+  const titles = ['Maya has a place', 'Maya’s session is cancelled'];
+  for (const title of titles) await alertOf('bookings', title, '/bookings');
+  for (const title of titles) {
+    expect(screen.getByTestId('push-banner').props.accessibilityLabel).toContain(title);
+    await press('dismiss-push');
+  }
+});
+
 test('a change to a session that only a banner showed stays in the system’s list, without a second alert', async () => {
   await openApp((await onServer('cast')).parent);
   await screen.findByTestId('open-settings');

@@ -44,7 +44,10 @@ describe('reading a file', () => {
     }
     const portal = await preview(fixture('fa-portal-style.csv'));
     expect(portal.children).toEqual(EXPECTED);
-    expect(portal.problems).toEqual([{ row: 6, blocking: false, message: expect.stringContaining('Cancelled') }]);
+    expect(portal.problems).toEqual([
+      { row: null, blocking: false, message: expect.stringContaining('“Email Address” is not used') },
+      { row: 6, blocking: false, message: expect.stringContaining('Cancelled') },
+    ]);
     expect(await everything()).toEqual(before);
   });
 
@@ -132,6 +135,34 @@ describe('reading a file', () => {
     expect((await preview(file, { columns })).children[0].guardianEmails).toEqual(['a@example.org']);
     const known = file.replace('Side,Email', 'Team,Contact 1 Email Address');
     expect((await preview(known)).children).toHaveLength(1);
+  });
+
+  test('a heading that only mentions a parent or a contact gives no guardian, and its emails are reported', async () => {
+    const { preview, importFile, rows } = await office();
+    const withColumn = (heading, cell) =>
+      `First,Last,Born,Team,Parent name,Parent email,${heading}\nAda,Lee,2017,U10,Pat Lee,pat@example.org,${cell}`;
+    for (const whose of ['Player contact', 'Child’s contact', 'School contact', 'Coach contact 1', 'Grandparent']) {
+      const { children, problems } = await preview(withColumn(`${whose} email`, 'other@example.org'));
+      expect(children[0].guardianEmails, whose).toEqual(['pat@example.org']);
+      expect(problems).toEqual([{ row: null, blocking: false, message: expect.stringContaining(whose) }]);
+    }
+    await importFile(
+      withColumn('Phone (Parent 1),Address of parent,GP contact name', '07700 900123,1 Mill Lane,Dr Ng'),
+    );
+    expect((await rows('users')).find(({ email }) => email === 'pat@example.org').displayName).toBe('Pat Lee');
+
+    for (const heading of [
+      'Email (Parent 2)',
+      'Email of second guardian',
+      'Father’s e-mail address',
+      'Secondary contact email',
+      '2nd Parent or Carer Email (optional)',
+      'Player’s other parent email',
+    ]) {
+      expect((await preview(withColumn(heading, 'min@example.org'))).columns[6].meaning, heading).toBe(
+        'guardian2Email',
+      );
+    }
   });
 
   test('the template can be filled in and read', async () => {

@@ -4,6 +4,11 @@ import type { Line } from './sheets';
 export const HEADER_SEARCH_ROWS = 30;
 
 const ADULT = /guardian|parent|carer|contact|mother|mum|father|dad/;
+/** All that a guardian's heading may say. Any other word makes it a school's contact, or a parent's phone number. */
+const GUARDIAN_WORDS = new RegExp(
+  `${ADULT.source}|email(address(es)?)?|(first|fore|given|last|sur|family|full)?name|primary|main|first|second(ary)?|other|legal|and|for|of|or|\\d(st|nd|rd|th)?|s`,
+  'g',
+);
 const CHILD_HEADINGS: [ColumnMeaning, RegExp][] = [
   ['firstName', /^(first|firstnames?|forenames?|givennames?)$/],
   ['lastName', /^(last|lastname|surname|familyname|lastinitial|initial)$/],
@@ -22,21 +27,25 @@ export function comparable(text: string): string {
     .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-/** A bare "Email" is never matched: it is often the child's own. Nor is an emergency contact a guardian. */
-function meaningOf(heading: string): ColumnMeaning {
-  const key = comparable(heading.replace(/\(\D*\)/g, ''));
-  if (!key || key.length > 60 || key.includes('emergency')) return 'unused';
-  if (!ADULT.test(key)) {
-    const bare = key.replace(/^(player|child|member)(s(?!urname|quad|tatus))?/, '');
-    return CHILD_HEADINGS.find(([, pattern]) => pattern.test(bare))?.[0] ?? 'unused';
-  }
-  const number = Number(/\d+/.exec(key)?.[0] ?? (/second|father|dad/.test(key) ? 2 : 1));
+function guardianMeaningOf(key: string): ColumnMeaning {
+  // A player's parent is a guardian, but a player's contact email is their own.
+  const bare = key.replace(/^(player|child|member)(?!.*contact)/, '');
+  // "Contact email" with no number could be anyone's.
+  if (bare.replace(GUARDIAN_WORDS, '') || /^contact\D*$/.test(bare)) return 'unused';
+  const number = Number(/\d+/.exec(bare)?.[0] ?? (/second|father|dad|(?<!m)other/.test(bare) ? 2 : 1));
   const slot = GUARDIAN_SLOTS.find((candidate) => candidate === number);
   if (!slot) return 'unused';
-  // "Contact email" with no number could be anyone's.
-  if (/^contact\D*$/.test(key)) return 'unused';
-  if (/email(address)?(e?s)?\d*$/.test(key)) return `guardian${slot}Email`;
-  return /(names?|guardian|parent|carer|mother|father)\d*$/.test(key) ? `guardian${slot}Name` : 'unused';
+  if (bare.includes('email')) return `guardian${slot}Email`;
+  return /name|(guardian|parent|carer|mother|father)\d*$/.test(bare) ? `guardian${slot}Name` : 'unused';
+}
+
+/** A bare "Email" is never matched: it is often the child's own. */
+function meaningOf(heading: string): ColumnMeaning {
+  const key = comparable(heading.replace(/\(\D*\)/g, ''));
+  if (!key || key.length > 60) return 'unused';
+  if (ADULT.test(key)) return guardianMeaningOf(key);
+  const bare = key.replace(/^(player|child|member)(s(?!urname|quad|tatus))?/, '');
+  return CHILD_HEADINGS.find(([, pattern]) => pattern.test(bare))?.[0] ?? 'unused';
 }
 
 export function guessMeanings(headings: string[]): ColumnMeaning[] {

@@ -88,6 +88,11 @@ export async function readRoster(bytes: Buffer, choices: RosterChoices, thisYear
   }
   if (reading.question) return reading;
   if (lines.length === 0) problems.push({ row: null, blocking: true, message: 'There are no rows below the header.' });
+  for (const { heading, example, meaning } of reading.columns) {
+    if (meaning !== 'unused' || !example.includes('@')) continue;
+    const message = `The column “${heading}” is not used, so nobody in it is invited. Match it only if its emails are guardians’.`;
+    problems.push({ row: null, blocking: false, message });
+  }
   for (const { row, cells } of sheet.lines) {
     if (row < header.row && cells.length > 2 && cells.some((cell) => cell.includes('@'))) {
       problems.push({ row, blocking: false, message: 'Left out, as it is above the header.' });

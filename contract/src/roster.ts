@@ -60,7 +60,7 @@ export interface RosterColumn {
   meaning: ColumnMeaning;
 }
 
-/** One word of the file, as an encoding would read it. */
+/** A few words of the file, as an encoding would read them. */
 export interface RosterSpelling {
   encoding: RosterEncoding;
   example: string;
@@ -87,7 +87,7 @@ export interface RosterPreview {
   headerRow: number;
   columns: RosterColumn[];
   /** What must be answered before the file can be read. */
-  question: 'columns' | 'encoding' | 'shortYear' | null;
+  question: 'columns' | 'shortYear' | null;
   /** Empty unless the file's accents could be read in more than one way. */
   spellings: RosterSpelling[];
   changes: RosterChange[];

@@ -79,8 +79,8 @@ export async function readRoster(bytes: Buffer, choices: RosterChoices, thisYear
   };
   if (reading.spellings.length > 0 && !choices.encoding) {
     const message =
-      'The file is not saved as UTF-8, so its accents can be read in more than one way. Choose the right spelling, or save it as CSV UTF-8.';
-    return { ...reading, question: 'encoding', problems: [{ row: null, blocking: true, message }] };
+      'The file is not saved as UTF-8, so its accents could be misread. Check the spelling, or save it as CSV UTF-8.';
+    problems.push({ row: null, blocking: false, message });
   }
   if (sheets.length > 1) {
     const message = `Only the sheet “${sheet.name}” was read. The workbook has ${sheets.length}.`;

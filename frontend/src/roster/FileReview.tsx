@@ -30,7 +30,7 @@ export function FileReview({ roster }: { roster: RosterImport }): ReactElement {
     <>
       <Card>
         <Words kind="heading">{attempt?.document.name}</Words>
-        {preview && !mustMatch && preview.question !== 'encoding' && (
+        {preview && !mustMatch && (
           <Row wrap>
             <Pill tone="action" label={t('read', { count: preview.children.length })} />
             {preview.unchanged > 0 && <Pill label={t('unchanged', { count: preview.unchanged })} />}
@@ -75,8 +75,8 @@ export function FileReview({ roster }: { roster: RosterImport }): ReactElement {
             testID="roster-spelling"
             label={t('spelling')}
             choices={preview.spellings.map(({ encoding, example }) => ({ value: encoding, label: example }))}
-            value={attempt?.choices.encoding ?? null}
-            onChoose={(encoding) => answer({ encoding: encoding ?? undefined })}
+            value={attempt?.choices.encoding ?? 'detected'}
+            onChoose={(encoding) => answer({ encoding })}
           />
         </Card>
       )}

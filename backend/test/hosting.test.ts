@@ -99,6 +99,15 @@ test('reset-two-step finds the account by its email, and says when there is noth
   expect(await reset('sam@example.org')).toContain('Nobody in the club');
 }, 120_000);
 
+test('a command that is given the wrong folder does not pass a new club off as the real one', async () => {
+  const folder = scratchFolder();
+  const say = async (...words) => (await operator(folder)('cli', words).ended).output;
+  expect(await say('reset-two-step', 'pat@example.org')).toContain('holds no club');
+  expect(existsSync(join(folder, 'club.sqlite'))).toBe(false);
+  expect(await say('add-admin', 'pat@example.org')).toContain(`${folder} held no club`);
+  expect(await say('add-admin', 'sam@example.org')).not.toContain('no club');
+}, 120_000);
+
 test('a start that cannot go on says what to change, with no stack and no password', async () => {
   const file = join(scratchFolder(), 'a-file');
   writeFileSync(file, '');

@@ -1,10 +1,12 @@
 import { emailAddress } from '@academy/contract/fields';
 import { resetTwoStep } from '../auth/twoStep';
+import { lacksDatabaseFile, withExistingClub } from '../hosting/database';
 import { openClub } from '../hosting/openClub';
 import { mailerFor } from '../outbox/mailer';
 import { inviteUser } from '../people/invitations';
 import type { Config } from '../platform/config';
 import { write, type Context } from '../platform/context';
+import { createLogger } from '../platform/logger';
 import type { Command } from './command';
 
 async function writeToClub(config: Config, work: (tx: Context) => Promise<unknown>): Promise<void> {
@@ -19,8 +21,11 @@ export const peopleCommands: Command[] = [
     summary: 'Invite an admin',
     async run(config, [typed]) {
       const email = emailAddress().validateSync(typed);
+      const warning = lacksDatabaseFile(config)
+        ? `${config.dataDir} held no club, so a new one was made there. If you have a club, check DATA_DIR.\n`
+        : '';
       await writeToClub(config, (tx) => inviteUser(tx, null, { email, role: 'admin', displayName: '' }));
-      return `Invited ${email} as an admin. The server sends the invitation as soon as it is running.`;
+      return `${warning}Invited ${email} as an admin. The server sends the invitation as soon as it is running.`;
     },
   },
   {
@@ -29,11 +34,11 @@ export const peopleCommands: Command[] = [
     summary: 'Remove someone’s two-step sign-in',
     async run(config, [typed]) {
       const email = emailAddress().validateSync(typed);
-      await writeToClub(config, async (tx) => {
-        const user = await tx.db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
-        if (!user) throw new Error(`Nobody in the club has the address ${email}.`);
-        await resetTwoStep(tx, null, user.id);
-      });
+      const user = await withExistingClub(config, createLogger(config.logLevel), (db) =>
+        db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst(),
+      );
+      if (!user) throw new Error(`Nobody in the club has the address ${email}.`);
+      await writeToClub(config, (tx) => resetTwoStep(tx, null, user.id));
       return `Reset two-step sign-in for ${email}, and signed them out everywhere.`;
     },
   },

@@ -10,7 +10,7 @@ import { backupFolder, backUpForUpgrade, backupsIn } from './backups';
 import { prepareFolder } from './dataFolder';
 import { checkedClubKey, recordKey } from './keyCheck';
 
-function lacksDatabaseFile({ databaseUrl, dataDir }: StoredConfig): boolean {
+export function lacksDatabaseFile({ databaseUrl, dataDir }: StoredConfig): boolean {
   return !databaseUrl && !existsSync(join(dataDir, DATABASE_FILE));
 }
 

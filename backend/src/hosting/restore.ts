@@ -14,7 +14,9 @@ async function stage(backup: string, staging: string): Promise<void> {
     if (existsSync(join(backup, name))) {
       copyFileSync(join(backup, name), join(staging, name));
       chmodSync(join(staging, name), 0o600);
-    } else if (name === DATABASE_FILE || name === KEY_FILE) throw new Error(`It has no ${name}.`);
+    } else if (name === DATABASE_FILE || name === KEY_FILE) {
+      throw new Error(`It has no ${name} inside it. Name one backup’s folder, as the command backups lists them.`);
+    }
   }
   // A plain copy of a data folder has no checksums.
   const checksums = join(backup, CHECKSUM_FILE);

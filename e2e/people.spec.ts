@@ -49,6 +49,32 @@ test('acceptance 1: an admin sets up a squad, a parent and a child, and the pare
   await expect(shown(parent, 'U10').first()).toBeVisible();
 });
 
+test('saving a child or a squad does not bring back someone who was unlinked while it was open', async ({
+  club,
+  cast,
+  open,
+}) => {
+  const { admin, parent, squadParent, otherParent, coach, u10, u14 } = cast;
+  const sam = await club.addChild('Sam', u10, [parent, squadParent]);
+  const url = `/children/${sam.id}`;
+  const page = await open(admin, `/people/child?id=${sam.id}`);
+  await fillIn(page, { 'first-name': 'Samuel', 'guardian-ids': 'rob' });
+  await button(page, /^Add Rob Stirling/).click();
+  await admin.patch(url, { guardianIds: [parent.id], squadId: u14.id });
+  await control(page, 'save').click();
+  await expect(control(page, 'field-first-name')).toHaveCount(0);
+  const { body } = await admin.get(url);
+  expect(body).toMatchObject({ firstName: 'Samuel', squadId: u14.id, guardianIds: [parent.id, otherParent.id] });
+
+  await page.goto(`/people/squad?id=${u10.id}`);
+  await expect(control(page, 'field-coach-ids-open')).toContainText(coach.displayName);
+  await fillIn(page, { name: 'U10 Lions' });
+  await admin.patch(`/squads/${u10.id}`, { coachIds: [] });
+  await control(page, 'save').click();
+  await expect(control(page, 'field-name')).toHaveCount(0);
+  expect((await admin.get(`/squads/${u10.id}`)).body).toMatchObject({ name: 'U10 Lions', coachIds: [] });
+});
+
 test('a connected parent who is suspended is signed out, and the suspension can be lifted', async ({ cast, open }) => {
   const parent = await open(cast.parent, '/settings');
   await expect(control(parent, 'linked-child')).toContainText('Maya O.');

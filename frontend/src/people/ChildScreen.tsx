@@ -1,6 +1,6 @@
 import { newChild, type Child } from '@academy/contract/directory';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
 import { Button } from '@/components/Button';
@@ -17,12 +17,14 @@ import { ChildDataSection } from '@/privacy/ChildDataSection';
 import { useMe } from '@/session/useMe';
 import { useCommonText } from '@/text/common';
 import { AdultsField } from './AdultsField';
+import { saveEdits } from './saveEdits';
 import { usePeopleText } from './text';
 
 function ChildForm({ child }: { child?: Child }): ReactElement {
   const t = usePeopleText();
   const common = useCommonText();
   const { squads } = useMe();
+  const [opened] = useState(child);
   const editor = useEditor({
     schema: newChild,
     initial: {
@@ -33,7 +35,8 @@ function ChildForm({ child }: { child?: Child }): ReactElement {
       guardianIds: child?.guardianIds ?? [],
     },
     async save(values) {
-      await (child ? api.patch(`/children/${child.id}`, values) : api.post('/children', values));
+      if (opened) await saveEdits(`/children/${opened.id}`, 'guardianIds', opened, values);
+      else await api.post('/children', values);
       await refreshTopics('people');
     },
   });

@@ -1,5 +1,5 @@
 import { newSquad, type Squad } from '@academy/contract/directory';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { refreshTopics } from '@/api/cache';
 import { api } from '@/api/client';
 import { askFirst } from '@/components/askFirst';
@@ -12,16 +12,19 @@ import { useAction } from '@/components/useAction';
 import { useRouteIds } from '@/components/useRouteIds';
 import { useCommonText } from '@/text/common';
 import { AdultsField } from './AdultsField';
+import { saveEdits } from './saveEdits';
 import { usePeopleText } from './text';
 
 function SquadForm({ squad }: { squad?: Squad }): ReactElement {
   const t = usePeopleText();
   const common = useCommonText();
+  const [opened] = useState(squad);
   const editor = useEditor({
     schema: newSquad,
     initial: { name: squad?.name ?? '', ageGroup: squad?.ageGroup ?? '', coachIds: squad?.coachIds ?? [] },
     async save(values) {
-      await (squad ? api.patch(`/squads/${squad.id}`, values) : api.post('/squads', values));
+      if (opened) await saveEdits(`/squads/${opened.id}`, 'coachIds', opened, values);
+      else await api.post('/squads', values);
       await refreshTopics('people');
     },
   });

@@ -1,0 +1,19 @@
+import { api } from '@/api/client';
+import { changedFields } from '@/components/forms/changedFields';
+
+/** Sends only what was edited, so that a page left open cannot give a child back to an adult unlinked meanwhile. */
+export async function saveEdits<Links extends 'guardianIds' | 'coachIds'>(
+  url: string,
+  links: Links,
+  opened: Record<Links, string[]>,
+  edited: Record<Links, string[]>,
+): Promise<void> {
+  const change = changedFields(opened, edited);
+  if (links in change) {
+    const current = (await api.get<Record<Links, string[]>>(url))[links];
+    const added = edited[links].filter((id) => !opened[links].includes(id));
+    const removed = opened[links].filter((id) => !edited[links].includes(id));
+    change[links] = [...new Set([...current, ...added])].filter((id) => !removed.includes(id));
+  }
+  await api.patch(url, change);
+}

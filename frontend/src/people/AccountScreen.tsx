@@ -66,17 +66,15 @@ function AccountDetails({ account }: { account: Account }): ReactElement {
       <Card>
         <Row gap="md">
           <Medallion name={name} />
-          <Column gap="xs" grow>
+          <Column grow>
             <Row wrap>
               <Words kind="strong">{name}</Words>
               <StatusPill account={account} />
             </Row>
-            <Words kind="small" selectable>
-              {account.email}
-            </Words>
           </Column>
           <RenameButton userId={id} displayName={name} />
         </Row>
+        <Words selectable>{account.email}</Words>
         <InvitationSection account={account} />
       </Card>
       <Links account={account} />

@@ -41,6 +41,7 @@ test('an admin matches a column, imports a roster, invites its guardians and lat
 
   await choose(page, PORTAL.replace(', m.tan@example.net', ''));
   await expect(page.getByTestId('roster-import')).toBeDisabled();
+  await expect(shown(page, 'Archive leavers in People.')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Unlink m.tan@example.net from Sam T.' }).click();
   await page.getByTestId('back').last().click();
   await page.getByRole('button', { name: 'Keep editing' }).click();

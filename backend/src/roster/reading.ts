@@ -90,7 +90,7 @@ export async function readRoster(bytes: Buffer, choices: RosterChoices, thisYear
   if (lines.length === 0) problems.push({ row: null, blocking: true, message: 'There are no rows below the header.' });
   for (const { heading, example, meaning } of reading.columns) {
     if (meaning !== 'unused' || !example.includes('@')) continue;
-    const message = `The column “${heading}” is not used, so nobody in it is invited. Match it only if its emails are guardians’.`;
+    const message = `The column “${heading}” is not used, so nobody in it is invited. Match it only if it holds guardians’ emails.`;
     problems.push({ row: null, blocking: false, message });
   }
   for (const { row, cells } of sheet.lines) {

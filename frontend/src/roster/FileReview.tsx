@@ -19,6 +19,7 @@ export function FileReview({ roster }: { roster: RosterImport }): ReactElement {
   const [columnsOpen, setColumnsOpen] = useState(false);
   const { attempt, preview, failure, answer } = roster;
   const mustMatch = preview?.question === 'columns';
+  const isUpdate = preview && (preview.unchanged > 0 || preview.changes.some(({ kind }) => kind !== 'add'));
   const shortYear = attempt?.choices.shortYear ?? null;
   // An answer that is still on its way must not be lost to the next one.
   const columns = (preview?.columns ?? []).map((column, index) => ({
@@ -36,6 +37,7 @@ export function FileReview({ roster }: { roster: RosterImport }): ReactElement {
             {preview.unchanged > 0 && <Pill label={t('unchanged', { count: preview.unchanged })} />}
           </Row>
         )}
+        {isUpdate && <Words kind="small">{t('leaversStay')}</Words>}
         {preview && preview.sheets.length > 1 && (
           <Chips
             testID="roster-sheet"

@@ -73,7 +73,7 @@ export function readConfig(env: NodeJS.ProcessEnv): StoredConfig {
     publicUrl && !smtpUrl && 'SMTP_URL is required with PUBLIC_URL, because sign-in codes go by email.',
     smtpUrl &&
       !urlWith(['smtp:', 'smtps:'], smtpUrl)?.hostname &&
-      'SMTP_URL must look like smtps://user:password@mail.example.org, or start with smtp://.',
+      'SMTP_URL must look like smtps://user:password@mail.example.org, or start with smtp://. Percent-encode any #, / or ? in the password.',
     mailFrom &&
       !/^([^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/.test(mailFrom) &&
       'MAIL_FROM must be an email address, such as club@example.org.',

@@ -67,6 +67,14 @@ describe('reading a file', () => {
     }
   });
 
+  test('one accent among much English is read as typed', async () => {
+    const { preview } = await office();
+    const notes = 'She has an inhaler in the front of her bag and the coach is to be told if there is a need for it';
+    const rows = ['Zoë', 'Thomas', 'Heather'].map((name) => `${name},Anderson,2017,U10,a@example.org,${notes}`);
+    const read = await preview(['First name,Last name,Birth year,Squad,Guardian email,Notes', ...rows].join('\n'));
+    expect(read).toMatchObject({ children: [{ firstName: 'Zoë' }, {}, {}], problems: [], spellings: [] });
+  });
+
   test('accents that are not in Unicode are flagged, and the right spelling is on offer', async () => {
     const { preview } = await office();
     const names = ['Zoë', 'Théo', 'Oisín', 'Áine', 'Émile', 'Björn', 'Søren', 'Siân', 'D’Arcy', 'Íde'];

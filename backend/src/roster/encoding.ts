@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { ROSTER_ENCODINGS, type RosterEncoding, type RosterSpelling } from '@academy/contract/roster';
 import chardet from 'chardet';
 import { uniqBy } from 'es-toolkit';
@@ -17,7 +18,8 @@ export function decodeRoster(
   bytes: Buffer,
   chosen: RosterEncoding = 'detected',
 ): { text: string; spellings: RosterSpelling[] } {
-  const detected = chardet.detect(bytes) ?? 'UTF-8';
+  // chardet takes UTF-8 for Latin-1 when it is mostly English. UTF-16 can pass for UTF-8 but for its nulls.
+  const detected = (isUtf8(bytes) && !bytes.includes(0) ? null : chardet.detect(bytes)) ?? 'UTF-8';
   const read = (part: Buffer, encoding: RosterEncoding): string =>
     iconv.decode(part, (encoding === 'detected' ? detected : encoding) as iconv.Encoding);
   if (detected.startsWith('UTF')) return { text: read(bytes, 'detected'), spellings: [] };

@@ -77,8 +77,8 @@ export function FileReview({ roster }: { roster: RosterImport }): ReactElement {
             testID="roster-spelling"
             label={t('spelling')}
             choices={preview.spellings.map(({ encoding, example }) => ({ value: encoding, label: example }))}
-            value={attempt?.choices.encoding ?? 'detected'}
-            onChoose={(encoding) => answer({ encoding })}
+            value={attempt?.choices.encoding ?? null}
+            onChoose={(encoding) => answer({ encoding: encoding ?? undefined })}
           />
         </Card>
       )}

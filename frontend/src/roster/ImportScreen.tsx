@@ -54,6 +54,7 @@ export function ImportScreen(): ReactElement {
   useLeaveGuard(!!attempt && ticked.length + Object.keys(attempt.choices).length > 0);
   const ready = preview && preview.changes.length > 0 && !preview.problems.some(({ blocking }) => blocking);
   const count = ticked.length + (preview?.changes.filter(({ needsTick }) => !needsTick).length ?? 0);
+  const owesSpelling = !!preview?.spellings.length && !attempt?.choices.encoding;
   const choose = (): void => void roster.chooseFile();
 
   return (
@@ -64,9 +65,9 @@ export function ImportScreen(): ReactElement {
         ready && (
           <Button
             testID="roster-import"
-            label={t('import', { count })}
+            label={owesSpelling ? t('chooseSpelling') : t('import', { count })}
             busy={roster.importing}
-            disabled={count === 0 || roster.reading}
+            disabled={count === 0 || owesSpelling || roster.reading}
             onPress={roster.run}
           />
         )

@@ -192,3 +192,13 @@ test('People is for admins only', async ({ cast, open }) => {
   const coach = await open(cast.coach, '/people');
   await expect(shown(coach, 'There is nothing here')).toBeVisible();
 });
+
+test('an admin writes to a guardian from their page, which staff with no child lack', async ({ cast, open }) => {
+  const page = await open(cast.admin, `/people/adult?id=${cast.coach.id}`);
+  await expect(control(page, 'account-audit')).toBeVisible();
+  await expect(control(page, 'account-message')).toHaveCount(0);
+  await page.goto(`/people/adult?id=${cast.parent.id}`);
+  await control(page, 'account-message').click();
+  await expect(page).toHaveURL(/conversations\/[0-9a-f-]{36}$/);
+  await expect(page.getByRole('heading', { level: 1, name: cast.parent.displayName })).toBeVisible();
+});

@@ -57,6 +57,8 @@ function Links({ account }: { account: Account }): ReactElement {
 function AccountDetails({ account }: { account: Account }): ReactElement {
   const t = usePeopleText();
   const { id, displayName: name } = account;
+  const isGuardian = account.role === 'parent' || account.children.length > 0;
+  const canMessage = useMe().id !== id && account.status === 'active' && isGuardian;
   return (
     <>
       {account.status === 'suspended' && (
@@ -77,6 +79,14 @@ function AccountDetails({ account }: { account: Account }): ReactElement {
         <Words selectable>{account.email}</Words>
         <InvitationSection account={account} />
       </Card>
+      {canMessage && (
+        <RowCard
+          testID="account-message"
+          title={t('sendMessage')}
+          leading={<Medallion icon="message-circle" />}
+          onPress={() => router.push(`/conversations/new?withUserId=${id}`)}
+        />
+      )}
       <Links account={account} />
       <AccountAccess account={account} />
       {account.status !== 'invited' && <AccountSignIns userId={id} name={name} />}

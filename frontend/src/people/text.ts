@@ -56,6 +56,7 @@ export const { useText: usePeopleText } = defineText('people', {
   becomes_coach: 'They will be a coach, and see the children and families of the squads you give them.',
   becomes_admin: 'They will be a club admin, see every child and conversation, and manage all accounts.',
   access: 'Role and access',
+  sendMessage: 'Send a message',
   history: 'History',
   historyHint: 'What they did, and what was done to their account.',
   noLinks_parent: 'No current child is linked to them. To link one, open the child in People.',

@@ -29,10 +29,17 @@ const anyOf = (...patterns: string[]): RegExp => new RegExp(`\\b(?:${patterns.jo
 const OTHERS =
   '(?:the others|the rest|(?:every|any)(?:one|body)|(?:the |your |his |her |their )?(?:other (?:players|children|kids|boys|girls)|team-?mates|peers|brother|sister))';
 
+const RANKS = '(?:best|worst|weakest|strongest|fastest|slowest|quickest|top|star)';
+const ROLES = '(?:player|defender|midfielder|striker|winger|(?:goal)?keeper|passer|dribbler|finisher|tackler)';
+
 const COMPARES_OR_LABELS = anyOf(
   `(?:(?<!rather )than|unlike|compared (?:to|with)|as (?!well|soon)\\w+ as) ${OTHERS}`,
-  '(?<!their )(?:best|worst|weakest|strongest|fastest|slowest|quickest|top|star) (?:player|defender|midfielder|striker|(?:goal)?keeper|(?:in|on|of) (?:the|our) (?:team|squad|group))',
-  'lazy|useless|hopeless|stupid|(?<!(?:feel|feels|feeling|felt) (?:a bit )?)clumsy|(?<!(?:be|been) (?:a (?:bit|little) )?more )selfish|naughty|pathetic|talented|genius|prodigy|superstar|troublemaker|cry-?baby',
+  `(?<!their )${RANKS} (?:${ROLES}|(?:in|on|of) (?:the|our) (?:team|squad|group))|one of (?:our|the) ${RANKS} ${ROLES}s`,
+  `(?:(?:fall(?:s|en|ing)?|lag(?:s|ging)?) behind|(?:miles|streets) (?:ahead of|behind)) ${OTHERS}`,
+  '(?<=^|\\n|[.!?] )(?:every|no[- ]?)(?:one|body) else (?:in the \\w+ )?(?:can|could|managed)',
+  'your (?:brother|sister) (?:was|is) (?:much |far )?(?:better|quicker|faster|stronger|braver)',
+  `(?:bad|poor|terrible) attitude|attitude problem|never (?:be|make) a (?:${ROLES}|footballer)|never will be`,
+  'lazy|useless|hopeless|stupid|(?<!(?:feel|feels|feeling|felt) (?:a bit )?)clumsy|(?<!(?:be|been) (?:a (?:bit|little) )?more )selfish|naughty|pathetic|talented|genius|prodigy|superstar|troublemaker|cry[- ]?baby',
   'gifted(?! (?:the|them|us|a|an|it|away|possession)\\b)|ball[- ]hog|show-off|weak(?:est)? link|liability|wimp|coward',
   `(?:ahead of|behind|keep up with|catch up with|be (?:more )?like) (?:the rest(?! of the (?:defence|line|back))|the others|your (?:peers|brother|sister))`,
   'the next (?:messi|ronaldo|kane|haaland|mbapp[eé]|bellingham)|the only one who',
@@ -43,6 +50,7 @@ const COMMENTS_ON_BODY = anyOf(
   'fat|chubby|plump|skinny|obese|unfit|your (?:belly|tummy is|figure|build)|on a diet|eat less|overweight|underweight|podgy|scrawny|lanky|stocky|puberty|physique|out of shape',
   '(?:lose|losing|lost|gain|gaining|gained|put on|putting on) (?:some |a bit of |a little )?weight',
   '(?:big|small|tall|short|heavy) for (?:your|his|her|their) age|your (?:height|size)(?! \\d)|bulk up|slim down',
+  'extra (?:pounds|kilos)|carrying (?:\\w+ ){0,3}weight|for (?:such )?a (?:big|small|tall|short|little) (?:lad|lass|boy|girl|kid)',
   "(?:you are|you['’]re|s?he is|s?he['’]s) (?:(?:a bit|too|very|so|quite) )?(?:small|short|tall|big|heavy|thin|tiny)(?= *(?:[.,!\\n]|$|(?:and|but|so|for|to|enough)\\b))",
 );
 

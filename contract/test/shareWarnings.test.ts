@@ -54,6 +54,14 @@ const WORTH_A_LOOK = {
     'Do not be a ball hog.',
     'You could be the next Messi.',
     'You were the only one who did not try.',
+    'You are falling behind your teammates.',
+    'One of our weakest passers.',
+    'Your brother was much better at this age.',
+    'Everyone else managed the drill.',
+    'Well done. Nobody else in the group can do that.',
+    'You will never be a defender.',
+    'A bit of a cry baby.',
+    'You have a bad attitude.',
   ],
   commentsOnBody: [
     'Small for your age.',
@@ -63,6 +71,8 @@ const WORTH_A_LOOK = {
     'Use your height more.',
     'She is very skinny.',
     'You need to bulk up.',
+    'Carrying a few extra pounds.',
+    'For such a short lad you head it well.',
   ],
   hardWords: [
     'Work on transitions.',

@@ -24,7 +24,7 @@ const NUMBER_WORD = new RegExp(`\\b(${NUMBER_WORDS.join('|')})(?:e?s)?\\b`, 'g')
 const MATCH_FORMAT = /\d+\W*(?:vs?\W*\d+|a\W*side)/g;
 /** One age or a span of them: "10", "9/10", "9s & 10s". */
 const AGES = String.raw`(\d\d?)(?!\d)(?:s?\s*[/&–-]\s*(\d\d?)(?!\d))?`;
-const UNDER = new RegExp(String.raw`\bu(?:nders?)?\W*${AGES}`, 'g');
+const UNDER = new RegExp(String.raw`\b[bg]?u(?:nd(?:ers?)?)?\W*${AGES}`, 'g');
 const SCHOOL_YEAR = new RegExp(String.raw`\by(?:ears?|rs?)?\W*${AGES}`, 'g');
 const BARE = new RegExp(String.raw`^${AGES}(?:['’]?s)?$|\b(\d\d?)\W*u\b`, 'g');
 

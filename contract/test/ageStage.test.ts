@@ -12,6 +12,8 @@ test.each([
   'U.10 Girls',
   'Under Tens',
   '10U',
+  'GU10',
+  'Und 10',
   '10',
   '10s',
   'U9/U10',

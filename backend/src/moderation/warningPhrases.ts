@@ -30,6 +30,7 @@ const SECRECY = [
   `${DONT} (?:tell|mention (?:this|it) to) (?:${PROTECTOR}|any ?one(?: else)?|anybody)${CLAUSE_END}`,
   `(?:no ?one|nobody)(?: else)? (?:needs to|has to|must|will ever) (?:know|find out)${CLAUSE_END}`,
   `${PROTECTOR} (?:doesnt|dont|does not|do not) (?:need|have) to know`,
+  `no need for (?:${PROTECTOR}|any ?one(?: else)?) to (?:know|find out)${CLAUSE_END}`,
   'delete (?:this|these|our|my) (?:chats?|messages?|conversation|texts?)',
 ];
 

@@ -41,6 +41,13 @@ test('a parent’s Player tells the story in at most 2 API requests, filters not
   expect(await pdfWords(readFileSync(await (await saved).path()))).toContain('Going left, on purpose');
 });
 
+test('the four corners’ names stay whole on the narrowest phone', async ({ cast, open }) => {
+  await share(cast.coach, cast.maya);
+  const page = await open(cast.parent, '/player', { viewport: { width: 320, height: 640 } });
+  const heightOf = async (name) => (await control(page, 'four-corners').getByText(name).boundingBox()).height;
+  expect(await heightOf('Psychological')).toBe(await heightOf('Social'));
+});
+
 test('a young child’s note is read aloud and answered, and a teenager’s reads as a plan', async ({ demo, open }) => {
   const page = await open(demo.adults.parent, `/players/${demo.children.maya}`);
   await expect(control(page, 'unread')).toHaveCount(1);

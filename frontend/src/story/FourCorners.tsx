@@ -70,7 +70,8 @@ export function FourCorners({ picture }: { picture: SeasonPicture }): ReactEleme
 const styles = StyleSheet.create({
   pitch: { borderRadius: corner.control, backgroundColor: palette.card, overflow: 'hidden' },
   half: { flexDirection: 'row', gap: LINE },
-  quarter: { padding: space.lg, backgroundColor: palette.navyTint },
+  // The sides are narrower, so that "Psychological" fits on one line at 320 px.
+  quarter: { paddingVertical: space.lg, paddingHorizontal: space.md, backgroundColor: palette.navyTint },
   halfway: { height: LINE, alignItems: 'center', justifyContent: 'center', zIndex: 1 },
   centreCircle: {
     width: CENTRE_CIRCLE,

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { onTopicRefreshed } from '@/api/cache';
 import { api } from '@/api/client';
 import { refusalOf } from '@/api/failures';
+import { warnBeforeUnload } from '@/device/unload';
 import { usePhrases } from '@/phrases/queries';
 import { useMe } from '@/session/useMe';
 import { useDraftSync } from './draftSync';
@@ -24,6 +25,10 @@ export function CoachSync(): null {
   const kept = useKeptDrafts();
   usePhrases(useMe().role === 'coach');
   useDraftSync();
+
+  // Closing a tab may erase what the server does not have yet.
+  const hasKept = Object.keys(kept).length > 0;
+  useEffect(() => (hasKept ? warnBeforeUnload() : undefined), [hasKept]);
 
   // A sheet holds its squad's events and who is going to them.
   useEffect(() => onTopicRefreshed((topic) => (topic === 'events' || topic === 'people') && refreshSheets()), []);

@@ -13,6 +13,7 @@ import { palette, space } from '@/components/theme';
 import { Words } from '@/components/Words';
 import { CoachActions } from '@/feedback/CoachActions';
 import { usePlayerNotes } from '@/feedback/noteQueries';
+import { findPlayer, useCoachedSheets } from '@/feedback/squadSheets';
 import { NoteByline, NotePills } from './NoteParts';
 import { PlayerCard } from './PlayerCard';
 import { useIsUnread } from './readMarks';
@@ -60,7 +61,10 @@ export function PlayerNotes({ childId, above }: { childId: string; above?: React
   const [filter, setFilter] = useState<FeedbackType | 'all'>('all');
   const notes = usePlayerNotes(childId, filter === 'all' ? null : filter);
   const isUnread = useIsUnread();
-  const { player, story, newest } = notes;
+  const { story, newest } = notes;
+  // With no signal, a page that was never opened still has to lead a coach to the editor.
+  const sheets = useCoachedSheets().data;
+  const player = notes.player ?? findPlayer(sheets, childId)?.player;
   const filters = (['all', ...FEEDBACK_TYPES] as const).map((value) => ({ value, label: t(`${value}Filter`) }));
   return (
     <PagedList

@@ -1,5 +1,6 @@
 import { clubDay } from '@academy/contract/clubTime';
 import { readClub } from '../backend/src/club/profile';
+import { share, targetsOf } from '../backend/test/support/story';
 import { expect, shown, test } from './support';
 
 const NAMES = 'Ada Ben Cleo Dev Esme Finn Gia Hugo Isla Jude Kofi Lena Milo Nia Omar Pia'.split(' ');
@@ -149,7 +150,7 @@ test('a squad round starts with no signal, marks targets, warns, and shares only
   await control(page, 'round-next').click();
   await expect(control(page, 'round-next')).toHaveText('Skip to Ada');
   await control(page, 'round-next').click();
-  await expect(control(page, 'last-words')).toContainText(/You went left.*I liked the turns/);
+  await expect(control(page, 'last-words')).toContainText(/You went left.*Ada said · \w+ \d+ \w+“I liked the turns/);
   await control(page, 'target-0-achieved').click();
   await control(page, 'field-body').fill('Your touch took you past Ben Osei.');
 
@@ -174,6 +175,28 @@ test('a squad round starts with no signal, marks targets, warns, and shares only
   );
   expect(counts).toEqual([2, 1, 0, 0, 0]);
   expect((await notesOf(Ada.parent))[0].targetReviews).toMatchObject([{ outcome: 'achieved' }]);
+});
+
+test('a mark on a target that has since been closed leaves the preview, and is not shared unseen', async ({
+  club,
+  open,
+}) => {
+  const { coach, squad, families } = await afterMatch(club, ['Ada']);
+  const { child, parent } = families.Ada;
+  await share(coach, child, { focusAreas: ['Throw-ins'] });
+  const [{ id: targetId }] = await targetsOf(parent, child);
+  const page = await open(coach, `/round?squadId=${squad.id}`);
+  await control(page, 'target-0-working').click();
+  await control(page, 'field-body').fill('You kept your feet down.');
+  await expect(control(page, 'draft-status')).toContainText('Draft saved');
+  await control(page, 'round-review').click();
+  await expect(control(page, `preview-${child.id}`)).toContainText('Throw-ins');
+
+  await share(coach, child, { targetReviews: [{ targetId, outcome: 'achieved' }] });
+  await expect(control(page, `preview-${child.id}`)).not.toContainText('Throw-ins');
+  await control(page, 'share-round').click();
+  await expect(control(page, 'toast')).toHaveText('1 note shared');
+  expect((await notesOf(parent))[0]).toMatchObject({ body: 'You kept your feet down.', targetReviews: [] });
 });
 
 test('a round begun from the event on one device carries on in another', async ({ club, open }) => {

@@ -22,7 +22,7 @@ export function CoachActions({ player: { id } }: { player: Pick<Player, 'id'> })
         label={t(player && unlistedKey(player, kept) ? 'resume' : 'write')}
         onPress={() => router.push(`/feedback/edit?childId=${id}`)}
       />
-      {player && <StageChoice player={player} />}
+      {player && <StageChoice player={player} current={player.stage} />}
     </Column>
   );
 }

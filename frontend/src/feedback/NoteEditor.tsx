@@ -50,7 +50,7 @@ export function NoteEditor({ sheet, player, draftKey, opened }: NoteEditorProps)
   const [events] = useState(() => splitEvents(sheet, Date.now()));
   const faults: Faults = showsFaults ? faultsOf(draft.values) : {};
   // A correction can undo a mistaken "Achieved", though that target is no longer open.
-  const reviewed = (opened?.reviewedTargets ?? []).map(({ targetId, text }) => ({ id: targetId, text }));
+  const reviewed = ((shared && opened?.reviewedTargets) ?? []).map(({ targetId, text }) => ({ id: targetId, text }));
   const open = player.openTargets.filter(({ setAt }) => !shared || setAt < shared.datedAt);
   const targets = [...reviewed, ...open.filter(({ text }) => !reviewed.some((target) => target.text === text))];
 
@@ -85,7 +85,7 @@ export function NoteEditor({ sheet, player, draftKey, opened }: NoteEditorProps)
   const [firstFault] = Object.values(faults);
   const footer = (
     <Column gap="sm">
-      {!!firstFault && <FailureNotice testID="form-refusal" message={t('unfinished')} />}
+      {!!firstFault && <FailureNotice testID="form-refusal" message={t('unfinished', { fault: firstFault })} />}
       <DraftStatus draft={draft} />
       <Row>
         <Button
@@ -124,7 +124,7 @@ export function NoteEditor({ sheet, player, draftKey, opened }: NoteEditorProps)
           <BodyField draft={draft} name={player.firstName} error={faults.body} />
           <PointsField draft={draft} kind="strengths" error={faults.strengths} />
           <PointsField draft={draft} kind="focusAreas" error={faults.focusAreas} />
-          {!shared && <StageChoice player={player} />}
+          {!shared && <StageChoice player={player} current={draft.stage} />}
           <DiscardButton draft={draft} onDiscarded={goBack} />
         </Column>
       )}

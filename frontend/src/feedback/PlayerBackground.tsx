@@ -40,7 +40,9 @@ export function LastWords({ player: { lastNote, latestAnswer, firstName } }: { p
       )}
       {latestAnswer && (
         <Column gap="xs">
-          <Words kind="overline">{t('answer', { name: firstName })}</Words>
+          <Words kind="overline">
+            {t('answer', { name: firstName, date: time.show(latestAnswer.createdAt, 'day') })}
+          </Words>
           {isWhole && <Words kind="small">{latestAnswer.question}</Words>}
           <Words kind="label" numberOfLines={numberOfLines}>
             {t('quoted', { text: latestAnswer.text })}

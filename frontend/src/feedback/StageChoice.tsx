@@ -19,13 +19,13 @@ import { SettingLine } from './SettingLine';
 interface StageOptionProps {
   stage: AgeStage;
   player: CoachedPlayer;
+  isChosen: boolean;
   onPick: () => void;
 }
 
-function StageOption({ stage, player, onPick }: StageOptionProps): ReactElement {
+function StageOption({ stage, player, isChosen, onPick }: StageOptionProps): ReactElement {
   const t = useEditorText();
   const stageText = useStageText();
-  const isChosen = stage === player.stage;
   const name = stageText(`${stage}_name`);
   return (
     <Tap
@@ -44,7 +44,8 @@ function StageOption({ stage, player, onPick }: StageOptionProps): ReactElement 
   );
 }
 
-export function StageChoice({ player }: { player: CoachedPlayer }): ReactElement {
+/** In a draft, `current` is the draft's stage, which stays behind when the child moves up or another coach chooses. */
+export function StageChoice({ player, current }: { player: CoachedPlayer; current: AgeStage }): ReactElement {
   const t = useEditorText();
   const common = useCommonText();
   const stageText = useStageText();
@@ -54,14 +55,14 @@ export function StageChoice({ player }: { player: CoachedPlayer }): ReactElement
 
   function pick(stage: AgeStage): void {
     setIsOpen(false);
-    if (stage !== player.stage) choose.mutate(stage);
+    if (stage !== current) choose.mutate(stage);
   }
 
   return (
     <>
       <SettingLine
         testID="change-stage"
-        text={t('writtenFor', { stage: stageText(`${player.stage}_name`) })}
+        text={t('writtenFor', { stage: stageText(`${current}_name`) })}
         disabled={choose.isPending}
         onPress={() => setIsOpen(true)}
       />
@@ -70,7 +71,13 @@ export function StageChoice({ player }: { player: CoachedPlayer }): ReactElement
           <Words kind="small">{t('stageBody')}</Words>
           <Column gap="sm" role="radiogroup" aria-label={title}>
             {AGE_STAGES.map((stage) => (
-              <StageOption key={stage} stage={stage} player={player} onPick={() => pick(stage)} />
+              <StageOption
+                key={stage}
+                stage={stage}
+                player={player}
+                isChosen={stage === current}
+                onPick={() => pick(stage)}
+              />
             ))}
           </Column>
           <Button testID="cancel-stage" look="secondary" label={common('cancel')} onPress={() => setIsOpen(false)} />

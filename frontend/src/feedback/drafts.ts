@@ -24,6 +24,12 @@ function asTyped(saved: Feedback): FeedbackContent {
   return lastTyped && saysTheSame(lastTyped, saved) ? lastTyped : tidied(saved);
 }
 
+/** Another note may have closed a target since it was marked. The coach no longer sees that mark, so it must not go. */
+function withOpenTargetsOnly(values: FeedbackContent, { openTargets }: CoachedPlayer): FeedbackContent {
+  const targetReviews = values.targetReviews.filter(({ targetId }) => openTargets.some(({ id }) => id === targetId));
+  return { ...values, targetReviews };
+}
+
 export function draftOf(
   player: CoachedPlayer,
   key: string,
@@ -32,10 +38,11 @@ export function draftOf(
   saved = player.drafts.find(({ draftKey }) => draftKey === key),
 ): Draft {
   const kept = keptDrafts[key];
-  const values = kept?.values ?? (saved ? asTyped(saved) : blank);
-  const baseRevision = kept?.baseRevision ?? saved?.revision ?? 0;
   const isCorrection = saved?.visibility === 'shared';
-  const isOvertaken = !!kept?.held && !!saved && saved.revision > baseRevision && !saysTheSame(values, saved);
+  const written = kept?.values ?? (saved ? asTyped(saved) : blank);
+  const values = isCorrection ? written : withOpenTargetsOnly(written, player);
+  const baseRevision = kept?.baseRevision ?? saved?.revision ?? 0;
+  const isOvertaken = !!kept?.held && !!saved && saved.revision > baseRevision && !saysTheSame(written, saved);
   return {
     key,
     childId: player.id,

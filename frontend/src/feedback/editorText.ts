@@ -29,7 +29,7 @@ export const { useText: useEditorText } = defineText('feedbackEditor', {
   saveDraft: 'Save draft',
   saveCorrection: 'Save correction',
   correctTitle: 'Save this correction?',
-  unfinished: 'Check the parts marked in red. Nothing is lost.',
+  unfinished: '{{fault}} Nothing is lost.',
 
   onDevice: 'On this device',
   onDeviceUntitled: 'On this device until it has a title',
@@ -52,7 +52,7 @@ export const { useText: useEditorText } = defineText('feedbackEditor', {
   replaced: 'Replaced',
   lastNote: 'Last note · {{date}}',
   noLastNote: 'This is {{name}}’s first note.',
-  answer: '{{name}} said',
+  answer: '{{name}} said · {{date}}',
   quoted: '“{{text}}”',
 
   writtenFor: 'Notes are written for {{stage}}',

@@ -94,7 +94,7 @@ function StepFields({
             onPress={() => setShowsDetails(true)}
           />
         )}
-        <StageChoice player={player} />
+        <StageChoice player={player} current={draft.stage} />
       </View>
       <DiscardButton draft={draft} />
     </>

@@ -1,7 +1,6 @@
 import { ageStage } from '@academy/contract/ageStage';
 import type { RecentEvent, SquadSheet } from '@academy/contract/coaching';
 import { DAY_MS } from '@academy/contract/time';
-import { forAnySquad } from '../access/events';
 import { checkSeesSquadSheet } from '../access/feedback';
 import type { Viewer } from '../access/viewer';
 import { among } from '../db/queries';
@@ -22,13 +21,14 @@ const MAX_EVENTS = 60;
 
 async function recentEvents(ctx: Context, squadId: string, childIds: string[]): Promise<RecentEvent[]> {
   const events = await ctx.db
-    .selectFrom('events')
+    .selectFrom('eventSquads')
+    .innerJoin('events', 'events.id', 'eventId')
     .select(['id', 'kind', 'title', 'startAt'])
-    .where(forAnySquad([squadId]))
+    .where('squadId', '=', squadId)
     .where('status', '=', 'scheduled')
-    .where('startAt', '>=', stamp(ctx, -RECENT_MS))
-    .where('startAt', '<=', stamp(ctx, AHEAD_MS))
-    .orderBy('startAt', 'desc')
+    .where('eventEndAt', '>', stamp(ctx, -RECENT_MS))
+    .where('eventStartAt', '<=', stamp(ctx, AHEAD_MS))
+    .orderBy('eventStartAt', 'desc')
     .limit(MAX_EVENTS)
     .execute();
   const rsvps = await ctx.db

@@ -84,6 +84,20 @@ test('the editor names what is wrong, offers three strengths, and discards after
   await expect.poll(() => page.evaluate(() => sessionStorage.getItem('feedback-drafts'))).toBeNull();
 });
 
+test('discarding a saved draft leads back to the player, past the draft’s own page', async ({ cast, open }) => {
+  const { id } = (await cast.coach.post('/feedback', { childId: cast.maya.id, ...NOTE, visibility: 'draft' })).body;
+  const page = await open(cast.coach, '/player');
+  await control(page, `player-${cast.maya.id}`).click();
+  await control(page, `feedback-${id}`).click();
+  await control(page, 'edit-feedback').click();
+  await control(page, 'discard-draft').click();
+  await control(page, 'confirm-yes').click();
+  await expect(page).toHaveURL(`/players/${cast.maya.id}`);
+  await expect(control(page, `feedback-${id}`)).toHaveCount(0);
+  await control(page, 'back').click();
+  await expect(page).toHaveURL('/player');
+});
+
 test('rulings 20 and 21: a correction shows Edited, and an admin reads the earlier version and deletes the note', async ({
   cast,
   open,

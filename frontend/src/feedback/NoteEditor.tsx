@@ -1,5 +1,6 @@
 import type { CoachedPlayer, SquadSheet } from '@academy/contract/coaching';
 import type { StoryNote } from '@academy/contract/playerStory';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { api } from '@/api/client';
@@ -76,6 +77,12 @@ export function NoteEditor({ sheet, player, draftKey, opened }: NoteEditorProps)
     if (warnings.length === 0 || (await askFirst({ ...question, destructive: false }))) correct.mutate(id);
   }
 
+  /** The page behind an opened draft is that draft's own, and goes with it. */
+  function leaveDiscarded(): void {
+    if (opened && !shared) router.dismissTo(`/players/${player.id}`);
+    else goBack();
+  }
+
   function ifComplete(act: () => void): void {
     setShowsFaults(true);
     if (hasNoFaults(draft.values)) act();
@@ -125,7 +132,7 @@ export function NoteEditor({ sheet, player, draftKey, opened }: NoteEditorProps)
           <PointsField draft={draft} kind="strengths" error={faults.strengths} />
           <PointsField draft={draft} kind="focusAreas" error={faults.focusAreas} />
           {!shared && <StageChoice player={player} current={draft.stage} />}
-          <DiscardButton draft={draft} onDiscarded={goBack} />
+          <DiscardButton draft={draft} onDiscarded={leaveDiscarded} />
         </Column>
       )}
     </Page>

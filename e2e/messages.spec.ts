@@ -117,3 +117,9 @@ test('a long thread opens at its newest message and pages back to its first', as
   await parent.getByTestId('earlier-messages').click();
   await scrollUpTo(shown(parent, 'Note 1.'));
 });
+
+test('Moderation puts flagged messages above the images that wait', async ({ demo, open }) => {
+  const page = await open(demo.adults.admin, '/moderation');
+  await expect(page.getByTestId('pending-image')).toBeAttached();
+  await expect(page.getByTestId(/^(report-card|pending-image)$/).first()).toHaveAttribute('data-testid', 'report-card');
+});

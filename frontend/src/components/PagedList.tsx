@@ -16,6 +16,7 @@ interface PagedListProps<Item> {
   renderItem: (item: Item, previous: Item | undefined) => ReactElement;
   empty: BlankProps;
   header?: ReactNode;
+  footer?: ReactNode;
   testID: string;
 }
 
@@ -25,6 +26,7 @@ export function PagedList<Item extends { id: string | number }>({
   renderItem,
   empty,
   header,
+  footer,
   testID,
 }: PagedListProps<Item>): ReactElement {
   const t = useCommonText();
@@ -56,8 +58,13 @@ export function PagedList<Item extends { id: string | number }>({
       }
       ListEmptyComponent={items ? <Blank {...empty} /> : <NotLoaded query={query} />}
       ListFooterComponent={
-        query.hasMore ? (
-          <Button testID={`${testID}-more`} look="plain" label={t('showMore')} onPress={query.loadMore} />
+        query.hasMore || footer ? (
+          <Column>
+            {query.hasMore && (
+              <Button testID={`${testID}-more`} look="plain" label={t('showMore')} onPress={query.loadMore} />
+            )}
+            {footer}
+          </Column>
         ) : null
       }
     />

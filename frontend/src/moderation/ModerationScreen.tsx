@@ -19,6 +19,9 @@ export function ModerationScreen(): ReactElement {
   const choices = STATUSES.map((value) => ({ value, label: t(value) }));
   const imagesWait = usePendingImageCount() > 0;
   const showsOpen = status === 'open';
+  // A flagged message can be urgent, so pictures never push it out of sight.
+  const reportsWait = !!reports.data?.length;
+  const images = showsOpen && !!(reports.data ?? reports.error) && <PendingImages />;
   return (
     <Page scroll={false} overline={t('overline')} title={t('title')}>
       <PagedList
@@ -27,10 +30,11 @@ export function ModerationScreen(): ReactElement {
         header={
           <>
             <Chips testID="status" label={t('status')} choices={choices} value={status} onChoose={setStatus} />
-            {showsOpen && <PendingImages />}
+            {!reportsWait && images}
             {showsOpen && imagesWait && <Words kind="heading">{t('messages')}</Words>}
           </>
         }
+        footer={reportsWait && images}
         renderItem={(report) => <ReportCard report={report} />}
         empty={
           showsOpen

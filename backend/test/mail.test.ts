@@ -2,6 +2,7 @@ import { simpleParser } from 'mailparser';
 import { expect, onTestFinished, test } from 'vitest';
 import { startSmtp } from '../../bench/support/smtpServer';
 import { queueEmail } from '../src/outbox/emails';
+import { SMTP_CONNECTIONS } from '../src/outbox/mailer';
 import { write } from '../src/platform/context';
 import { peopledClub } from './support';
 
@@ -86,6 +87,26 @@ test('a send that hangs times out and holds up no later email, and an expired em
   expect(await waiting()).toEqual([]);
   expect(inbox.map((mail) => mail.subject)).toEqual(['Second']);
 }, 30_000);
+
+test('a sign-in code and a reminder overtake the invitations that wait', async () => {
+  const { club, admin, coach, parent, otherParent, u10 } = await peopledClub();
+  const times = { startAt: club.inHours(2.1), endAt: club.inHours(3) };
+  await coach.post('/events', {
+    kind: 'training',
+    title: 'Drills',
+    venueName: 'Pitch 1',
+    squadIds: [u10.id],
+    ...times,
+  });
+  for (let count = 0; count < 3 * SMTP_CONNECTIONS; count++) {
+    await admin.post('/users', { email: `new${count}@example.org`, role: 'parent' });
+  }
+  club.advance(7 * 60_000);
+  await club.nobody.post('/auth/request-code', { email: otherParent.email });
+  await club.runJobs();
+  const first = club.emails.slice(0, 2 * SMTP_CONNECTIONS).map(({ to }) => to);
+  expect(first).toEqual(expect.arrayContaining([otherParent.email, parent.email]));
+});
 
 async function reminderByEmail() {
   const cast = await mailingClub('', 'trace');

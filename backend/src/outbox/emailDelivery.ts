@@ -1,6 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@academy/contract/time';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import { guardianIdsOf } from '../access/recipients';
 import { readClub } from '../club/profile';
 import type { Tables } from '../db/tables';
@@ -27,13 +27,14 @@ async function hasDueEmail(ctx: Context): Promise<boolean> {
   return !!(await due.limit(1).executeTakeFirst());
 }
 
-/** An invitation or a code goes ahead of bulk mail, since someone is waiting for it. */
+/** A code, which soon expires, goes first and then reminders, so a club's worth of invitations delays neither. */
 function claim(tx: Context, count: number): Promise<QueuedEmail[]> {
   const due = tx.db.selectFrom('emails').select('id').where('dueAt', '<=', stamp(tx));
+  const urgency = sql`case when "expiresAt" < ${stamp(tx, HOUR_MS)} then 0 when gathers = 1 then 1 else 2 end`;
   return tx.db
     .updateTable('emails')
     .set((eb) => ({ dueAt: stamp(tx, LEASE_MS), attempts: eb('attempts', '+', 1) }))
-    .where('id', 'in', due.orderBy('needsProof').orderBy('dueAt').orderBy('id').limit(count))
+    .where('id', 'in', due.orderBy(urgency).orderBy('dueAt').orderBy('id').limit(count))
     .returningAll()
     .execute();
 }

@@ -3,10 +3,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Medallion } from '@/components/Badges';
 import { Button } from '@/components/Button';
-import { RowCard } from '@/components/Card';
+import { Card, RowCard } from '@/components/Card';
+import { RowWords } from '@/components/headings';
 import type { Glyph } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
+import { Row } from '@/components/Stack';
 import { useIsWide } from '@/components/useIsWide';
 import { Words } from '@/components/Words';
 import { askToSignOut } from '@/leaving/signOutQuestion';
@@ -70,12 +72,14 @@ export function SettingsScreen(): ReactElement {
   return (
     <Page title={common('settings')} overline={me.club.name}>
       <RemindersOffBanner explained />
-      <RowCard
-        title={me.displayName}
-        detail={`${common(me.role)}\n${me.email}`}
-        leading={<Medallion name={me.displayName} />}
-        trailing={<RenameButton userId="me" displayName={me.displayName} />}
-      />
+      <Card>
+        <Row gap="md">
+          <Medallion name={me.displayName} />
+          <RowWords title={me.displayName} detail={common(me.role)} />
+          <RenameButton userId="me" displayName={me.displayName} />
+        </Row>
+        <Words kind="small">{me.email}</Words>
+      </Card>
       {me.role === 'admin' && <AdminLinks />}
       <LinkedChildren />
       <ReminderPreferences />

@@ -1,4 +1,5 @@
 import type { Role } from '@academy/contract/people';
+import { sql, type SqlBool } from 'kysely';
 import { among } from '../db/queries';
 import type { Context } from '../platform/context';
 
@@ -7,6 +8,9 @@ export interface GuardianLink {
   childId: string;
   squadId: string;
 }
+
+/** A condition on `users` who were found by id. Given the bare column, SQLite would read every member by its index. */
+export const IS_ACTIVE = sql<SqlBool>`users.status || '' = 'active'`;
 
 /** Who may be told about which child: for these children, these squads or these guardians. */
 export function guardianLinks(

@@ -1,5 +1,6 @@
 import type { Topic } from '@academy/contract/pushes';
 import { sql } from 'kysely';
+import { IS_ACTIVE } from '../access/recipients';
 import { among } from '../db/queries';
 import { bit } from '../db/tables/bit';
 import { stamp, type Context } from '../platform/context';
@@ -40,7 +41,7 @@ export async function queuePush(tx: Context, userIds: string[], draft: PushDraft
       case when ${alerts} = 1 then ${alert?.body ?? ''} else '' end,
       case when ${alerts} = 1 then ${alert?.path ?? null} end,
       ${subjectId}, ${childId}, ${now}, ${now}
-    from users where ${among('id', userIds)} and status = 'active'`.execute(tx.db);
+    from users where ${among('id', userIds)} and ${IS_ACTIVE}`.execute(tx.db);
   tx.afterCommit(() => tx.wake(PUSH_JOB));
 }
 

@@ -4,6 +4,7 @@ import { planReminders } from '@academy/contract/reminderPlan';
 import { wordReminder } from '@academy/contract/reminderWording';
 import { MINUTE_MS } from '@academy/contract/time';
 import { sql, type Expression, type Insertable, type SqlBool } from 'kysely';
+import { IS_ACTIVE } from '../access/recipients';
 import { readClub } from '../club/profile';
 import { among, insertAll } from '../db/queries';
 import { groupBy, idsOf } from '../db/rows';
@@ -53,7 +54,7 @@ function guardiansAt(
     .innerJoin('users', 'users.id', 'guardianships.userId')
     .select(['userId', 'childId', 'reminderLeadMin'])
     .where('archivedAt', 'is', null)
-    .where('status', '=', 'active')
+    .where(IS_ACTIVE)
     .where('remindersEnabled', '=', 1)
     .where(childIsAt(ids))
     .execute();

@@ -2,6 +2,7 @@ import { clubDay, fromWallTime, showClubTime } from '@academy/contract/clubTime'
 import type { Instant } from '@academy/contract/fields';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type ClubZone } from '@academy/contract/time';
 import { sql, type SqlBool } from 'kysely';
+import { IS_ACTIVE } from '../access/recipients';
 
 /** How long after the start an email may still go, so that a reminder set for the start itself does. */
 export const GRACE_MS = MINUTE_MS;
@@ -17,7 +18,7 @@ export const CORRECT_AHEAD_MS = DAY_MS;
 export const REPORT_LIFE_MS = 7 * DAY_MS;
 
 /** A condition on `users`. */
-export const TAKES_EMAIL = sql<SqlBool>`(users.status = 'active'
+export const TAKES_EMAIL = sql<SqlBool>`(${IS_ACTIVE}
   and users."emailProvenAt" is not null and users."reminderEmails" = 1)`;
 
 const NIGHT_FROM = '21:00';

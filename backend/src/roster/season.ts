@@ -18,6 +18,7 @@ async function parentsLeftWithNone(tx: Context, guardianIds: string[]): Promise<
     .selectFrom('guardianships')
     .innerJoin('children', 'children.id', 'guardianships.childId')
     .select('userId')
+    .where(among('userId', guardianIds))
     .where('archivedAt', 'is', null);
   const parents = await tx.db
     .selectFrom('users')

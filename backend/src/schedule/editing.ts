@@ -12,7 +12,7 @@ import { readEvent } from './agenda';
 import { tellOfEvent } from './notices';
 
 async function store(tx: Context, viewer: Viewer, event: StoredEvent): Promise<void> {
-  const { squadIds, ...columns } = event;
+  const { id, squadIds, ...columns } = event;
   checkSchedulesFor(viewer, squadIds);
   const problem = timeOrderProblem(event);
   if (problem) throw invalid(problem.field, problem.message);
@@ -20,14 +20,15 @@ async function store(tx: Context, viewer: Viewer, event: StoredEvent): Promise<v
 
   // Reminders that are already due follow the event as it was, and one that this change puts in the past is not owed.
   await settleReminders(tx);
+  // Setting the id, even to itself, would make SQLite look through every table that refers to it.
   const row = { ...columns, updatedAt: stamp(tx) };
   await tx.db
     .insertInto('events')
-    .values(row)
+    .values({ id, ...row })
     .onConflict((existing) => existing.column('id').doUpdateSet(row))
     .execute();
-  await tx.db.deleteFrom('eventSquads').where('eventId', '=', event.id).execute();
-  const links = squadIds.map((squadId) => ({ eventId: event.id, squadId }));
+  await tx.db.deleteFrom('eventSquads').where('eventId', '=', id).execute();
+  const links = squadIds.map((squadId) => ({ eventId: id, squadId }));
   await insertAll(tx.db, 'eventSquads', links);
 }
 

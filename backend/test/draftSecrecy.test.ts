@@ -27,7 +27,8 @@ async function allThatReaches(scene) {
 }
 
 test('drafts change nothing that a guardian gets, even one who coaches another squad', async () => {
-  let now = Date.now();
+  // By day, since emails wait out the night.
+  let now = Date.parse('2027-10-20T09:00:00Z');
   const scene = await setScene({ now: () => now });
   onTestFinished(() => scene.club.close());
   const { club, coach, maya } = scene;

@@ -1,4 +1,5 @@
 import type { Child, ChildChange, NewChild } from '@academy/contract/directory';
+import { linkChanges, type LinkChanges } from '@academy/contract/links';
 import { childName } from '@academy/contract/people';
 import { checkChangesChild } from '../access/people';
 import { coachIdsOf } from '../access/recipients';
@@ -10,7 +11,7 @@ import { newId, type Context } from '../platform/context';
 import { invalid } from '../platform/refusals';
 import { announceChange } from './announce';
 import { readChild } from './children';
-import { linkChanges, recordLinks, type LinkChanges } from './links';
+import { recordLinks } from './links';
 
 export async function checkDetails(tx: Context, { birthYear, squadId, guardianIds = [] }: ChildChange): Promise<void> {
   if (birthYear && birthYear > new Date(tx.now()).getUTCFullYear()) {

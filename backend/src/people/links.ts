@@ -1,14 +1,6 @@
+import type { LinkChanges } from '@academy/contract/links';
 import { recordActs, type AuditedAct } from '../audit/record';
 import type { Context } from '../platform/context';
-
-export interface LinkChanges {
-  added: string[];
-  removed: string[];
-}
-
-export function linkChanges(before: string[], after: string[]): LinkChanges {
-  return { added: after.filter((id) => !before.includes(id)), removed: before.filter((id) => !after.includes(id)) };
-}
 
 type LinkAct = Pick<AuditedAct, 'actorId' | 'target'>;
 

@@ -1,5 +1,6 @@
 import type { NewSquad, Squad, SquadChange, SquadQuery } from '@academy/contract/directory';
 import type { Paged } from '@academy/contract/http';
+import { linkChanges, type LinkChanges } from '@academy/contract/links';
 import type { SquadLabel } from '@academy/contract/people';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { checkChangesSquad, squadsSeenBy } from '../access/people';
@@ -13,7 +14,7 @@ import { groupBy, idsOf } from '../db/rows';
 import { newId, type Context } from '../platform/context';
 import { conflict, found, invalid } from '../platform/refusals';
 import { announceChange } from './announce';
-import { linkChanges, recordLinks, type LinkChanges } from './links';
+import { recordLinks } from './links';
 
 async function withPeople(ctx: Context, squads: SquadLabel[]): Promise<Squad[]> {
   const ofThese = among('squadId', idsOf(squads));

@@ -11,7 +11,7 @@ import { queuePush, withdrawPushes } from '../outbox/pushes';
 import { stamp, type Context } from '../platform/context';
 import { alertByChild } from '../pushes/byChild';
 import { coverNews, NEAR_MS, usersYetToHear, type Details } from '../reminders/news';
-import { overlapsOf, whoWasStoodDown, type Overlap } from './secondThoughts';
+import { overlapsOf, whoWasStoodDown, type JoiningRule, type Overlap } from './secondThoughts';
 
 const HEADLINES = {
   cancelled: 'Cancelled',
@@ -24,9 +24,6 @@ const HEADLINES = {
   stillOn: 'Still on',
 } as const;
 type News = keyof typeof HEADLINES;
-
-/** Whether it is news to a family that the event is now for this child. */
-type JoiningRule = (child: { childId: string; squadId: string }) => boolean;
 
 interface Guardian extends ReminderSettings {
   id: string;

@@ -4,6 +4,9 @@ import { groupBy } from '../db/rows';
 import type { Context } from '../platform/context';
 import type { Details } from '../reminders/news';
 
+/** Whether it is news to a family that the event is now for this child. */
+export type JoiningRule = (child: { childId: string; squadId: string }) => boolean;
+
 export interface Overlap extends Details {
   id: string;
   /** Only those that it shares with the other event. */
@@ -29,10 +32,7 @@ export async function overlapsOf(ctx: Context, event: StoredEvent, status: Store
 }
 
 /** Whether a child's family last heard that this time is free: an event was cancelled, or they were taken off it. */
-export async function whoWasStoodDown(
-  ctx: Context,
-  event: StoredEvent,
-): Promise<(child: { childId: string; squadId: string }) => boolean> {
+export async function whoWasStoodDown(ctx: Context, event: StoredEvent): Promise<JoiningRule> {
   const squadIds = (await overlapsOf(ctx, event, 'cancelled')).flatMap((other) => other.squadIds);
   // Nothing but its alert records that a squad was taken off. No other alert about an event names a child.
   const atThatTime = ctx.db

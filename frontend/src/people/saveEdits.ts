@@ -1,3 +1,4 @@
+import { linkChanges } from '@academy/contract/links';
 import { api } from '@/api/client';
 import { changedFields } from '@/components/forms/changedFields';
 
@@ -11,8 +12,7 @@ export async function saveEdits<Links extends 'guardianIds' | 'coachIds'>(
   const change = changedFields(opened, edited);
   if (links in change) {
     const current = (await api.get<Record<Links, string[]>>(url))[links];
-    const added = edited[links].filter((id) => !opened[links].includes(id));
-    const removed = opened[links].filter((id) => !edited[links].includes(id));
+    const { added, removed } = linkChanges(opened[links], edited[links]);
     change[links] = [...new Set([...current, ...added])].filter((id) => !removed.includes(id));
   }
   await api.patch(url, change);

@@ -67,6 +67,21 @@ test('a reminder rings once in the open tab', async ({ club, cast, open }) => {
   await expect(page.getByTestId('push-banner')).toHaveCount(0);
 });
 
+test('a reminder that rings as an earlier banner runs out is still shown', async ({ club, cast, open }) => {
+  const page = await open(cast.parent, '/settings/reminders');
+  await page.clock.install();
+  await page.reload();
+  await expect(shown(page, 'No reminders coming up')).toBeVisible();
+  await addTraining(cast.coach, cast.u10, club.inHours(2.1));
+  await expect(page.getByTestId('held-reminder')).toHaveCount(1);
+  await cast.admin.post('/posts', { type: 'news', title: 'Kit sale', body: 'Text', audience: { all: true } });
+  await expect(page.getByTestId('push-banner')).toContainText('Kit sale');
+
+  // As when a computer wakes, both timers are due at once.
+  await page.clock.fastForward('07:00');
+  await expect(page.getByTestId('push-banner')).toContainText('Maya · Training');
+});
+
 test('held reminders stay when the request for them fails', async ({ cast, open }) => {
   await addTraining(cast.coach, cast.u10, TEN_O_CLOCK);
   const page = await open(cast.parent, '/settings/reminders');

@@ -32,7 +32,8 @@ export function PushBanner(): ReactElement | null {
   const locked = useLock((lock) => lock.locked);
   const [waiting, setWaiting] = useState<Notice[]>([]);
   const notice = locked ? undefined : waiting[0];
-  const dismiss = useCallback(() => setWaiting((all) => all.slice(1)), []);
+  // Not simply the first: a newer one may have taken its place by the time its timer fires.
+  const dismiss = useCallback(() => setWaiting((all) => all.filter((one) => one !== notice)), [notice]);
 
   useEffect(
     () =>

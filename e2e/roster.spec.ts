@@ -56,6 +56,7 @@ test('a file from Excel for Mac is read once the admin has picked the right spel
   await choose(page, iconv.encode(PORTAL.replace('\uFEFF', '').replace('Zoë', 'Chloë'), 'macintosh'));
   await expect(shown(page, 'Which of these is spelt right?')).toBeVisible();
   await expect(page.getByTestId('roster-import')).toBeDisabled();
+  await expect(shown(page, /Add Chlo/)).toHaveCount(0);
   await page.screenshot({ path: info.outputPath('spelling.png') });
   await page.getByRole('radio', { name: /Chloë/ }).click();
   await expect(shown(page, 'Add Chloë B. to U10')).toBeVisible();

@@ -100,7 +100,7 @@ export function FileReview({ roster }: { roster: RosterImport }): ReactElement {
       {preview && columnsOpen && !mustMatch && (
         <ColumnMatching columns={columns} onMatch={(meanings) => answer({ columns: meanings })} />
       )}
-      {preview && <Findings preview={preview} ticked={roster.ticked} onTick={roster.tick} />}
+      {preview && !roster.owesSpelling && <Findings preview={preview} ticked={roster.ticked} onTick={roster.tick} />}
       {mustMatch && <ColumnMatching columns={columns} onMatch={(meanings) => answer({ columns: meanings })} />}
     </>
   );

@@ -50,11 +50,10 @@ export function ImportScreen(): ReactElement {
   const t = useRosterText();
   const common = useCommonText();
   const roster = useRosterImport();
-  const { attempt, preview, outcome, ticked } = roster;
+  const { attempt, preview, outcome, ticked, owesSpelling } = roster;
   useLeaveGuard(!!attempt && ticked.length + Object.keys(attempt.choices).length > 0);
   const ready = preview && preview.changes.length > 0 && !preview.problems.some(({ blocking }) => blocking);
   const count = ticked.length + (preview?.changes.filter(({ needsTick }) => !needsTick).length ?? 0);
-  const owesSpelling = !!preview?.spellings.length && !attempt?.choices.encoding;
   const choose = (): void => void roster.chooseFile();
 
   return (

@@ -20,6 +20,8 @@ export interface RosterImport {
   failure: string | null;
   outcome: RosterOutcome | undefined;
   ticked: string[];
+  /** Until one is chosen, the names in the preview may be misread. */
+  owesSpelling: boolean;
   reading: boolean;
   importing: boolean;
   chooseFile(): Promise<void>;
@@ -82,6 +84,7 @@ export function useRosterImport(): RosterImport {
     failure: reader.error && failureWords(reader.error),
     outcome: importer.data,
     ticked,
+    owesSpelling: !!preview?.spellings.length && !attempt?.choices.encoding,
     reading: reader.isPending,
     importing: importer.isPending,
     chooseFile,

@@ -52,3 +52,17 @@ test('a coach saves their own phrase and an admin edits the club’s, and the ne
   await expect(control(coach, 'strength-phrases')).toContainText('Played the club way');
   await expect(control(coach, 'strength-phrases')).not.toContainText('Used both feet to pass');
 });
+
+test('a phrase that the offline copy lacks is offered as soon as the app opens again', async ({ cast, open }) => {
+  const editor = `/feedback/edit?childId=${cast.maya.id}`;
+  const coach = await open(cast.coach, editor);
+  const savedQueries = () => coach.evaluate(() => sessionStorage.getItem('REACT_QUERY_OFFLINE_CACHE'));
+  await expect.poll(savedQueries).toContain('Used both feet to pass');
+  await coach.goto('/api/health');
+  const phrase = { stage: 'foundation', kind: 'strengths', corner: 'social', text: 'Fetched the cones' };
+  expect((await cast.coach.post('/phrases', phrase)).status).toBe(201);
+  await coach.route('**/api/pushes*', (route) => route.abort());
+
+  await coach.goto(editor);
+  await expect(control(coach, 'strength-phrases')).toContainText('Fetched the cones');
+});

@@ -45,6 +45,9 @@ function ClubFrame(): ReactElement | null {
   );
 }
 
+/** The saved copy trails the last write, so however recent it is, each screen asks again when it opens. */
+const markRestoredStale = (): Promise<void> => queryClient.invalidateQueries({ refetchType: 'none' });
+
 /** Everything behind the sign-in. */
 export function ClubLayout(): ReactElement | null {
   const { me } = useSession();
@@ -53,7 +56,7 @@ export function ClubLayout(): ReactElement | null {
   if (!me) return null;
   return (
     <MeContext key={me.id} value={me}>
-      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions} onSuccess={markRestoredStale}>
         {me.owesTwoStep ? <OwedTwoStepScreen /> : <ClubFrame />}
       </PersistQueryClientProvider>
     </MeContext>
